@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { languages } from './accounts';
+import { email } from './addresses';
+import { optionalText, text } from './fields';
+import { route } from './route';
+
+const firmInput = z.object({
+  name: text(80),
+  representative: text(40),
+  businessNumber: text(20),
+  licenceNumber: text(60),
+  address: text(200),
+  phone: text(30),
+  email,
+  terms: optionalText(20_000),
+});
+
+/** Its texts are empty until an admin fills the profile in. */
+const firm = z.object({
+  name: z.string(),
+  representative: z.string(),
+  businessNumber: z.string(),
+  licenceNumber: z.string(),
+  address: z.string(),
+  phone: z.string(),
+  email: z.string(),
+  terms: z.string().nullable(),
+});
+export type Firm = z.output<typeof firm>;
+
+export const legalPages = ['terms', 'privacy'] as const;
+export type LegalPage = (typeof legalPages)[number];
+
+const legalText = z.object({
+  title: z.string(),
+  sections: z.array(z.object({ heading: z.string(), body: z.string() })),
+});
+export type LegalText = z.output<typeof legalText>;
+
+const inLanguage = z.object({ language: z.enum(languages).default('ko') });
+
+export const firmRoutes = {
+  read: route({
+    method: 'GET',
+    path: '/firm',
+    access: 'user',
+    summary: "The firm's profile",
+    reply: firm,
+  }),
+  save: route({
+    method: 'PUT',
+    path: '/firm',
+    access: 'admin',
+    summary: "Replace the firm's profile",
+    body: firmInput,
+    reply: firm,
+  }),
+  legalPage: route({
+    method: 'GET',
+    path: '/legal/:page',
+    access: 'public',
+    summary: 'A legal page, as HTML',
+    query: inLanguage,
+    reply: z.string(),
+  }),
+  legalText: route({
+    method: 'GET',
+    path: '/legal/:page/text',
+    access: 'public',
+    summary: 'A legal page, as sections of text',
+    query: inLanguage,
+    reply: legalText,
+  }),
+};
