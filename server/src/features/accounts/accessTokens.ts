@@ -1,0 +1,78 @@
+import { Refusal } from '@meokjul/domain/errors';
+import { MINUTE } from '@meokjul/domain/seoul';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { createSigner, createVerifier } from 'fast-jwt';
+import type { Context, Identify } from '../../infrastructure/context';
+import { prepared } from '../../infrastructure/database/queries';
+import type { Keys } from '../../infrastructure/keys';
+import { oncePer } from '../../infrastructure/oncePer';
+import { sessions, users } from './tables';
+
+const LIFETIME_MS = 15 * MINUTE;
+
+interface Claims {
+  sub: string;
+  sid: string;
+  exp: number;
+}
+
+const jwtOf = oncePer((keys: Keys) => {
+  const key = keys.keyFor('access tokens');
+  return {
+    sign: createSigner({ key, algorithm: 'HS256', noTimestamp: true }),
+    // Expiry is checked below, by the server's clock.
+    verify: createVerifier({
+      key,
+      algorithms: ['HS256'],
+      ignoreExpiration: true,
+    }),
+  };
+});
+
+export function signAccessToken(
+  { keys, clock }: Context,
+  session: typeof sessions.$inferSelect,
+) {
+  const expiresAt = Math.min(
+    clock.now().getTime() + LIFETIME_MS,
+    Date.parse(session.expiresAt),
+  );
+  return jwtOf(keys).sign({
+    sub: session.userId,
+    sid: session.id,
+    exp: Math.floor(expiresAt / 1000),
+  } satisfies Claims);
+}
+
+function readClaims(keys: Keys, token: string): Claims {
+  try {
+    return jwtOf(keys).verify(token);
+  } catch {
+    throw new Refusal('signed_out');
+  }
+}
+
+const signedInUser = prepared(db =>
+  db
+    .select({ id: users.id, role: users.role })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(eq(sessions.id, sql.placeholder('sid')), isNull(users.disabledAt)),
+    )
+    .prepare('signed_in_user'),
+);
+
+/** Asks the database each time, so that a sign-out or a new role holds from the next request. */
+export const identify: Identify = async ({ db, keys, clock }, token) => {
+  const { sid, exp } = readClaims(keys, token);
+  const expiresAt = exp * 1000;
+  const [user] =
+    expiresAt > clock.now().getTime()
+      ? await signedInUser(db).execute({ sid })
+      : [];
+  if (!user) {
+    throw new Refusal('signed_out');
+  }
+  return { ...user, sessionId: sid, expiresAt };
+};

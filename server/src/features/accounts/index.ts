@@ -1,0 +1,9 @@
+import type { Feature } from '../../infrastructure/feature';
+import { pruneSignIns } from './prune';
+import { routes } from './routes';
+
+export { identify } from './accessTokens';
+export { accountCommands } from './commands';
+export { holderOf, isActiveStaff, readUser } from './users';
+
+export const accounts: Feature = { routes, jobs: [pruneSignIns] };

@@ -1,0 +1,71 @@
+import type { User } from '@meokjul/domain/accounts';
+import { found } from '@meokjul/domain/errors';
+import { and, eq, getTableColumns, isNull, ne, or, sql } from 'drizzle-orm';
+import type { Transaction } from '../../infrastructure/context';
+import type { Database } from '../../infrastructure/database/connect';
+import { sole } from '../../infrastructure/database/queries';
+import { invitations } from '../invitations/tables';
+import { users } from './tables';
+
+const { passwordHash, ...publicColumns } = getTableColumns(users);
+export const userColumns = {
+  ...publicColumns,
+  hasPassword: sql<boolean>`${passwordHash} is not null`,
+};
+
+export const isActiveStaff = and(
+  ne(users.role, 'customer'),
+  isNull(users.disabledAt),
+);
+
+export async function readUser(db: Database, id: string): Promise<User> {
+  const [user] = await db
+    .select(userColumns)
+    .from(users)
+    .where(eq(users.id, id));
+  return found(user);
+}
+
+/** The account that holds an e-mail address or a phone number. */
+export async function holderOf(
+  db: Database,
+  address: string,
+): Promise<User | undefined> {
+  const [user] = await db
+    .select(userColumns)
+    .from(users)
+    .where(or(eq(users.email, address), eq(users.phone, address)));
+  return user;
+}
+
+/** Lets open staff screens show who now holds an invited address. */
+async function announceHolder(tx: Transaction, address: string) {
+  const invited = await tx.db
+    .select({ projectId: invitations.projectId })
+    .from(invitations)
+    .where(
+      and(eq(invitations.address, address), eq(invitations.status, 'open')),
+    );
+  for (const { projectId } of invited) {
+    tx.emit({ type: 'project.changed', projectId, subject: 'project' });
+  }
+}
+
+type NewAccount = Pick<
+  typeof users.$inferInsert,
+  'displayName' | 'language' | 'email' | 'phone' | 'passwordHash'
+>;
+
+export async function createAccount(
+  tx: Transaction,
+  account: NewAccount,
+): Promise<User> {
+  const user = sole(
+    await tx.db
+      .insert(users)
+      .values({ ...account, createdAt: tx.clock.now().toISOString() })
+      .returning(userColumns),
+  );
+  await announceHolder(tx, user.email ?? user.phone ?? '');
+  return user;
+}

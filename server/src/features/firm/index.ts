@@ -1,0 +1,6 @@
+import type { Feature } from '../../infrastructure/feature';
+import { routes } from './routes';
+
+export { readFirm } from './profile';
+
+export const firm: Feature = { routes };

@@ -1,0 +1,37 @@
+import { and, desc, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
+import type { Context } from '../../infrastructure/context';
+import { users } from '../accounts/tables';
+import { invitations } from './tables';
+
+/** Invitations that have not been decided or lapsed, each with the customer who holds its address. */
+export const openInvitations = ({ db, clock }: Context, where?: SQL) =>
+  db
+    .select({
+      id: invitations.id,
+      projectId: invitations.projectId,
+      address: invitations.address,
+      status: invitations.status,
+      holder: { id: users.id, displayName: users.displayName },
+      expiresAt: invitations.expiresAt,
+      createdAt: invitations.createdAt,
+    })
+    .from(invitations)
+    .leftJoin(
+      users,
+      and(
+        or(
+          eq(users.email, invitations.address),
+          eq(users.phone, invitations.address),
+        ),
+        eq(users.role, 'customer'),
+        isNull(users.disabledAt),
+      ),
+    )
+    .where(
+      and(
+        where,
+        eq(invitations.status, 'open'),
+        gt(invitations.expiresAt, clock.now().toISOString()),
+      ),
+    )
+    .orderBy(desc(invitations.ordinal));

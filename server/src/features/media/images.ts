@@ -1,0 +1,110 @@
+import { crc32, deflateSync } from 'node:zlib';
+import { Refusal } from '@meokjul/domain/errors';
+import {
+  imageEdge,
+  MAX_IMAGE_PIXELS,
+  type ImageSize,
+} from '@meokjul/domain/media';
+import sharp, { type Metadata } from 'sharp';
+import type { Context } from '../../infrastructure/context';
+import type decodeHeic from './decodeHeic';
+
+// Uploads are read as files, and the formats that we do not take never reach their parser.
+sharp.block({
+  operation: ['Svg', 'Tiff', 'Nsgif', 'Vips'].map(
+    format => `VipsForeignLoad${format}File`,
+  ),
+});
+// Each file is read once, and the cache would hold deleted ones open.
+sharp.cache(false);
+
+/** A path, or encoded bytes. */
+type Source = string | Uint8Array;
+
+// The default, 'warning', refuses ordinary Samsung photos; 'none' would accept half a file.
+const open = (source: Source) =>
+  sharp(source, { failOn: 'error', autoOrient: true });
+
+const damaged = (): never => {
+  throw new Refusal('file_damaged');
+};
+
+/** What the bytes say they are, refusing what is no image of ours or too large to decode. */
+export async function inspectImage(path: string): Promise<Metadata> {
+  const facts = await sharp(path, { failOn: 'error', limitInputPixels: false })
+    .metadata()
+    .catch((error: Error) => {
+      throw new Refusal(
+        /unsupported image format/.test(error.message)
+          ? 'image_type_unsupported'
+          : 'file_damaged',
+      );
+    });
+  if (
+    !['jpeg', 'png', 'webp'].includes(facts.format) &&
+    facts.compression !== 'hevc'
+  ) {
+    throw new Refusal('image_type_unsupported');
+  }
+  if (facts.width * facts.height > MAX_IMAGE_PIXELS) {
+    throw new Refusal('image_too_many_pixels');
+  }
+  return facts;
+}
+
+const PNG_HEADER_BYTES = 33;
+
+/** Tags a PNG with a colour profile. sharp can convert from one, but cannot assign one to raw pixels. */
+function withProfile(png: Buffer, profile: Buffer) {
+  const body = Buffer.concat([
+    Buffer.from('iCCPicc\0\0'),
+    deflateSync(profile),
+  ]);
+  const chunk = Buffer.alloc(body.length + 8);
+  chunk.writeUInt32BE(body.length - 4);
+  body.copy(chunk, 4);
+  chunk.writeUInt32BE(crc32(body), body.length + 4);
+  return Buffer.concat([
+    png.subarray(0, PNG_HEADER_BYTES),
+    chunk,
+    png.subarray(PNG_HEADER_BYTES),
+  ]);
+}
+
+/** Something that sharp can decode. It reads a HEIC's facts, but not its pixels. */
+export async function readableImage(
+  { threads }: Context,
+  path: string,
+): Promise<Source> {
+  const { format, icc } = await inspectImage(path);
+  if (format !== 'heif') {
+    return path;
+  }
+  const { data, ...size } = await threads
+    .run<typeof decodeHeic>(new URL('./decodeHeic.ts', import.meta.url), path)
+    .catch(damaged);
+  const png = await sharp(data, { raw: { ...size, channels: 4 } })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return icc ? withProfile(png, icc) : png;
+}
+
+const jpegQuality: Record<ImageSize, number> = {
+  thumb: 72,
+  preview: 80,
+  full: 85,
+};
+
+/** Upright, in sRGB, on white, no larger than the size, and with no metadata. */
+export const toJpeg = (source: Source, size: ImageSize) =>
+  open(source)
+    .resize({
+      width: imageEdge[size],
+      height: imageEdge[size],
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: jpegQuality[size] })
+    .toBuffer({ resolveWithObject: true })
+    .catch(damaged);

@@ -1,0 +1,25 @@
+import { mediaRoutes } from '@meokjul/domain/media';
+import type { Feature } from '../../infrastructure/feature';
+import { sweepUnattached } from './attach';
+import { download } from './download';
+import type { KindRules } from './kinds';
+import { removeUnlistedBytes } from './store';
+import { sweepScratch } from './sweepScratch';
+import { upload } from './upload';
+
+export { attachFiles } from './attach';
+export type { KindRules } from './kinds';
+export { photoKinds } from './photos';
+export { discardFiles } from './store';
+
+export const media = (rules: KindRules): Feature => ({
+  routes(router) {
+    router.serve(mediaRoutes.upload, (context, { actor, request }) =>
+      upload(context, actor, request, rules),
+    );
+    router.serve(mediaRoutes.fetch, (context, call) =>
+      download(context, call, rules),
+    );
+  },
+  jobs: [removeUnlistedBytes, sweepUnattached, sweepScratch],
+});

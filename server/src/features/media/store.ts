@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import {
+  mediaFile,
+  type ImageSize,
+  type MediaFile,
+} from '@meokjul/domain/media';
+import { HOUR } from '@meokjul/domain/seoul';
+import { eq, type SQL } from 'drizzle-orm';
+import type { Context, Transaction } from '../../infrastructure/context';
+import { sole } from '../../infrastructure/database/queries';
+import { transact } from '../../infrastructure/database/transact';
+import { defineJob, enqueue } from '../../infrastructure/jobs';
+import type { Content } from './kinds';
+import { mediaFiles, type MediaRow } from './tables';
+
+export const keyOf = (
+  { storageKey }: Pick<MediaRow, 'storageKey'>,
+  size: ImageSize = 'full',
+) => `${storageKey}/${size}`;
+
+export const toMediaFile = (row: MediaRow): MediaFile => mediaFile.parse(row);
+
+export const removeUnlistedBytes = defineJob({
+  name: 'remove-unlisted-bytes',
+  async run(
+    { db, files },
+    { id, storageKey }: Pick<MediaRow, 'id' | 'storageKey'>,
+  ) {
+    if ((await db.$count(mediaFiles, eq(mediaFiles.id, id))) === 0) {
+      await files.remove(storageKey);
+    }
+  },
+});
+
+type Listing = Pick<
+  typeof mediaFiles.$inferInsert,
+  'kind' | 'projectId' | 'title' | 'audience' | 'uploadedBy'
+>;
+
+/**
+ * Writes a file's bytes, then runs `work` in a transaction, where `list` gives the file its row.
+ * Bytes that end up with no row are removed: at once, or by a job if the server dies first.
+ * Call it outside any transaction.
+ */
+export async function withNewFile<Result>(
+  context: Context,
+  { sizes, folder = 'files', ...facts }: Content & { folder?: string },
+  work: (
+    tx: Transaction,
+    list: (listing: Listing) => Promise<MediaRow>,
+  ) => Promise<Result>,
+) {
+  const id = randomUUID();
+  const place = { id, storageKey: `${folder}/${id.slice(0, 2)}/${id}` };
+  await enqueue(context, removeUnlistedBytes, place, { delayMs: HOUR });
+  // A commit that fails may still have happened, so from that point on only the job may remove.
+  let mayBeListed = false;
+  try {
+    for (const [size, bytes] of Object.entries(sizes)) {
+      await context.files.write(keyOf(place, size as ImageSize), bytes);
+    }
+    return await transact(context, async tx => {
+      let listed = false;
+      const result = await work(tx, async listing => {
+        listed = true;
+        const createdAt = tx.clock.now().toISOString();
+        return sole(
+          await tx.db
+            .insert(mediaFiles)
+            .values({ ...facts, ...place, ...listing, createdAt })
+            .returning(),
+        );
+      });
+      mayBeListed = listed;
+      return result;
+    });
+  } finally {
+    if (!mayBeListed) {
+      await context.files.remove(place.storageKey);
+    }
+  }
+}
+
+/** Deletes files' rows now, and their bytes once that is committed. */
+export async function discardFiles(tx: Transaction, which: SQL) {
+  const gone = await tx.db
+    .delete(mediaFiles)
+    .where(which)
+    .returning({ id: mediaFiles.id, storageKey: mediaFiles.storageKey });
+  for (const place of gone) {
+    await enqueue(tx, removeUnlistedBytes, place);
+  }
+}

@@ -1,0 +1,132 @@
+import type { MultipartFile } from '@fastify/multipart';
+import { hasAccess } from '@meokjul/domain/accounts';
+import { invalidField, Refusal } from '@meokjul/domain/errors';
+import {
+  MAX_DOCUMENT_BYTES,
+  mediaRoutes,
+  uploadFields,
+  type UploadFields,
+} from '@meokjul/domain/media';
+import type { FastifyRequest } from 'fastify';
+import type { Actor, Context } from '../../infrastructure/context';
+import { scratchKey } from '../../infrastructure/fileStore';
+import { once } from '../../infrastructure/http/once';
+import { validated } from '../../infrastructure/http/refusals';
+import { requireProject } from '../projects';
+import { cleanFileName } from './fileNames';
+import type { KindRule, KindRules } from './kinds';
+import { toMediaFile, withNewFile } from './store';
+
+const partLimits = {
+  files: 1,
+  fields: 10,
+  fieldSize: 2000,
+  fileSize: MAX_DOCUMENT_BYTES + 1,
+};
+
+const brokenOff = (): never => {
+  throw new Refusal('bad_request');
+};
+
+const fieldsBefore = (part: MultipartFile) =>
+  validated(
+    uploadFields,
+    Object.fromEntries(
+      Object.entries(part.fields).flatMap(([name, field]) =>
+        field && 'value' in field ? [[name, field.value]] : [],
+      ),
+    ),
+  );
+
+async function admit(
+  context: Context,
+  actor: Actor,
+  rule: KindRule | undefined,
+  { projectId }: UploadFields,
+) {
+  if (!rule || !hasAccess(actor, rule.uploaders)) {
+    throw new Refusal('forbidden');
+  }
+  if (rule.inProject !== Boolean(projectId)) {
+    throw invalidField('projectId', projectId ? 'invalid' : 'required');
+  }
+  if (projectId) {
+    await requireProject(context, actor, projectId);
+  }
+  return rule;
+}
+
+/** Streams the part to disk and gives its size, refusing as soon as it passes the limit. */
+async function receive(
+  { files }: Context,
+  key: string,
+  { file }: MultipartFile,
+  { limit }: KindRule,
+) {
+  let size = 0;
+  async function* chunks() {
+    try {
+      for await (const chunk of file) {
+        size += chunk.length;
+        if (size > limit.bytes) {
+          break;
+        }
+        yield chunk;
+      }
+    } catch {
+      brokenOff();
+    }
+    if (size === 0 || size > limit.bytes) {
+      throw new Refusal(size ? limit.refusal : 'file_empty');
+    }
+  }
+  await files.write(key, chunks());
+  return size;
+}
+
+export async function upload(
+  context: Context,
+  actor: Actor,
+  request: FastifyRequest,
+  rules: KindRules,
+) {
+  const key = scratchKey();
+  try {
+    const part = await request.file({ limits: partLimits }).catch(brokenOff);
+    if (!part) {
+      throw invalidField('file', 'required');
+    }
+    const fields = fieldsBefore(part);
+    const rule = await admit(context, actor, rules[fields.kind], fields);
+    const content = await rule.prepare(context, {
+      sizeBytes: await receive(context, key, part, rule),
+      path: context.files.pathOf(key),
+      fileName: cleanFileName(fields.fileName ?? part.filename),
+    });
+    const { kind, projectId, title, clientId } = fields;
+    return await withNewFile(
+      context,
+      { ...content, folder: rule.folder },
+      (tx, list) =>
+        once(
+          tx,
+          { userId: actor.id, path: mediaRoutes.upload.path, clientId },
+          async () => {
+            const file = await list({
+              kind,
+              projectId,
+              title,
+              uploadedBy: actor.id,
+            });
+            return toMediaFile(
+              (await rule.publish?.(tx, file, fields)) ?? file,
+            );
+          },
+        ),
+    );
+  } finally {
+    // Phones read no reply until they have sent everything, so what is left of a refused body is let through.
+    request.raw.unpipe().resume();
+    await context.files.remove(key);
+  }
+}

@@ -1,0 +1,50 @@
+import {
+  notificationTypeOf,
+  type NotificationEvent,
+} from '@meokjul/domain/notifications';
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../../infrastructure/context';
+import { notificationColumns } from './columns';
+import { notifications } from './tables';
+
+const EXCERPT_CHARACTERS = 120;
+
+interface News {
+  event: NotificationEvent;
+  targetId: string;
+  projectId?: string;
+  /** The text that it is about, at any length. */
+  excerpt?: string | null;
+}
+
+/** Writes a notification for each user, in the transaction that causes it. */
+export async function notify(
+  tx: Transaction,
+  userIds: string[],
+  { excerpt, ...news }: News,
+) {
+  if (userIds.length === 0) {
+    return;
+  }
+  const shared = {
+    ...news,
+    type: notificationTypeOf[news.event],
+    excerpt:
+      excerpt &&
+      Array.from(excerpt.replace(/\s+/g, ' '))
+        .slice(0, EXCERPT_CHARACTERS)
+        .join(''),
+    createdAt: tx.clock.now().toISOString(),
+  };
+  const written = await tx.db
+    .insert(notifications)
+    .values(userIds.map(userId => ({ ...shared, userId })))
+    .returning(notificationColumns);
+  for (const notification of written) {
+    tx.emit({ type: 'notification.new', notification });
+  }
+}
+
+/** Removes the notifications about a record that is gone. */
+export const retractNotifications = ({ db }: Transaction, targetId: string) =>
+  db.delete(notifications).where(eq(notifications.targetId, targetId));

@@ -1,0 +1,62 @@
+import { projectStatuses } from '@meokjul/domain/projects';
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  date,
+  index,
+  numeric,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  enumCheck,
+  moment,
+  ordinal,
+  primaryId,
+} from '../../infrastructure/database/columns';
+import { users } from '../accounts/tables';
+
+export const projects = pgTable(
+  'projects',
+  {
+    id: primaryId(),
+    ordinal: ordinal().unique(),
+    name: text().notNull(),
+    siteLabel: text().notNull(),
+    areaM2: numeric({ precision: 7, scale: 2, mode: 'number' }).notNull(),
+    startDate: date().notNull(),
+    endDate: date().notNull(),
+    status: text({ enum: projectStatuses }).notNull().default('planning'),
+    managerId: uuid().references(() => users.id),
+    createdAt: moment().notNull(),
+  },
+  table => [
+    enumCheck('projects_status', table.status, projectStatuses),
+    check('projects_dates', sql`${table.startDate} <= ${table.endDate}`),
+  ],
+);
+
+const membership = (name: string) =>
+  pgTable(
+    name,
+    {
+      projectId: uuid()
+        .notNull()
+        .references(() => projects.id),
+      userId: uuid()
+        .notNull()
+        .references(() => users.id),
+      ordinal: ordinal(),
+    },
+    table => [
+      primaryKey({ columns: [table.projectId, table.userId] }),
+      index().on(table.userId),
+    ],
+  );
+
+export const projectCustomers = membership('project_customers');
+
+/** The assigned staff, who are notified. All staff can see every project. */
+export const projectStaff = membership('project_staff');

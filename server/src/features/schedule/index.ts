@@ -1,0 +1,4 @@
+import type { Feature } from '../../infrastructure/feature';
+import { routes } from './routes';
+
+export const schedule: Feature = { routes };

@@ -1,0 +1,27 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  check,
+  customType,
+  uuid,
+  type PgColumn,
+} from 'drizzle-orm/pg-core';
+
+export const primaryId = () => uuid().primaryKey().defaultRandom();
+
+/** Order of creation. Lists page by it, since timestamps can tie. */
+export const ordinal = () =>
+  bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity();
+
+/** A timestamptz, read and written as the ISO 8601 text that the API speaks. */
+export const moment = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp with time zone',
+  fromDriver: value => new Date(value).toISOString(),
+});
+
+/** Makes the database hold a text column to these values. */
+export const enumCheck = (
+  name: string,
+  column: PgColumn,
+  values: readonly string[],
+) => check(name, sql`${column} in ${values}`.inlineParams());

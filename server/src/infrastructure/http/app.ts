@@ -1,0 +1,62 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
+import { errorStatus, Refusal } from '@meokjul/domain/errors';
+import { MINUTE } from '@meokjul/domain/seoul';
+import Fastify, { type FastifyReply } from 'fastify';
+import type { Context } from '../context';
+import { toRefusal } from './refusals';
+
+const MAX_FRAME_BYTES = 64 * 1024;
+
+/** Fastify with what every route shares: headers, limits, the request log and the error shape. */
+export async function createApp({ settings, log }: Context) {
+  function refuse(error: unknown, _: unknown, response: FastifyReply) {
+    const refusal = toRefusal(error, log);
+    response
+      .code(errorStatus[refusal.code])
+      .header('cache-control', 'no-store')
+      .type('application/json')
+      .send(refusal.body);
+  }
+
+  const app = Fastify({
+    trustProxy: settings.TRUSTED_PROXIES,
+    requestTimeout: 15 * MINUTE,
+    frameworkErrors: refuse,
+    return503OnClosing: false,
+  });
+  app.decorateRequest('actor', null);
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler((request, response) =>
+    refuse(new Refusal('not_found'), request, response),
+  );
+  app.addHook('onRequest', (_, response, next) => {
+    response.header('cache-control', 'no-store');
+    next();
+  });
+  // The route's pattern is logged and the address is not: a query can hold a customer's name.
+  app.addHook('onResponse', (request, response, next) => {
+    log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: response.statusCode,
+      ms: Math.round(response.elapsedTime),
+      userId: request.actor?.id,
+    });
+    next();
+  });
+
+  await app.register(helmet);
+  await app.register(multipart);
+  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await app.register(rateLimit, {
+    hook: 'preParsing',
+    max: settings.RATE_LIMIT_PER_MINUTE,
+    timeWindow: MINUTE,
+    keyGenerator: request => request.actor?.id ?? request.ip,
+    errorResponseBuilder: () => new Refusal('rate_limited'),
+  });
+  return app;
+}
