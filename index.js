@@ -1,0 +1,30 @@
+import './src/theme/global.css';
+import { SERVER_URL } from '@env';
+import { AppRegistry } from 'react-native';
+import { createApp } from './App';
+import { name } from './app.json';
+import { phoneDevice } from './src/infrastructure/device/phoneDevice';
+import { phoneLocalFiles } from './src/infrastructure/files/phoneLocalFiles';
+import { createPhoneNetwork } from './src/infrastructure/network/phoneNetwork';
+import { phonePhotoPicker } from './src/infrastructure/pickers/phonePhotoPicker';
+import { createPhoneSecureStore } from './src/infrastructure/secure-store/phoneSecureStore';
+import { phoneStorage } from './src/infrastructure/storage/phoneStorage';
+import { PhoneDateDialog } from './src/infrastructure/views/PhoneDateDialog';
+import { PhoneGradient } from './src/infrastructure/views/PhoneGradient';
+import { PhoneRemoteImage } from './src/infrastructure/views/PhoneRemoteImage';
+
+const App = createApp({
+  serverUrl: () => SERVER_URL,
+  device: () => phoneDevice,
+  localFiles: () => phoneLocalFiles,
+  network: () => createPhoneNetwork(SERVER_URL),
+  openSocket: () => url => new WebSocket(url),
+  photoPicker: () => phonePhotoPicker,
+  secureStore: () => createPhoneSecureStore(phoneStorage),
+  storage: () => phoneStorage,
+  DateDialog: () => PhoneDateDialog,
+  Gradient: () => PhoneGradient,
+  RemoteImage: () => PhoneRemoteImage,
+});
+
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,158 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../theme';
+import { Button, IconButton } from './Button';
+import { Failure } from './Notice';
+import { Text } from './Text';
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  centred: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+  bottom: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  onClose(): void;
+  /** Runs once it has left the screen. On iOS, only then can a picker or another dialog open. */
+  onHidden?(): void;
+  /** Rises from the bottom edge instead of standing in the middle. */
+  sheet?: boolean;
+  children: ReactNode;
+}
+
+export function Dialog({
+  visible,
+  title,
+  onClose,
+  onHidden,
+  sheet,
+  children,
+}: DialogProps) {
+  const { t } = useTranslation();
+  const { scrim } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const clear = { marginTop: top + 24, paddingBottom: sheet ? bottom : 0 };
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      animationIn={sheet ? 'slideInUp' : 'fadeIn'}
+      animationOut={sheet ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={200}
+      animationOutTiming={150}
+      backdropTransitionOutTiming={1}
+      backdropColor={scrim}
+      backdropOpacity={0.6}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={sheet ? styles.bottom : styles.centred}
+      >
+        <View
+          className={`shrink bg-card ${sheet ? 'rounded-t-3xl' : 'mx-6 mb-6 rounded-3xl'}`}
+          style={clear}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-3 p-6"
+          >
+            <View className="flex-row items-center">
+              <Text role="heading" variant="sheetTitle" className="flex-1">
+                {title}
+              </Text>
+              {sheet && (
+                <IconButton
+                  icon="X"
+                  label={t('common.close')}
+                  onPress={onClose}
+                  className="-my-2 -mr-3"
+                />
+              )}
+            </View>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Pick<
+  DialogProps,
+  'visible' | 'title' | 'onClose'
+> {
+  body: string;
+  /** Says what the button does, never just "OK". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  /** The dialog waits for it, and stays open with the reason if it fails. */
+  onConfirm?(): unknown;
+  /** Runs after success, once the dialog has gone. The place to leave the screen. */
+  onDone?(): void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  body,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  onConfirm,
+  onDone,
+  children,
+  ...dialog
+}: ConfirmProps) {
+  const { t } = useTranslation();
+  const action = useMutation({
+    mutationFn: async () => onConfirm?.(),
+    onSuccess: dialog.onClose,
+  });
+  function afterHiding() {
+    if (action.isSuccess) {
+      onDone?.();
+    }
+    action.reset();
+  }
+  return (
+    <Dialog
+      {...dialog}
+      onClose={() => action.isPending || dialog.onClose()}
+      onHidden={afterHiding}
+    >
+      <Text color="subtle">{body}</Text>
+      {children}
+      <Failure error={action.error} />
+      <View className="mt-2 gap-2">
+        <Button
+          variant={destructive ? 'destructive' : 'primary'}
+          label={confirmLabel}
+          busy={action.isPending || action.isSuccess}
+          onPress={action.mutate}
+        />
+        <Button
+          variant="outline"
+          label={cancelLabel ?? t('common.cancel')}
+          disabled={action.isPending}
+          onPress={dialog.onClose}
+        />
+      </View>
+    </Dialog>
+  );
+}

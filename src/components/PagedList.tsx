@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  FlatList,
+  View,
+  type FlatListProps,
+} from 'react-native';
+import { usePalette } from '../theme';
+import { Button } from './Button';
+import { Failure } from './Notice';
+import { Loaded, type Loadable } from './states';
+
+interface PagedQuery<Item> extends Loadable<{ items: Item[] }> {
+  hasNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage(options: { cancelRefetch: boolean }): Promise<unknown>;
+}
+
+interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  query: PagedQuery<Item>;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+}
+
+/** A virtualised list that loads more as it scrolls, with its loading, empty and failed states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  empty,
+  skeleton,
+  ...list
+}: Props<Item>) {
+  const { t } = useTranslation();
+  const { subtle } = usePalette();
+  const [pulled, setPulled] = useState(false);
+
+  async function loadMore() {
+    const wasReloading = query.isFetching;
+    await query.fetchNextPage({ cancelRefetch: false });
+    // During a reload the call above only waits for it, and the list does not ask twice.
+    if (wasReloading) {
+      await query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  function reload() {
+    setPulled(true);
+    query.refetch().finally(() => setPulled(false));
+  }
+
+  const footer = query.isFetchNextPageError ? (
+    <View className="gap-3">
+      <Failure error={query.error} />
+      <Button variant="outline" label={t('common.retry')} onPress={loadMore} />
+    </View>
+  ) : (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={subtle}
+      className="py-4"
+    />
+  );
+
+  return (
+    <Loaded query={query} skeleton={skeleton}>
+      {({ items }) =>
+        items.length === 0 && !list.ListHeaderComponent ? (
+          empty
+        ) : (
+          <FlatList
+            data={items}
+            keyExtractor={item => item.id}
+            className="flex-1"
+            contentContainerClassName="gap-3 px-6 pb-28 pt-3"
+            keyboardShouldPersistTaps="handled"
+            initialNumToRender={4}
+            windowSize={5}
+            refreshing={pulled}
+            onRefresh={reload}
+            onEndReached={
+              query.hasNextPage && !query.isFetchNextPageError
+                ? loadMore
+                : undefined
+            }
+            onEndReachedThreshold={1}
+            ListFooterComponent={query.hasNextPage ? footer : undefined}
+            {...list}
+          />
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,43 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import type { ColorName } from '../theme';
+
+const variants = {
+  amount: 'font-bold text-3xl',
+  title: 'font-bold text-2xl',
+  sheetTitle: 'font-bold text-xl',
+  heading: 'font-bold text-lg',
+  strong: 'font-semibold text-base',
+  body: 'font-regular text-base',
+  label: 'font-semibold text-sm',
+  note: 'font-regular text-sm',
+  tag: 'font-semibold text-xs',
+  caption: 'font-medium text-xs',
+  // A tab bar's labels keep their size, as the system's own do.
+  tab: 'font-medium text-[12px] leading-[16px] tracking-tight',
+};
+
+const tabularDigits = { fontVariant: ['tabular-nums' as const] };
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  color?: ColorName;
+  /** Digits of one width, for won and for columns of numbers. */
+  tabular?: boolean;
+}
+
+export const Text = ({
+  variant = 'body',
+  color = 'foreground',
+  tabular,
+  className = '',
+  style,
+  ...props
+}: Props) => (
+  <NativeText
+    lineBreakStrategyIOS="hangul-word"
+    maxFontSizeMultiplier={2}
+    className={`${variants[variant]} text-${color} ${className}`}
+    style={tabular ? [tabularDigits, style] : style}
+    {...props}
+  />
+);

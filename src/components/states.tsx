@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useFormat } from '../i18n/format';
+import { isRefusal } from '../infrastructure';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface EmptyProps {
+  icon: IconName;
+  title: string;
+  hint: string;
+  /** The next actions. */
+  children?: ReactNode;
+}
+
+export const EmptyState = ({ icon, title, hint, children }: EmptyProps) => (
+  <ScrollView
+    tabIndex={0}
+    className="flex-1"
+    contentContainerClassName="grow items-center justify-center gap-2 px-8 py-10"
+  >
+    <View className="mb-3 h-20 w-20 items-center justify-center rounded-3xl bg-accent">
+      <Icon name={icon} size={36} color="on-accent" />
+    </View>
+    <Text variant="heading" className="text-center">
+      {title}
+    </Text>
+    <Text color="subtle" className="text-center">
+      {hint}
+    </Text>
+    {children ? (
+      <View className="mt-5 gap-3 self-stretch">{children}</View>
+    ) : null}
+  </ScrollView>
+);
+
+/** Grey cards in the shape of what is coming: rows of text, or cards with a picture. */
+export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'pictures' }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      className="flex-1 gap-3 overflow-hidden px-6 pt-4"
+    >
+      {[0, 1, 2].map(place => (
+        <Card key={place}>
+          {shape === 'pictures' && <View className="h-36 bg-muted" />}
+          <View className="gap-3 p-4">
+            <View className="h-4 w-1/2 rounded-full bg-muted" />
+            <View className="h-3 w-5/6 rounded-full bg-muted" />
+            <View className="h-3 w-1/3 rounded-full bg-muted" />
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: unknown;
+  isFetching: boolean;
+  refetch(): Promise<unknown>;
+}
+
+interface LoadedProps<Data> {
+  query: Loadable<Data>;
+  skeleton?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** A query's data, or its loading or failed state. Old data stays through a failure, unless access to it has ended. */
+export function Loaded<Data>({
+  query,
+  skeleton = <Skeleton />,
+  children,
+}: LoadedProps<Data>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (isRefusal(query.error, 'not_found')) {
+    return (
+      <EmptyState
+        icon="SearchX"
+        title={t('common.goneTitle')}
+        hint={t('errors.not_found')}
+      />
+    );
+  }
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  return query.error ? (
+    <EmptyState
+      icon="CloudOff"
+      title={t('common.failedTitle')}
+      hint={format.failure(query.error)}
+    >
+      <Button
+        variant="outline"
+        icon="RotateCw"
+        label={t('common.retry')}
+        busy={query.isFetching}
+        onPress={query.refetch}
+      />
+    </EmptyState>
+  ) : (
+    skeleton
+  );
+}

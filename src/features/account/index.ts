@@ -1,0 +1,18 @@
+import type { Screens } from '../../routes';
+import { LegalScreen } from './screens/LegalScreen';
+import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
+import { SignInScreen } from './screens/SignInScreen';
+import { SignUpScreen } from './screens/SignUpScreen';
+
+export { useHasSms } from './hooks/useHasSms';
+export { useLanguageSync } from './hooks/useLanguageSync';
+export { MyPageScreen } from './screens/MyPageScreen';
+
+export const accountScreens: Screens = { Legal: LegalScreen };
+
+export const signedOutScreens: Screens = {
+  SignIn: SignInScreen,
+  SignUp: SignUpScreen,
+  ResetPassword: ResetPasswordScreen,
+  Legal: LegalScreen,
+};

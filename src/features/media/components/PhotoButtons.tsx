@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Notice } from '../../../components';
+import { useService, type LocalFile } from '../../../infrastructure';
+import type {
+  PhotoSource,
+  PickOutcome,
+} from '../../../infrastructure/pickers/photoPicker';
+
+const sources = [
+  { source: 'camera', icon: 'Camera' },
+  { source: 'gallery', icon: 'Images' },
+] as const;
+
+/** Camera and gallery, with the explanation when either is refused. `limit` is how many more may be picked. */
+export function PhotoButtons({
+  limit,
+  onPick,
+}: {
+  limit: number;
+  onPick(files: LocalFile[]): void;
+}) {
+  const { t } = useTranslation();
+  const picker = useService('photoPicker');
+  const device = useService('device');
+  const [last, setLast] = useState<{
+    source: PhotoSource;
+    outcome: PickOutcome['outcome'];
+  }>();
+
+  async function pick(source: PhotoSource) {
+    const result = await picker.pick(source, limit);
+    setLast({ source, outcome: result.outcome });
+    if (result.outcome === 'picked') {
+      onPick(result.files);
+    }
+  }
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-2">
+        {sources.map(({ source, icon }) => (
+          <Button
+            key={source}
+            compact
+            variant="tinted"
+            icon={icon}
+            label={t(`media.${source}`)}
+            disabled={limit < 1}
+            onPress={() => pick(source)}
+            className="grow"
+          />
+        ))}
+      </View>
+      {last?.outcome === 'denied' && (
+        <Notice tone="warning" message={t(`media.denied.${last.source}`)}>
+          <Button
+            compact
+            variant="outline"
+            icon="Settings"
+            label={t('media.openSettings')}
+            onPress={device.openSettings}
+          />
+        </Notice>
+      )}
+      {last?.outcome === 'failed' && (
+        <Notice tone="danger" message={t(`media.unavailable.${last.source}`)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { Image, Pressable, StyleSheet, View } from 'react-native';
+import { FieldFrame, Icon, ProgressBar } from '../../../components';
+import { useFormat } from '../../../i18n/format';
+import type { Photo, PhotoUploads } from '../hooks/usePhotoUploads';
+import { MediaImage } from './MediaImage';
+import { PhotoButtons } from './PhotoButtons';
+
+function Tile({
+  photo,
+  place,
+  uploads,
+}: {
+  photo: Photo;
+  place: number;
+  uploads: PhotoUploads;
+}) {
+  const { t } = useTranslation();
+  return (
+    <View className="pr-3 pt-3">
+      <View
+        className={`h-20 w-20 overflow-hidden rounded-xl border bg-muted ${photo.error ? 'border-destructive' : 'border-border'}`}
+      >
+        {photo.file && (
+          <Image
+            source={{ uri: photo.file.uri }}
+            resizeMethod="resize"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {photo.id && <MediaImage id={photo.id} />}
+        {photo.error ? (
+          <Pressable
+            role="button"
+            aria-label={t('media.retry', { place })}
+            onPress={() => uploads.retry(photo)}
+            className="flex-1 justify-end bg-scrim/60 p-3 active:opacity-70"
+          >
+            <Icon name="RotateCw" size={24} color="paper" />
+          </Pressable>
+        ) : (
+          !photo.id && (
+            <View className="flex-1 justify-end bg-scrim/40 p-2">
+              <ProgressBar
+                pct={photo.pct ?? 0}
+                label={t('media.uploading', { place })}
+              />
+            </View>
+          )
+        )}
+      </View>
+      <Pressable
+        role="button"
+        aria-label={t('media.remove', { place })}
+        onPress={() => uploads.remove(photo)}
+        className="absolute right-0 top-0 h-12 w-12 items-end p-1 active:opacity-70"
+      >
+        <View className="rounded-full bg-foreground p-1">
+          <Icon name="X" size={16} color="background" />
+        </View>
+      </Pressable>
+    </View>
+  );
+}
+
+/** The photos of a form, each with its progress, retry and remove. */
+export function PhotosField({
+  label,
+  uploads,
+}: {
+  label: string;
+  uploads: PhotoUploads;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { photos, max } = uploads;
+  const reasons = photos.map(photo =>
+    photo.error ? format.failure(photo.error) : '',
+  );
+  const failures = [...new Set(reasons.filter(Boolean))].map(reason =>
+    t('media.failed', {
+      reason,
+      places: reasons
+        .flatMap((other, index) => (other === reason ? index + 1 : []))
+        .join(', '),
+    }),
+  );
+  return (
+    <FieldFrame
+      label={`${label} ${photos.length}/${max}`}
+      error={failures.join('\n')}
+    >
+      <PhotoButtons limit={max - photos.length} onPick={uploads.add} />
+      {photos.length > 0 && (
+        <View className="flex-row flex-wrap">
+          {photos.map((photo, index) => (
+            <Tile
+              key={photo.key}
+              photo={photo}
+              place={index + 1}
+              uploads={uploads}
+            />
+          ))}
+        </View>
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,110 @@
+import { Refusal } from '@meokjul/domain/errors';
+import { MAX_IMAGE_BYTES, type UploadFields } from '@meokjul/domain/media';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import {
+  newClientId,
+  useService,
+  type LocalFile,
+} from '../../../infrastructure';
+import { uploader } from '../uploader';
+
+export interface Photo {
+  /** Also the upload's clientId. */
+  key: string;
+  /** Set once the server has it. */
+  id?: string;
+  /** Unset for a photo that was already attached when the form opened. */
+  file?: LocalFile;
+  pct?: number;
+  error?: unknown;
+}
+
+interface Options extends Pick<UploadFields, 'kind' | 'projectId'> {
+  max: number;
+  initialIds?: string[];
+}
+
+function createUploads(
+  upload: ReturnType<typeof uploader>,
+  { kind, projectId, max, initialIds = [] }: Options,
+) {
+  const initial: Photo[] = initialIds.map(id => ({ key: id, id }));
+  const store = createStore<Photo[]>(() => initial);
+  const running = new Map<
+    string,
+    { done: Promise<void>; stop: AbortController }
+  >();
+  const update = (change: (photos: Photo[]) => Photo[]) =>
+    store.setState(change, true);
+
+  function start({ key, id, file }: Photo) {
+    if (id || !file || running.has(key)) {
+      return;
+    }
+    const set = (change: Partial<Photo>) =>
+      update(photos =>
+        photos.map(photo =>
+          photo.key === key ? { ...photo, ...change } : photo,
+        ),
+      );
+    if (file.sizeBytes > MAX_IMAGE_BYTES) {
+      return set({ error: new Refusal('image_too_large') });
+    }
+    set({ pct: 0, error: undefined });
+    const stop = new AbortController();
+    const done = upload(
+      file,
+      { kind, projectId, clientId: key },
+      { signal: stop.signal, onProgress: pct => set({ pct }) },
+    )
+      .then(
+        stored => set({ id: stored.id }),
+        error => set({ error }),
+      )
+      .finally(() => running.delete(key));
+    running.set(key, { done, stop });
+  }
+
+  return {
+    store,
+    initial,
+    max,
+    retry: start,
+    add(files: LocalFile[]) {
+      const added = files
+        .slice(0, max - store.getState().length)
+        .map(file => ({ key: newClientId(), file }));
+      update(photos => [...photos, ...added]);
+      added.forEach(start);
+    },
+    remove({ key }: Photo) {
+      running.get(key)?.stop.abort();
+      update(photos => photos.filter(photo => photo.key !== key));
+    },
+    /** Every photo's id, in order, after trying failed ones again. Fails if any is still missing. */
+    async finish() {
+      store.getState().forEach(start);
+      while (running.size > 0) {
+        await Promise.all([...running.values()].map(({ done }) => done));
+      }
+      return store.getState().map(photo => {
+        if (!photo.id) {
+          throw photo.error;
+        }
+        return photo.id;
+      });
+    },
+  };
+}
+
+/** A form's photos. Each starts uploading as soon as it is picked. */
+export function usePhotoUploads(options: Options) {
+  const upload = useService(uploader);
+  const [{ store, initial, ...uploads }] = useState(() =>
+    createUploads(upload, options),
+  );
+  const photos = useStore(store);
+  return { ...uploads, photos, changed: photos !== initial };
+}
+export type PhotoUploads = ReturnType<typeof usePhotoUploads>;

@@ -1,0 +1,2 @@
+export { useUnreadCount } from './hooks/useNotifications';
+export { NotificationsScreen } from './screens/NotificationsScreen';

@@ -1,0 +1,33 @@
+import type { Project } from '@meokjul/domain/projects';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Meta } from '../../../components';
+import { useFormat } from '../../../i18n/format';
+
+/** The latest log's date, and what awaits the user. */
+export function CardFooter({
+  project: { latestLogDate, pendingActions },
+}: {
+  project: Project;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-border px-4 py-3">
+      <Meta
+        icon="ClipboardList"
+        text={
+          latestLogDate
+            ? t('projects.latestLog', { day: format.recentDay(latestLogDate) })
+            : t('projects.noLogs')
+        }
+      />
+      {pendingActions.length > 0 && (
+        <Badge
+          tone="warning"
+          label={t('projects.waiting', { count: pendingActions.length })}
+        />
+      )}
+    </View>
+  );
+}

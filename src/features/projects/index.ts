@@ -1,0 +1,13 @@
+import type { Screens } from '../../routes';
+import { CustomersScreen } from './screens/CustomersScreen';
+import { ProjectFormScreen } from './screens/ProjectFormScreen';
+
+export { useProject } from './hooks/useProject';
+export { HomeScreen } from './screens/HomeScreen';
+export { OverviewTab } from './screens/OverviewTab';
+export { StaffProjectsScreen } from './screens/StaffProjectsScreen';
+
+export const projectScreens: Screens = {
+  ProjectForm: ProjectFormScreen,
+  Customers: CustomersScreen,
+};

@@ -1,0 +1,76 @@
+import {
+  projectRoutes,
+  projectStatuses,
+  type Project,
+} from '@meokjul/domain/projects';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Chip,
+  ChipStrip,
+  EmptyState,
+  FloatingButton,
+  PagedList,
+  RootScreen,
+  SearchBox,
+} from '../../../components';
+import { cacheKeys, usePagedQuery } from '../../../infrastructure';
+import { useScreens } from '../../../routes';
+import { SiteRow } from '../components/SiteRow';
+
+export function StaffProjectsScreen() {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const [words, setWords] = useState('');
+  const [status, setStatus] = useState<Project['status']>();
+  const query = { q: words || undefined, status };
+  const projects = usePagedQuery(
+    cacheKeys.projectList(query),
+    projectRoutes.list,
+    { query },
+  );
+  return (
+    <RootScreen
+      title={t('tabs.Projects')}
+      subtitle={t('projects.staffSubtitle')}
+    >
+      <View className="px-6 py-1">
+        <SearchBox label={t('projects.search')} onSearch={setWords} />
+      </View>
+      <ChipStrip label={t('projects.statusLabel')}>
+        {[undefined, ...projectStatuses].map(choice => (
+          <Chip
+            key={String(choice)}
+            label={t(choice ? `projects.status.${choice}` : 'common.all')}
+            selected={choice === status}
+            onPress={() => setStatus(choice)}
+          />
+        ))}
+      </ChipStrip>
+      <PagedList
+        query={projects}
+        renderItem={({ item }) => <SiteRow project={item} />}
+        empty={
+          words || status ? (
+            <EmptyState
+              icon="SearchX"
+              title={t('projects.noMatchTitle')}
+              hint={t('projects.noMatchHint')}
+            />
+          ) : (
+            <EmptyState
+              icon="HardHat"
+              title={t('projects.staffEmptyTitle')}
+              hint={t('projects.staffEmptyHint')}
+            />
+          )
+        }
+      />
+      <FloatingButton
+        label={t('projects.create')}
+        onPress={() => screens.navigate('ProjectForm', {})}
+      />
+    </RootScreen>
+  );
+}

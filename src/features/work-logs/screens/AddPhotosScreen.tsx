@@ -1,0 +1,54 @@
+import { logRoutes, MAX_LOG_PHOTOS } from '@meokjul/domain/workLogs';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Card, FormScreen, Text, useSubmitForm } from '../../../components';
+import { useFormat } from '../../../i18n/format';
+import { useChanged, useService } from '../../../infrastructure';
+import type { ScreenProps } from '../../../routes';
+import { PhotosField, usePhotoUploads } from '../../media';
+
+export function AddPhotosScreen({ route }: ScreenProps<'AddPhotos'>) {
+  const { id, projectId, date, summary, photoIds } = route.params.log;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const api = useService('api');
+  const changed = useChanged();
+  const uploads = usePhotoUploads({
+    kind: 'site_photo',
+    projectId,
+    max: MAX_LOG_PHOTOS - photoIds.length,
+  });
+  const form = useSubmitForm({
+    schema: z.object({}),
+    initial: {},
+    async send() {
+      await api(logRoutes.addPhotos, {
+        params: { id },
+        body: { photoIds: await uploads.finish() },
+      });
+      changed({ type: 'project.changed', projectId, subject: 'logs' });
+    },
+  });
+  return (
+    <FormScreen
+      form={form}
+      unsaved={uploads.photos.length > 0}
+      blocked={
+        uploads.photos.length === 0
+          ? t(uploads.max > 0 ? 'logs.choosePhotos' : 'logs.addPhotosHint')
+          : undefined
+      }
+      title={t('logs.addPhotos')}
+      submitLabel={t('logs.addPhotosSubmit')}
+      doneMessage={t('logs.photosAdded')}
+    >
+      <Card className="gap-1 p-4">
+        <Text variant="strong">{format.fullDay(date)}</Text>
+        <Text variant="note" color="subtle" numberOfLines={2}>
+          {summary}
+        </Text>
+      </Card>
+      <PhotosField label={t('logs.photos')} uploads={uploads} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { seoulDay } from '@meokjul/domain/seoul';
+import { useTranslation } from 'react-i18next';
+import {
+  ChoiceField,
+  DateField,
+  FormScreen,
+  TextField,
+} from '../../../components';
+import type { ScreenProps } from '../../../routes';
+import { PhotosField } from '../../media';
+import { useLogForm } from '../hooks/useLogForm';
+import { useWeathers } from '../hooks/useWeathers';
+
+export function LogFormScreen({ route }: ScreenProps<'LogForm'>) {
+  const { projectId, log } = route.params;
+  const { t } = useTranslation();
+  const { form, uploads } = useLogForm(projectId, log);
+  const weathers = useWeathers(log?.weather);
+  return (
+    <FormScreen
+      form={form}
+      unsaved={uploads.changed}
+      title={t(log ? 'logs.edit' : 'logs.write')}
+      submitLabel={t(log ? 'common.save' : 'logs.post')}
+      doneMessage={t(log ? 'common.saved' : 'logs.posted')}
+    >
+      <DateField
+        name="date"
+        label={t('logs.date')}
+        latest={seoulDay(Date.now())}
+      />
+      <TextField
+        multiline
+        name="summary"
+        label={t('logs.summary')}
+        placeholder={t('logs.summaryExample')}
+      />
+      <TextField
+        name="workerCount"
+        label={t('logs.workerCount')}
+        placeholder={t('logs.workerExample')}
+        inputMode="numeric"
+      />
+      <ChoiceField
+        optional
+        name="weather"
+        label={t('logs.weather')}
+        choices={weathers}
+      />
+      <PhotosField label={t('logs.photos')} uploads={uploads} />
+    </FormScreen>
+  );
+}

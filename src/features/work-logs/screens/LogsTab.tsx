@@ -1,0 +1,41 @@
+import { logRoutes } from '@meokjul/domain/workLogs';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, FloatingButton, PagedList } from '../../../components';
+import { cacheKeys, useIsStaff, usePagedQuery } from '../../../infrastructure';
+import { useScreens, type ProjectTabProps } from '../../../routes';
+import { LogEntry } from '../components/LogEntry';
+
+export function LogsTab({ projectId }: ProjectTabProps) {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const isStaff = useIsStaff();
+  const logs = usePagedQuery(cacheKeys.logs(projectId), logRoutes.list, {
+    params: { id: projectId },
+  });
+  return (
+    <>
+      <PagedList
+        query={logs}
+        renderItem={({ item, index }) => (
+          <LogEntry
+            log={item}
+            opensDay={item.date !== logs.data?.items[index - 1]?.date}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="ClipboardList"
+            title={t('logs.emptyTitle')}
+            hint={t(isStaff ? 'logs.staffEmptyHint' : 'logs.emptyHint')}
+          />
+        }
+      />
+      {isStaff && (
+        <FloatingButton
+          label={t('logs.write')}
+          onPress={() => screens.navigate('LogForm', { projectId })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ServerFrame } from '@meokjul/domain/socket';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { cacheKeys } from './keys';
+
+/** A change, whether this phone made it or the socket reported it. */
+export type Change = ServerFrame | { type: 'notifications.read' };
+
+type StaleKeys = {
+  [Type in Change['type']]?: (
+    change: Extract<Change, { type: Type }>,
+  ) => QueryKey[];
+};
+
+const staleKeys: StaleKeys = {
+  // A project's card sums up every subject.
+  'project.changed': ({ projectId, subject }) => [
+    cacheKeys.subject(projectId, subject),
+    cacheKeys.project(projectId),
+    cacheKeys.projectLists,
+  ],
+  'notification.new': () => [cacheKeys.notifications],
+  'notifications.read': () => [cacheKeys.notifications],
+};
+
+/** Reloads what is on screen and touched by the change, and marks the rest as old. */
+export function applyChange(queryClient: QueryClient, change: Change) {
+  const keys = staleKeys[change.type]?.(change as never) ?? [];
+  return Promise.all(
+    keys.map(async queryKey => {
+      // A first load that is still under way may have been answered before the change.
+      await queryClient.cancelQueries({ queryKey });
+      await queryClient.invalidateQueries(
+        { queryKey },
+        { cancelRefetch: false },
+      );
+    }),
+  );
+}

@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useService } from '../di/container';
+import { applyChange } from './staleness';
+
+/** Keeps the signed-in user's cache in step with the server, and wipes it when they leave. */
+export function useLiveCache() {
+  const connection = useService('connection');
+  const localFiles = useService('localFiles');
+  const queryClient = useService('queryClient');
+  useEffect(() => {
+    const catchUp = () => queryClient.invalidateQueries();
+    const stopListening = connection.listen(frame =>
+      applyChange(queryClient, frame),
+    );
+    const disconnect = connection.run(catchUp);
+    const foreground = AppState.addEventListener(
+      'change',
+      state => state === 'active' && catchUp(),
+    );
+    return () => {
+      foreground.remove();
+      disconnect();
+      stopListening();
+      queryClient.clear();
+      localFiles.wipeCache();
+    };
+  }, [connection, localFiles, queryClient]);
+}

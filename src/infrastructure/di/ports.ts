@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+import type { Device } from '../device/device';
+import type { LocalFiles } from '../files/localFiles';
+import type { Network } from '../network/network';
+import type { PhotoPicker } from '../pickers/photoPicker';
+import type { SecureStore } from '../secure-store/secureStore';
+import type { Storage } from '../storage/storage';
+import type {
+  DateDialogProps,
+  GradientProps,
+  RemoteImageProps,
+} from '../views/views';
+
+/** All that the app needs from the platform under it. */
+export interface Ports {
+  serverUrl: string;
+  device: Device;
+  localFiles: LocalFiles;
+  network: Network;
+  openSocket: (url: string) => WebSocket;
+  photoPicker: PhotoPicker;
+  secureStore: SecureStore;
+  storage: Storage;
+  DateDialog: ComponentType<DateDialogProps>;
+  Gradient: ComponentType<GradientProps>;
+  RemoteImage: ComponentType<RemoteImageProps>;
+}

@@ -1,0 +1,13 @@
+export {
+  useChanged,
+  useListedItem,
+  usePagedQuery,
+  useRouteQuery,
+} from './cache/hooks';
+export { cacheKeys } from './cache/keys';
+export { useService, type Resolve } from './di/container';
+export type { LocalFile } from './files/localFiles';
+export { isRefusal, Unreachable } from './http/send';
+export { useIsStaff, useUser } from './session/useUser';
+// Hermes has no crypto, and a clientId only has to be unique for its own user.
+export { nanoid as newClientId } from 'nanoid/non-secure';

@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { StatusBar, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Logo } from '../components';
+import { signedOutScreens } from '../features/account';
+import { languageSetting } from '../i18n/language';
+import { useService } from '../infrastructure';
+import { UserContext } from '../infrastructure/session/useUser';
+import { useIsDark } from '../theme';
+import { ScreenStack } from './ScreenStack';
+import { SignedIn } from './SignedIn';
+
+/** What the app shows first, in order: its saved state is read, then sign-in, then the role's own tabs. */
+export function Launch() {
+  const session = useService('session');
+  const language = useService(languageSetting);
+  const restored = useStore(session.store, state => state.restored);
+  const user = useStore(session.store, state => state.signIn?.user);
+  useEffect(() => {
+    language.restore().finally(session.restore);
+  }, [language, session]);
+
+  return (
+    <View className="flex-1 bg-background">
+      <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
+      {!restored ? (
+        <View className="flex-1 items-center justify-center">
+          <Logo size={96} />
+        </View>
+      ) : user ? (
+        <UserContext value={user}>
+          <SignedIn key={`${user.id} ${user.role}`} />
+        </UserContext>
+      ) : (
+        <ScreenStack screens={signedOutScreens} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { CountBadge, Icon, Text, type IconName } from '../components';
+import { MyPageScreen } from '../features/account';
+import { NotificationsScreen, useUnreadCount } from '../features/notifications';
+import { HomeScreen, StaffProjectsScreen } from '../features/projects';
+import { useIsStaff } from '../infrastructure';
+import type { MainTabName } from '../routes';
+
+const Tabs = createBottomTabNavigator();
+
+const tabs: Record<MainTabName, { icon: IconName; screen: ComponentType }> = {
+  Home: { icon: 'House', screen: HomeScreen },
+  Projects: { icon: 'HardHat', screen: StaffProjectsScreen },
+  Notifications: { icon: 'Bell', screen: NotificationsScreen },
+  MyPage: { icon: 'User', screen: MyPageScreen },
+};
+
+const customerTabs: MainTabName[] = ['Home', 'Notifications', 'MyPage'];
+const staffTabs: MainTabName[] = ['Projects', 'Notifications', 'MyPage'];
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const counts: Partial<Record<MainTabName, number>> = {
+    Notifications: useUnreadCount(),
+  };
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-card px-1"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {(state.routeNames as MainTabName[]).map((name, place) => {
+        const color = place === state.index ? 'primary' : 'subtle';
+        const [tab, count] = [t(`tabs.${name}`), counts[name]];
+        return (
+          <Pressable
+            key={name}
+            role="tab"
+            aria-selected={place === state.index}
+            aria-label={count ? t('tabs.withCount', { tab, count }) : tab}
+            onPress={() => navigation.navigate(name)}
+            className="min-h-14 flex-1 items-center justify-center gap-1 py-2 active:opacity-60"
+          >
+            <Icon name={tabs[name].icon} size={24} color={color} />
+            <Text
+              variant="tab"
+              color={color}
+              numberOfLines={1}
+              allowFontScaling={false}
+            >
+              {tab}
+            </Text>
+            <CountBadge
+              count={count}
+              className="absolute left-1/2 top-1 ml-1"
+            />
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export const MainTabs = () => (
+  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    {(useIsStaff() ? staffTabs : customerTabs).map(name => (
+      <Tabs.Screen key={name} name={name} component={tabs[name].screen} />
+    ))}
+  </Tabs.Navigator>
+);

@@ -1,0 +1,84 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useCallback, useEffect, useRef, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Chip, Loaded, PushedScreen } from '../components';
+import { OverviewTab, useProject } from '../features/projects';
+import { LogsTab } from '../features/work-logs';
+import type { ProjectTabName, ProjectTabProps, ScreenProps } from '../routes';
+
+const Tabs = createBottomTabNavigator();
+
+const tabs: Record<ProjectTabName, ComponentType<ProjectTabProps>> = {
+  Overview: OverviewTab,
+  Logs: LogsTab,
+};
+
+function TabStrip({ state, navigation }: BottomTabBarProps & ProjectTabProps) {
+  const { t } = useTranslation();
+  const strip = useRef<ScrollView>(null);
+  const inSecondHalf = state.index >= state.routes.length / 2;
+  const showSelected = useCallback(
+    () =>
+      inSecondHalf
+        ? strip.current?.scrollToEnd()
+        : strip.current?.scrollTo({ x: 0 }),
+    [inSecondHalf],
+  );
+  useEffect(showSelected, [showSelected]);
+  return (
+    <View className="pt-2">
+      <ScrollView
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={showSelected}
+      >
+        <View role="tablist" className="flex-row gap-1.5 px-6">
+          {(state.routeNames as ProjectTabName[]).map((name, place) => (
+            <Chip
+              key={name}
+              role="tab"
+              label={t(`tabs.${name}`)}
+              selected={place === state.index}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+export function ProjectTabs({ route }: ScreenProps<'Project'>) {
+  const { projectId } = route.params;
+  const { t } = useTranslation();
+  const project = useProject(projectId);
+  const renderStrip = useCallback(
+    (props: BottomTabBarProps) => <TabStrip {...props} projectId={projectId} />,
+    [projectId],
+  );
+  return (
+    <PushedScreen title={project.data?.name ?? t('projects.title')}>
+      <Loaded query={project}>
+        {() => (
+          <Tabs.Navigator
+            key={projectId}
+            backBehavior="none"
+            tabBar={renderStrip}
+            screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+          >
+            {Object.entries(tabs).map(([name, Tab]) => (
+              <Tabs.Screen key={name} name={name}>
+                {() => <Tab projectId={projectId} />}
+              </Tabs.Screen>
+            ))}
+          </Tabs.Navigator>
+        )}
+      </Loaded>
+    </PushedScreen>
+  );
+}
