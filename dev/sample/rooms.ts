@@ -1,0 +1,326 @@
+import sharp from 'sharp';
+import { penAt, seeded, type Pen } from './perspective';
+
+const [LEFT, RIGHT, HEIGHT, DEPTH] = [-2.1, 2.1, 2.4, 3];
+
+type Random = () => number;
+
+const steps = (from: number, to: number, step: number) =>
+  Array.from(
+    { length: Math.ceil((to - from) / step - 1e-6) },
+    (_, n) => from + n * step,
+  );
+const pick = (random: Random, choices: string[]) =>
+  choices[Math.floor(random() * choices.length)];
+
+function shell(pen: Pen, wall: string, floor: string, ceiling = wall) {
+  pen.upright(wall, LEFT - 9, RIGHT + 9, -9, 9);
+  pen.side('#00000016', LEFT, 0, HEIGHT, 0, DEPTH);
+  pen.side('#0000000c', RIGHT, 0, HEIGHT, 0, DEPTH);
+  pen.level(floor, LEFT, RIGHT, 0, DEPTH);
+  pen.level(ceiling, LEFT, RIGHT, 0, DEPTH, HEIGHT);
+  pen.level('#ffffff22', LEFT, RIGHT, 0, DEPTH, HEIGHT);
+}
+
+function cityWindow(
+  pen: Pen,
+  random: Random,
+  from = -1.3,
+  to = 1.3,
+  sill = 0.6,
+) {
+  pen.upright('#fbfbfa', from - 0.07, to + 0.07, sill - 0.07, 2.17);
+  pen.upright('#c9e2f5', from, to, sill, 2.1);
+  for (const x of steps(from, to - 0.3, 0.36)) {
+    pen.upright(
+      pick(random, ['#aec6da', '#b9cfe0', '#9fb9cf']),
+      x,
+      x + 0.3,
+      sill,
+      sill + (2.1 - sill) * (0.2 + random() * 0.45),
+    );
+  }
+  pen.upright(
+    '#fbfbfa',
+    (from + to) / 2 - 0.03,
+    (from + to) / 2 + 0.03,
+    sill,
+    2.1,
+  );
+  pen.face(
+    '#ffffff2a',
+    [from, 0, 0.3],
+    [to, 0, 0.3],
+    [to + 0.5, 0, 1.7],
+    [from + 0.5, 0, 1.7],
+  );
+}
+
+function oakFloor(pen: Pen, random: Random, wall = '#f2eee7') {
+  shell(pen, wall, '#a98457', '#f8f6f2');
+  for (const x of steps(LEFT, RIGHT, 0.15)) {
+    const joint = 0.4 + random() * 1.6;
+    for (const [near, far] of [
+      [0, joint],
+      [joint + 0.01, DEPTH],
+    ]) {
+      pen.level(
+        pick(random, ['#d2ad7c', '#c9a270', '#d8b688', '#cfa977']),
+        x,
+        x + 0.146,
+        near,
+        far,
+      );
+    }
+  }
+  for (const x of [-1.3, -0.05, 1.2]) {
+    pen.level('#ffedb8', x, x + 0.12, 0.9, 1.02, HEIGHT);
+  }
+}
+
+function concrete(pen: Pen, random: Random) {
+  shell(pen, '#b8b5ae', '#97938c', '#a5a29c');
+  for (const x of steps(LEFT, RIGHT - 0.6, 0.25)) {
+    const y = random() * 1.8;
+    pen.upright(
+      pick(random, ['#ffffff14', '#0000000d']),
+      x,
+      x + 0.6,
+      y,
+      y + 0.2 + random() * 0.4,
+    );
+  }
+  cityWindow(pen, random);
+}
+
+function ladder(pen: Pen, x: number) {
+  for (const z of [0.6, 1.3]) {
+    pen.line(
+      '#dfe3e6',
+      9,
+      [x, 0, z],
+      [x + 0.06, 1.4, 0.95],
+      [x + 0.4, 1.4, 0.95],
+      [x + 0.46, 0, z],
+    );
+  }
+  steps(0.3, 1.3, 0.28).forEach(y =>
+    pen.line(
+      '#c4cace',
+      8,
+      [x + 0.03, y, 1.3 - y / 4],
+      [x + 0.43, y, 1.3 - y / 4],
+    ),
+  );
+}
+
+function plant(pen: Pen, random: Random, x: number, z: number) {
+  for (const lean of steps(-0.35, 0.36, 0.1)) {
+    const top = 0.9 + random() * 0.5;
+    pen.face(
+      pick(random, ['#55795a', '#6a8f68']),
+      [x, 0.3, z],
+      [x + lean - 0.07, top - 0.25, z],
+      [x + lean, top, z],
+      [x + lean + 0.07, top - 0.25, z],
+    );
+  }
+  pen.box('#d9d2c5', [x - 0.15, 0, z - 0.15], [0.3, 0.38, 0.3]);
+}
+
+const scenes = {
+  covered(pen, random) {
+    shell(pen, '#e4dbc6', '#7fa8cf', '#ece6d8');
+    cityWindow(pen, random);
+    steps(LEFT + 0.7, RIGHT, 0.9).forEach(x =>
+      pen.level('#e8c84a', x, x + 0.05, 0, DEPTH),
+    );
+    pen.box('#c39a66', [0.9, 0, 0.6], [0.6, 0.45, 0.5]);
+  },
+  stripped(pen, random) {
+    concrete(pen, random);
+    steps(-1.9, -0.7, 0.42).forEach(x =>
+      pen.box('#ded3b4', [x, 0, 0.2], [0.38, 0.5 + random() * 0.15, 0.35]),
+    );
+    for (const z of steps(0.6, 1.8, 0.04)) {
+      pen.box(
+        pick(random, ['#aaa69e', '#c4beb2', '#a97c62']),
+        [random() * 2.4 - 0.7, 0, z],
+        [0.06 + random() * 0.2, 0.02 + random() * 0.08, 0.1],
+      );
+    }
+  },
+  plumbing(pen, random) {
+    shell(pen, '#b4b2ad', '#4f8a7c');
+    pen.upright('#5c9889', LEFT, RIGHT, 0, 1.2);
+    [LEFT, RIGHT].forEach(x => pen.side('#528a7c', x, 0, 1.2, 0, DEPTH));
+    for (const x of [-1.1, 0.2 + random()]) {
+      pen.line('#c8503f', 9, [LEFT, 2.1, 0], [x, 2.1, 0], [x, 0.7, 0]);
+      pen.line(
+        '#3f73b8',
+        9,
+        [LEFT, 2, 0],
+        [x + 0.18, 2, 0],
+        [x + 0.18, 0.7, 0],
+      );
+      pen.box('#d5d7d8', [x, 0, 0.25], [0.14, 0.22, 0.14]);
+    }
+  },
+  wiring(pen, random) {
+    concrete(pen, random);
+    for (const x of [-1.85, -1.6, 1.7]) {
+      const y = 0.35 + random() * 0.8;
+      pen.line(
+        pick(random, ['#d8742f', '#30343a']),
+        6,
+        [x * 0.3, HEIGHT, 1.8],
+        [x, HEIGHT, 0],
+        [x, y, 0],
+      );
+      pen.box('#e9e9e6', [x - 0.07, y - 0.1, 0], [0.14, 0.12, 0.03]);
+    }
+    ladder(pen, random() - 0.6);
+  },
+  framing(pen, random) {
+    concrete(pen, random);
+    for (const z of steps(0.05, DEPTH, 0.4)) {
+      pen.line(
+        '#ddb87f',
+        9 + z * 5,
+        [LEFT, 0, z],
+        [LEFT, HEIGHT, z],
+        [RIGHT, HEIGHT, z],
+        [RIGHT, 0, z],
+      );
+    }
+    steps(LEFT + 0.45, RIGHT, 0.45).forEach(x =>
+      pen.level('#d0a86c', x, x + 0.05, 0, DEPTH, HEIGHT),
+    );
+    steps(0, 0.2, 0.05).forEach(y =>
+      pen.box('#e2c28e', [-1.5 + random() * 0.08, y, 0.7], [1.5, 0.04, 0.8]),
+    );
+    ladder(pen, 0.5 + random() * 0.6);
+  },
+  tiling(pen, random) {
+    shell(pen, '#c9c6bf', '#b9b5ad', '#eeeeea');
+    for (const x of steps(LEFT, RIGHT, 0.3)) {
+      steps(0, x < 0.6 ? HEIGHT : 0.6 + random(), 0.6).forEach(y =>
+        pen.upright(
+          pick(random, ['#a9c0b8', '#b2c8c0', '#a1b9b1']),
+          x,
+          x + 0.29,
+          y,
+          y + 0.59,
+        ),
+      );
+      steps(0, DEPTH, 0.3).forEach(z =>
+        pen.level(
+          pick(random, ['#e3dfd6', '#dcd8ce']),
+          x,
+          x + 0.29,
+          z,
+          z + 0.29,
+        ),
+      );
+    }
+    pen.upright('#e3eef3', -1.3, -0.3, 1.15, 1.95);
+    pen.box('#b58c5e', [-1.3, 0.35, 0], [1, 0.42, 0.45]);
+    pen.box('#fafafa', [-1.1, 0.77, 0.05], [0.6, 0.12, 0.38]);
+    pen.box('#c39a66', [0.9, 0, 0.7], [0.6, 0.25, 0.35]);
+  },
+  painting(pen, random) {
+    shell(pen, '#efebe3', '#cbb897', '#f6f4ef');
+    pen.upright(
+      pick(random, ['#b7c4b1', '#d8c3b0']),
+      LEFT,
+      -0.6 + random() * 0.6,
+      0,
+      HEIGHT,
+    );
+    cityWindow(pen, random, 0.3, 1.7, 0.9);
+    ladder(pen, -1.2 + random() * 0.5);
+    [0.3, 0.68].forEach(x =>
+      pen.box('#e8ebee', [x, 0, 0.9 + x / 2], [0.26, 0.32, 0.26]),
+    );
+  },
+  floored(pen, random) {
+    oakFloor(pen, random);
+    cityWindow(pen, random, -1.5, 1.5, 0.2);
+  },
+  kitchen(pen, random) {
+    const doors = pick(random, ['#7f9585', '#51647a', '#c9bda9']);
+    oakFloor(pen, random);
+    pen.upright('#e2ded5', -1.3, RIGHT, 0.85, 1.55);
+    pen.box('#d5d9dc', [LEFT, 0, 0], [0.78, 2.25, 0.6]);
+    pen.box(doors, [-1.3, 0, 0], [3.4, 0.85, 0.6]);
+    pen.box('#faf8f4', [-1.3, 0.85, 0], [3.4, 0.04, 0.63]);
+    pen.box('#fbfaf7', [-1.3, 1.55, 0], [3.4, 0.7, 0.33]);
+    for (const x of steps(-0.73, RIGHT - 0.1, 0.57)) {
+      pen.line('#00000030', 2, [x, 0.04, 0.6], [x, 0.84, 0.6]);
+      pen.line('#00000020', 2, [x, 1.55, 0.33], [x, 2.25, 0.33]);
+    }
+    pen.level('#22262b', -0.9, -0.3, 0.1, 0.52, 0.89);
+    pen.line(
+      '#70767c',
+      7,
+      [1.1, 0.89, 0.15],
+      [1.1, 1.24, 0.15],
+      [0.95, 1.24, 0.3],
+      [0.95, 1.16, 0.3],
+    );
+    pen.box('#b68d5d', [-0.5, 0, 1.2], [1.5, 0.72, 0.45]);
+    pen.box('#faf8f4', [-0.55, 0.72, 1.15], [1.6, 0.04, 0.58]);
+    for (const x of [-0.1, 0.6]) {
+      pen.line('#33373c', 3, [x, HEIGHT, 1.4], [x, 1.9, 1.4]);
+      pen.face(
+        '#c9a25a',
+        [x - 0.03, 1.92, 1.4],
+        [x + 0.03, 1.92, 1.4],
+        [x + 0.13, 1.76, 1.4],
+        [x - 0.13, 1.76, 1.4],
+      );
+    }
+  },
+  living(pen, random) {
+    const fabric = pick(random, ['#9aa9b5', '#c4a58a', '#8c9c86', '#d9d2c4']);
+    oakFloor(pen, random, pick(random, ['#f2eee7', '#e6e9e4', '#efe5da']));
+    cityWindow(pen, random, -1.4, 1.4, 0.25);
+    [-1.8, 1.3]
+      .flatMap(x => steps(x, x + 0.5, 0.0625))
+      .forEach((x, fold) =>
+        pen.upright(
+          fold % 2 ? '#e7dfd0' : '#f3ede1',
+          x,
+          x + 0.065,
+          0.03,
+          2.35,
+          0.1,
+        ),
+      );
+    pen.side('#fdfcf9', LEFT, 1.2, 1.95, 0.8, 1.5);
+    pen.side('#c98e68', LEFT, 1.32, 1.83, 0.92, 1.38);
+    pen.level('#ebe5d8', -1.2, 0.9, 0.6, 2);
+    plant(pen, random, 1.55, 0.45);
+    pen.box('#a87f52', [1.7, 0, 0.8], [0.4, 0.42, 1.3]);
+    pen.side('#23272d', RIGHT - 0.04, 0.75, 1.45, 0.9, 2);
+    pen.box(fabric, [LEFT, 0, 0.5], [0.28, 0.85, 1.5]);
+    [0.5, 1.26].forEach(z =>
+      pen.box(fabric, [LEFT + 0.28, 0, z], [0.65, 0.44, 0.74]),
+    );
+    pen.box('#b68d5d', [-0.55, 0, 1], [0.7, 0.32, 0.6]);
+  },
+} satisfies Record<string, (pen: Pen, random: Random) => void>;
+
+export type Scene = keyof typeof scenes;
+
+/** A JPEG of a room at one stage of its refit. The seed moves the camera and picks the colours. */
+export function drawRoom(scene: Scene, seed: number) {
+  const random = seeded(seed);
+  const pen = penAt([
+    random() * 1.8 - 0.9,
+    1.3 + random() * 0.2,
+    3.4 + random() * 0.8,
+  ]);
+  scenes[scene](pen, random);
+  return sharp(Buffer.from(pen.svg())).jpeg({ quality: 85 }).toBuffer();
+}
