@@ -1,0 +1,56 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { until } from './until';
+
+const root = fileURLToPath(new URL('../..', import.meta.url));
+
+/** Runs one of the project's entry points as its own process, with only these settings. */
+export function runEntry(
+  entry: string,
+  environment: Record<string, string>,
+  args: string[] = [],
+) {
+  const child = spawn(process.execPath, ['--import', 'tsx', entry, ...args], {
+    cwd: root,
+    env: { PATH: process.env.PATH, ...environment },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', text => (output += text));
+  }
+  const ended = once(child, 'close').then(([code]) => ({ code, output }));
+  return { child, ended, output: () => output };
+}
+
+export const runAdmin = (
+  environment: Record<string, string>,
+  ...args: string[]
+) =>
+  runEntry(
+    'server/src/admin.ts',
+    { DATABASE_URL: environment.DATABASE_URL },
+    args,
+  ).ended;
+
+/** The release server, once it listens. */
+export async function spawnServer(environment: Record<string, string>) {
+  const server = runEntry('server/src/main.ts', {
+    ...environment,
+    LOG_LEVEL: 'info',
+  });
+  const [, url] = await until(() => {
+    if (server.child.exitCode !== null) {
+      throw new Error(server.output());
+    }
+    return /"url":"(.+?)"/.exec(server.output());
+  }, 'the server to listen');
+  return {
+    ...server,
+    url,
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      server.child.kill(signal);
+      return server.ended;
+    },
+  };
+}

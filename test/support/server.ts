@@ -1,0 +1,155 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Role } from '@meokjul/domain/accounts';
+import { projectRoutes } from '@meokjul/domain/projects';
+import { sql } from 'drizzle-orm';
+import { movableClock } from '../../dev/server/clock';
+import { createClient } from '../../dev/server/client';
+import {
+  createDatabase,
+  dropDatabase,
+  urlOfDatabase,
+} from '../../dev/server/databases';
+import { addPerson, type NewPerson } from '../../dev/server/people';
+import { openPostbox } from '../../dev/server/postbox';
+import { releaseAdapters } from '../../server/src/adapters';
+import {
+  readSettings,
+  serverSettings,
+} from '../../server/src/infrastructure/settings';
+import { startServer } from '../../server/src/server';
+import { until } from './until';
+
+const unique = () => randomBytes(6).toString('hex');
+
+export const newEmail = () => `${unique()}@example.com`;
+export const newPhone = () =>
+  `+8210${String(randomBytes(4).readUInt32BE() % 1e8).padStart(8, '0')}`;
+
+/** An empty database, media folder and postbox, and the settings that name them. */
+export async function openGround() {
+  const database = `meokjul_test_${unique()}`;
+  const [postbox, mediaFolder] = await Promise.all([
+    openPostbox(),
+    mkdtemp(join(tmpdir(), 'meokjul-')),
+    createDatabase(database),
+  ]);
+
+  /** Takes the oldest letter to an address out of the postbox, waiting for it if need be. */
+  const letterTo = (address: string) =>
+    until(() => {
+      const place = postbox.letters.findIndex(letter => letter.to === address);
+      return place >= 0 && postbox.letters.splice(place, 1)[0];
+    }, `a letter to ${address}`);
+
+  return {
+    database,
+    environment: {
+      ...postbox.settings,
+      DATABASE_URL: urlOfDatabase(database),
+      APP_SECRET: randomBytes(32).toString('hex'),
+      MEDIA_DIR: mediaFolder,
+      PORT: '0',
+      LOG_LEVEL: 'error',
+    },
+    letters: postbox.letters,
+    letterTo,
+    codeSentTo: async (address: string) =>
+      (await letterTo(address)).text.match(/\d{6}/)[0],
+    storedFiles: async () =>
+      (await readdir(mediaFolder, { recursive: true, withFileTypes: true }))
+        .filter(entry => entry.isFile())
+        .map(entry => join(entry.parentPath, entry.name))
+        .sort(),
+    async clear() {
+      postbox.close();
+      await Promise.all([
+        dropDatabase(database),
+        rm(mediaFolder, { recursive: true }),
+      ]);
+    },
+  };
+}
+
+/** The real server in this process, on ground of its own, with a clock that tests can move. */
+export async function startTestServer({
+  environment = {},
+  adapters = {},
+} = {}) {
+  const ground = await openGround();
+  const clock = movableClock();
+  const settings = readSettings(serverSettings, {
+    ...ground.environment,
+    ...environment,
+  });
+  const server = await startServer(settings, {
+    ...(await releaseAdapters(settings)),
+    clock,
+    ...adapters,
+  });
+
+  const names = { customer: '김고객', staff: '박소장', admin: '강대표' };
+  const person = (role: Role = 'customer', facts: Partial<NewPerson> = {}) =>
+    addPerson(server, {
+      role,
+      displayName: names[role],
+      email: newEmail(),
+      ...facts,
+    });
+
+  return {
+    ...server,
+    ...ground,
+    clock,
+    nobody: createClient(() => server.url),
+    holding: (token: string) =>
+      createClient(
+        () => server.url,
+        async () => token,
+      ),
+    person,
+
+    /** A new project with its own customer and its own member of staff. */
+    async site(facts = {}) {
+      const [customer, staff] = await Promise.all([person(), person('staff')]);
+      const project = await staff.call(projectRoutes.create, {
+        body: {
+          name: '망원동 아파트',
+          siteLabel: '서울 마포구 망원동',
+          areaM2: 84,
+          startDate: '2026-03-02',
+          endDate: '2026-04-10',
+          customerIds: [customer.id],
+          staffIds: [staff.id],
+          managerId: staff.id,
+          ...facts,
+        },
+      });
+      return { customer, staff, project, params: { id: project.id } };
+    },
+
+    /** Runs a job now, as its schedule would. */
+    runJob: (name: string, payload?: unknown) =>
+      server.jobs.find(job => job.name === name).run(server.context, payload),
+
+    /** Waits until the worker has finished every job that is due. */
+    jobsDone: () =>
+      until(
+        async () =>
+          (
+            await server.context.db.execute(
+              sql`select from graphile_worker.jobs where run_at <= now()`,
+            )
+          ).rowCount === 0,
+        'the jobs to finish',
+      ),
+
+    async stop() {
+      await server.stop();
+      await ground.clear();
+    },
+  };
+}
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -1,0 +1,19 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const PATIENCE_MS = 45_000;
+
+/** Polls until `check` gives something truthy, and gives that. */
+export async function until<Value>(
+  check: () => Value | Promise<Value>,
+  what: string,
+) {
+  const deadline = Date.now() + PATIENCE_MS;
+  while (Date.now() < deadline) {
+    const value = await check();
+    if (value) {
+      return value;
+    }
+    await sleep(15);
+  }
+  throw new Error(`Gave up waiting for ${what}`);
+}

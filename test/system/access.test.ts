@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { test } from 'node:test';
+import { serverForFile } from '../support';
+import { OK, type AccessRow } from '../support/access';
+
+const server = await serverForFile();
+const admin = await server.person('admin');
+
+// Each slice keeps its rows of the table in test/access.ts.
+const slices = new URL('../../server/src/features/', import.meta.url);
+const files = readdirSync(slices, { recursive: true }).filter(file =>
+  file.endsWith('test/access.ts'),
+);
+const table: AccessRow[] = (
+  await Promise.all(files.map(file => import(new URL(file, slices).href)))
+).flatMap(({ rows }) => rows);
+
+const nameOf = ({ method, path }) => `${method} ${path}`;
+
+test('the table holds every route that the server serves', () => {
+  assert.deepEqual(
+    table.map(([route]) => nameOf(route)).sort(),
+    server.routes.map(nameOf).sort(),
+  );
+});
+
+for (const [route, expected, prepare] of table) {
+  test(`${nameOf(route)} as nobody, a stranger, the customer, staff and an admin`, async () => {
+    const statuses = [];
+    for (const place of expected.keys()) {
+      const [site, stranger] = await Promise.all([
+        server.site(),
+        server.person(),
+      ]);
+      const caller =
+        [stranger, stranger, site.customer, site.staff][place] ??
+        (await server.person('admin'));
+      const args = await prepare?.({
+        ...site,
+        server,
+        admin,
+        stranger,
+        caller,
+      });
+      statuses.push(
+        (await (place === 0 ? server.nobody : caller).request(route, args))
+          .status,
+      );
+    }
+    assert.deepEqual(
+      statuses,
+      expected.map(status => (status === OK ? (route.status ?? 200) : status)),
+    );
+  });
+}
