@@ -3,6 +3,7 @@ import { SERVER_URL } from '@env';
 import { AppRegistry } from 'react-native';
 import { createApp } from './App';
 import { name } from './app.json';
+import { createPhoneAlerts } from './src/infrastructure/alerts/phoneAlerts';
 import { phoneDevice } from './src/infrastructure/device/phoneDevice';
 import { phoneLocalFiles } from './src/infrastructure/files/phoneLocalFiles';
 import { createPhoneNetwork } from './src/infrastructure/network/phoneNetwork';
@@ -13,8 +14,12 @@ import { PhoneDateDialog } from './src/infrastructure/views/PhoneDateDialog';
 import { PhoneGradient } from './src/infrastructure/views/PhoneGradient';
 import { PhoneRemoteImage } from './src/infrastructure/views/PhoneRemoteImage';
 
+// Made at once: Android can deliver a tap on a notification before any screen exists.
+const alerts = createPhoneAlerts();
+
 const App = createApp({
   serverUrl: () => SERVER_URL,
+  alerts: () => alerts,
   device: () => phoneDevice,
   localFiles: () => phoneLocalFiles,
   network: () => createPhoneNetwork(SERVER_URL),

@@ -8,9 +8,11 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-export type MainTabName = 'Home' | 'Projects' | 'Notifications' | 'MyPage';
+export type MainTabName =
+  'Home' | 'Projects' | 'Inbox' | 'Portfolio' | 'Notifications' | 'MyPage';
 
-export type ProjectTabName = 'Overview' | 'Logs';
+export type ProjectTabName =
+  'Overview' | 'Logs' | 'Drawings' | 'Schedule' | 'Documents' | 'Chat';
 
 /** Every screen of the root stack, with its parameters. Slices open each other's screens by these names. */
 export type ScreenParams = {
@@ -20,12 +22,43 @@ export type ScreenParams = {
   Legal: { page: LegalPage };
   Main: { screen: MainTabName } | undefined;
   Project: { projectId: string; screen?: ProjectTabName };
-  ProjectForm: { project?: Project };
+  ProjectForm: { project?: Project; requestId?: string };
   Customers: { projectId: string };
   Log: { projectId: string; logId: string };
   LogForm: { projectId: string; log?: WorkLog };
   AddPhotos: { log: WorkLog };
   PhotoViewer: { photoIds: string[]; index: number };
+  FileViewer: { fileId: string; title: string; fileName: string; mime: string };
+  DrawingForm: {
+    projectId: string;
+    kind?: 'floor_plan' | 'rendering';
+    title?: string;
+  };
+  StageForm: { projectId: string; stageId?: string };
+  StageOrder: { projectId: string };
+  ScheduleTemplate: { projectId: string };
+  PortfolioItem: { itemId: string };
+  PortfolioForm: { itemId?: string };
+  RequestForm: { portfolioItemId?: string };
+  RequestSent: { requestId: string };
+  MyRequests: undefined;
+  Request: { requestId: string };
+  RequestAnswer: { requestId: string };
+  Contract: { projectId: string; contractId: string };
+  /** With `contractId`, the form starts from that version: a draft, a correction or an accepted rewrite. */
+  ContractForm: { projectId: string; contractId?: string };
+  Signing: { projectId: string; contractId: string };
+  IdReview: { projectId: string; contractId: string };
+  ExtraQuote: { projectId: string; quoteId: string };
+  ExtraQuoteForm: { projectId: string };
+  QuoteApproval: { projectId: string; quoteId: string };
+  Profile: undefined;
+  Address: { kind: 'email' | 'phone' };
+  Password: undefined;
+  DeleteAccount: undefined;
+  Firm: undefined;
+  FirmForm: undefined;
+  VersionPolicyForm: undefined;
 };
 
 export type ScreenProps<Name extends keyof ScreenParams> =

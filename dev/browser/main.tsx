@@ -2,6 +2,7 @@ import '../../src/theme/global.css';
 import './phone.css';
 import { createRoot } from 'react-dom/client';
 import { createApp } from '../../App';
+import { browserAlerts } from './alerts';
 import { browserDevice, browserNetwork } from './device';
 import { browserLocalFiles } from './localFiles';
 import { browserPhotoPicker } from './photoPicker';
@@ -14,6 +15,7 @@ import {
 
 const App = createApp({
   serverUrl: () => `${location.origin}/api`,
+  alerts: () => browserAlerts,
   device: () => browserDevice,
   localFiles: () => browserLocalFiles,
   network: () => browserNetwork,

@@ -3,6 +3,12 @@ import { addDays, seoulDay } from '@meokjul/domain/seoul';
 import type { RunningServer } from '../../server/src/server';
 import type { movableClock } from '../server/clock';
 import { addCast, type Cast } from './cast';
+import { addChat } from './chat';
+import { addContracts } from './contracts';
+import { addDrawings } from './drawings';
+import { addExtraQuotes } from './extraQuotes';
+import { addPortfolio } from './portfolio';
+import { addRequests } from './requests';
 import { addSites, type SiteName } from './sites';
 
 /** What each part of the sample firm is made with. */
@@ -27,6 +33,17 @@ export async function fillSampleFirm(
   }
   at(120);
   const cast = await addCast(server);
-  await addSites({ cast, at });
+  const sites = await addSites({ cast, at });
+  for (const add of [
+    addDrawings,
+    addPortfolio,
+    addRequests,
+    addContracts,
+    addExtraQuotes,
+    addChat,
+  ]) {
+    at(0);
+    await add({ server, cast, sites, at });
+  }
   clock.reset();
 }

@@ -24,6 +24,9 @@ export const hasAccess = (person: { role: Role }, access: Access) =>
     ? person.role === 'admin'
     : access !== 'staff' || isStaff(person);
 
+/** The display name of every deleted account. The app shows it in its own language. */
+export const DELETED_USER = 'deleted user';
+
 export const CODE_MINUTES = 5;
 const PASSWORD_MIN = 8;
 

@@ -1,11 +1,32 @@
+import * as accounts from './codes/accounts';
+import * as chat from './codes/chat';
+import * as contracts from './codes/contracts';
 import * as core from './codes/core';
+import * as drawings from './codes/drawings';
+import * as quotes from './codes/quotes';
+import * as requests from './codes/requests';
 
 /** Every error code, with the HTTP status that carries it. */
-export const errorStatus = { ...core.errors } as const;
+export const errorStatus = {
+  ...accounts.errors,
+  ...chat.errors,
+  ...contracts.errors,
+  ...core.errors,
+  ...drawings.errors,
+  ...quotes.errors,
+  ...requests.errors,
+} as const;
 export type ErrorCode = keyof typeof errorStatus;
 
 /** What can be wrong with one field of a request. */
-export type FieldCode = core.FieldCodes;
+export type FieldCode =
+  | accounts.FieldCodes
+  | chat.FieldCodes
+  | contracts.FieldCodes
+  | core.FieldCodes
+  | drawings.FieldCodes
+  | quotes.FieldCodes
+  | requests.FieldCodes;
 
 export type FieldErrors = Record<string, FieldCode>;
 

@@ -6,6 +6,22 @@ import { done, pageOf, pageQuery, route } from './route';
 export const notificationTypeOf = {
   log_posted: 'log',
   log_photos_added: 'log',
+  drawing_added: 'drawing',
+  chat_message: 'chat',
+  contract_issued: 'contract',
+  contract_signed: 'contract',
+  contract_signer_left: 'contract',
+  id_review_needed: 'contract',
+  id_review_passed: 'contract',
+  id_review_rejected: 'contract',
+  rewrite_requested: 'rewrite',
+  rewrite_declined: 'rewrite',
+  quote_issued: 'quote',
+  quote_approved: 'quote',
+  quote_rejected: 'quote',
+  quote_withdrawn: 'quote',
+  request_received: 'request',
+  request_answered: 'request',
 } as const;
 export type NotificationEvent = keyof typeof notificationTypeOf;
 

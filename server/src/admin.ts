@@ -1,4 +1,5 @@
 import { accountCommands } from './features/accounts';
+import { appUpdateCommands } from './features/app-update';
 import { systemClock } from './infrastructure/clock';
 import type { Command } from './infrastructure/command';
 import { connect } from './infrastructure/database/connect';
@@ -10,7 +11,7 @@ import {
   readSettings,
 } from './infrastructure/settings';
 
-const commands: Command[] = [...accountCommands];
+const commands: Command[] = [...accountCommands, ...appUpdateCommands];
 
 const help = [
   'Usage: npm run admin -- COMMAND',

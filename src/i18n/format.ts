@@ -1,3 +1,4 @@
+import { DELETED_USER } from '@meokjul/domain/accounts';
 import { toPyeong } from '@meokjul/domain/area';
 import { Refusal } from '@meokjul/domain/errors';
 import { readFieldIssue } from '@meokjul/domain/fields';
@@ -50,6 +51,8 @@ function formatsFor(t: TFunction) {
     },
     moment: (instant: string): string =>
       `${format.recentDay(seoulDay(instant))} ${format.time(instant)}`,
+    person: (name: string) =>
+      name === DELETED_USER ? t('common.deletedUser') : name,
     m2: (m2: number) => `${withCommas(m2)}㎡`,
     area: (m2: number): string =>
       t('format.area', { m2: format.m2(m2), pyeong: withCommas(toPyeong(m2)) }),

@@ -2,7 +2,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { sideOf, type InOneLanguage } from './pairs';
-import { texts } from './texts';
+import * as texts from './texts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

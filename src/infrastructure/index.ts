@@ -8,6 +8,7 @@ export { cacheKeys } from './cache/keys';
 export { useService, type Resolve } from './di/container';
 export type { LocalFile } from './files/localFiles';
 export { isRefusal, Unreachable } from './http/send';
+export { useOfflineReason, useOnline } from './network/useOnline';
 export { useIsStaff, useUser } from './session/useUser';
 // Hermes has no crypto, and a clientId only has to be unique for its own user.
 export { nanoid as newClientId } from 'nanoid/non-secure';

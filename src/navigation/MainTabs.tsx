@@ -8,6 +8,8 @@ import { Pressable, View } from 'react-native';
 import { CountBadge, Icon, Text, type IconName } from '../components';
 import { MyPageScreen } from '../features/account';
 import { NotificationsScreen, useUnreadCount } from '../features/notifications';
+import { InboxScreen, useInboxCount } from '../features/inbox';
+import { PortfolioScreen } from '../features/portfolio';
 import { HomeScreen, StaffProjectsScreen } from '../features/projects';
 import { useIsStaff } from '../infrastructure';
 import type { MainTabName } from '../routes';
@@ -17,16 +19,30 @@ const Tabs = createBottomTabNavigator();
 const tabs: Record<MainTabName, { icon: IconName; screen: ComponentType }> = {
   Home: { icon: 'House', screen: HomeScreen },
   Projects: { icon: 'HardHat', screen: StaffProjectsScreen },
+  Inbox: { icon: 'Inbox', screen: InboxScreen },
+  Portfolio: { icon: 'LayoutGrid', screen: PortfolioScreen },
   Notifications: { icon: 'Bell', screen: NotificationsScreen },
   MyPage: { icon: 'User', screen: MyPageScreen },
 };
 
-const customerTabs: MainTabName[] = ['Home', 'Notifications', 'MyPage'];
-const staffTabs: MainTabName[] = ['Projects', 'Notifications', 'MyPage'];
+const customerTabs: MainTabName[] = [
+  'Home',
+  'Portfolio',
+  'Notifications',
+  'MyPage',
+];
+const staffTabs: MainTabName[] = [
+  'Projects',
+  'Inbox',
+  'Portfolio',
+  'Notifications',
+  'MyPage',
+];
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const counts: Partial<Record<MainTabName, number>> = {
+    Inbox: useInboxCount(),
     Notifications: useUnreadCount(),
   };
   return (

@@ -6,7 +6,11 @@ import { useCallback, useEffect, useRef, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip, Loaded, PushedScreen } from '../components';
+import { ChatTab } from '../features/chat';
+import { DocumentsTab } from '../features/documents';
+import { DrawingsTab } from '../features/drawings';
 import { OverviewTab, useProject } from '../features/projects';
+import { ScheduleTab } from '../features/schedule';
 import { LogsTab } from '../features/work-logs';
 import type { ProjectTabName, ProjectTabProps, ScreenProps } from '../routes';
 
@@ -15,6 +19,10 @@ const Tabs = createBottomTabNavigator();
 const tabs: Record<ProjectTabName, ComponentType<ProjectTabProps>> = {
   Overview: OverviewTab,
   Logs: LogsTab,
+  Drawings: DrawingsTab,
+  Schedule: ScheduleTab,
+  Documents: DocumentsTab,
+  Chat: ChatTab,
 };
 
 function TabStrip({ state, navigation }: BottomTabBarProps & ProjectTabProps) {

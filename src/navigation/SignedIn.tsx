@@ -1,4 +1,13 @@
 import { accountScreens, useLanguageSync } from '../features/account';
+import { appUpdateScreens } from '../features/app-update';
+import { contractScreens } from '../features/contracts';
+import { drawingScreens } from '../features/drawings';
+import { extraQuoteScreens } from '../features/extra-quotes';
+import { firmScreens } from '../features/firm';
+import { portfolioScreens } from '../features/portfolio';
+import { requestScreens } from '../features/quote-requests';
+import { scheduleScreens } from '../features/schedule';
+import { useChatDelivery } from '../features/chat';
 import { mediaScreens } from '../features/media';
 import { projectScreens } from '../features/projects';
 import { logScreens } from '../features/work-logs';
@@ -12,6 +21,14 @@ const screens: Screens = {
   Main: MainTabs,
   Project: ProjectTabs,
   ...accountScreens,
+  ...appUpdateScreens,
+  ...contractScreens,
+  ...drawingScreens,
+  ...extraQuoteScreens,
+  ...firmScreens,
+  ...portfolioScreens,
+  ...requestScreens,
+  ...scheduleScreens,
   ...logScreens,
   ...mediaScreens,
   ...projectScreens,
@@ -21,5 +38,6 @@ const screens: Screens = {
 export function SignedIn() {
   useLiveCache();
   useLanguageSync();
+  useChatDelivery();
   return <ScreenStack screens={screens} />;
 }

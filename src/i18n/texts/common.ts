@@ -18,6 +18,11 @@ export const common = {
     '서버에 연결할 수 없습니다. 인터넷 연결을 확인하고 다시 시도해 주세요.',
     'Cannot reach the server. Check your connection and try again.',
   ],
+  needsNetwork: [
+    '오프라인에서는 할 수 없습니다. 연결된 뒤에 다시 눌러 주세요.',
+    'This needs a connection. Try again once you are online.',
+  ],
+  deletedUser: ['탈퇴한 사용자', 'Deleted user'],
   discard: {
     title: ['작성을 그만둘까요?', 'Leave without saving?'],
     body: [
@@ -36,6 +41,12 @@ export const tabs = {
   MyPage: ['마이페이지', 'My page'],
   Overview: ['개요', 'Overview'],
   Logs: ['일지', 'Logs'],
+  Drawings: ['도면', 'Drawings'],
+  Schedule: ['일정', 'Schedule'],
+  Documents: ['문서', 'Documents'],
+  Chat: ['채팅', 'Chat'],
+  Portfolio: ['포트폴리오', 'Portfolio'],
+  Inbox: ['업무함', 'Inbox'],
   withCount: ['{{tab}}, 새 항목 {{count}}개', '{{tab}}, {{count}} new'],
 } as const;
 

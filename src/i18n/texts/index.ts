@@ -1,23 +1,25 @@
-import type { ErrorCode, FieldCode } from '@meokjul/domain/errors';
-import type { Pair } from '../pairs';
-import { account } from './account';
-import { common, format, limits, tabs } from './common';
-import * as core from './coreErrors';
-import { logs } from './logs';
-import { media } from './media';
-import { notifications } from './notifications';
-import { projects } from './projects';
-
-export const texts = {
-  account,
-  common,
-  format,
-  limits,
-  logs,
-  media,
-  notifications,
-  projects,
-  tabs,
-  errors: { ...core.errors } satisfies Record<ErrorCode, Pair>,
-  fields: { ...core.fields } satisfies Record<FieldCode, Pair>,
-};
+export * from './account';
+export * from './appUpdate';
+export * from './chat';
+export * from './common';
+export * from './contracts';
+export * from './documents';
+export * from './drawings';
+export * from './errors';
+export * from './files';
+export * from './firm';
+export * from './idCheck';
+export * from './idReasons';
+export * from './inbox';
+export * from './logs';
+export * from './media';
+export * from './money';
+export * from './myPage';
+export * from './notifications';
+export * from './offline';
+export * from './portfolio';
+export * from './projects';
+export * from './quotes';
+export * from './requests';
+export * from './schedule';
+export * from './signature';

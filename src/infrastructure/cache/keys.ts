@@ -10,6 +10,12 @@ const within = (
 export const cacheKeys = {
   signInMethods: ['sign-in-methods'],
   legal: (page: string, language: string) => ['firm', 'legal', page, language],
+  firm: ['firm'],
+  versionPolicy: ['version-policy'],
+  keptDocuments: ['kept-documents'],
+  inbox: (...part: string[]) => ['inbox', ...part],
+  portfolio: (...part: string[]) => ['portfolio', ...part],
+  requests: (...part: string[]) => ['requests', ...part],
   staff: ['staff'],
   notifications: ['notifications'],
   projectLists: ['projects'],
@@ -17,6 +23,16 @@ export const cacheKeys = {
   subject: within,
   project: (projectId: string) => within(projectId, 'project', 'card'),
   customers: (projectId: string) => within(projectId, 'project', 'customers'),
+  stages: (projectId: string) => within(projectId, 'stages'),
+  drawings: (projectId: string, ...part: string[]) =>
+    within(projectId, 'drawings', ...part),
+  contracts: (projectId: string, ...part: string[]) =>
+    within(projectId, 'contracts', ...part),
+  extraQuotes: (projectId: string, ...part: string[]) =>
+    within(projectId, 'extra-quotes', ...part),
+  /** The signed contract plus approved changes. It goes stale with the project's card. */
+  agreedTotal: (projectId: string) =>
+    within(projectId, 'project', 'card', 'total'),
   logs: (projectId: string) => within(projectId, 'logs', 'list'),
   log: (projectId: string, logId: string) => within(projectId, 'logs', logId),
 };

@@ -3,7 +3,15 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { cacheKeys } from './keys';
 
 /** A change, whether this phone made it or the socket reported it. */
-export type Change = ServerFrame | { type: 'notifications.read' };
+export type Change =
+  | ServerFrame
+  | {
+      type:
+        | 'notifications.read'
+        | 'firm.changed'
+        | 'portfolio.changed'
+        | 'requests.changed';
+    };
 
 type StaleKeys = {
   [Type in Change['type']]?: (
@@ -11,14 +19,23 @@ type StaleKeys = {
   ) => QueryKey[];
 };
 
+const requestKeys = [cacheKeys.requests(), cacheKeys.inbox()];
+
 const staleKeys: StaleKeys = {
   // A project's card sums up every subject.
   'project.changed': ({ projectId, subject }) => [
     cacheKeys.subject(projectId, subject),
     cacheKeys.project(projectId),
     cacheKeys.projectLists,
+    cacheKeys.inbox(),
   ],
-  'notification.new': () => [cacheKeys.notifications],
+  'notification.new': ({ notification }) => [
+    cacheKeys.notifications,
+    ...(notification.type === 'request' ? requestKeys : []),
+  ],
+  'firm.changed': () => [cacheKeys.firm],
+  'portfolio.changed': () => [cacheKeys.portfolio()],
+  'requests.changed': () => requestKeys,
   'notifications.read': () => [cacheKeys.notifications],
 };
 

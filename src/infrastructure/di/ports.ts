@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Alerts } from '../alerts/alerts';
 import type { Device } from '../device/device';
 import type { LocalFiles } from '../files/localFiles';
 import type { Network } from '../network/network';
@@ -14,6 +15,7 @@ import type {
 /** All that the app needs from the platform under it. */
 export interface Ports {
   serverUrl: string;
+  alerts: Alerts;
   device: Device;
   localFiles: LocalFiles;
   network: Network;

@@ -23,3 +23,5 @@ export const media = (rules: KindRules): Feature => ({
   },
   jobs: [removeUnlistedBytes, sweepUnattached, sweepScratch],
 });
+
+export const documentKinds = {};

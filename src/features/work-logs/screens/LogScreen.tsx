@@ -49,7 +49,11 @@ export function LogScreen({ route }: ScreenProps<'Log'>) {
             <Card className="gap-3 p-5">
               <Text selectable>{log.summary}</Text>
               <Text variant="note" color="subtle">
-                {[log.authorName, log.authorTitle, format.moment(log.createdAt)]
+                {[
+                  format.person(log.authorName),
+                  log.authorTitle,
+                  format.moment(log.createdAt),
+                ]
                   .filter(Boolean)
                   .join(' · ')}
               </Text>

@@ -1,0 +1,3 @@
+import type { Story } from '.';
+
+export async function addContracts(_story: Story) {}

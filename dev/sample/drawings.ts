@@ -1,0 +1,3 @@
+import type { Story } from '.';
+
+export async function addDrawings(_story: Story) {}

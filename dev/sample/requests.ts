@@ -1,0 +1,3 @@
+import type { Story } from '.';
+
+export async function addRequests(_story: Story) {}

@@ -1,0 +1,5 @@
+import type { Feature } from '../../infrastructure/feature';
+
+export const drawings: Feature = {};
+
+export const drawingKinds = {};

@@ -1,0 +1,3 @@
+export const ChatTab = () => null;
+
+export function useChatDelivery() {}

@@ -1,0 +1,3 @@
+export const InboxScreen = () => null;
+
+export const useInboxCount = () => 0;

@@ -1,0 +1,5 @@
+import type { Screens } from '../../routes';
+
+export const portfolioScreens: Screens = {};
+
+export const PortfolioScreen = () => null;

@@ -1,0 +1,5 @@
+import type { Screens } from '../../routes';
+
+export const scheduleScreens: Screens = {};
+
+export const ScheduleTab = () => null;

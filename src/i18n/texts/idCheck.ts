@@ -1,0 +1,1 @@
+export const idCheck = {} as const;
