@@ -1,6 +1,7 @@
 import { systemClock } from './infrastructure/clock';
 import type { Adapters } from './infrastructure/context';
 import { openDiskStore } from './infrastructure/fileStore';
+import { createIdVerifier } from './infrastructure/id-verifier';
 import { createLog } from './infrastructure/log';
 import { createSmtpMailer } from './infrastructure/messages/mail';
 import { createSmsSender } from './infrastructure/messages/sms';
@@ -14,6 +15,7 @@ export const releaseAdapters = async (
   files: await openDiskStore(settings.MEDIA_DIR).catch(
     blameSetting('MEDIA_DIR'),
   ),
+  idVerifier: createIdVerifier(),
   log: createLog(settings.LOG_LEVEL),
   mailer: createSmtpMailer(settings),
   sms: createSmsSender(settings),

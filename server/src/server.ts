@@ -55,7 +55,11 @@ export async function startServer(settings: Settings, adapters: Adapters) {
     routes: router.routes,
     async stop() {
       await Promise.all([app.close(), worker.stop()]);
-      await Promise.all([stopListening(), context.threads.stop()]);
+      await Promise.all([
+        stopListening(),
+        context.threads.stop(),
+        context.idVerifier.stop(),
+      ]);
       await pool.end();
     },
   };

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Database } from './database/connect';
 import type { ServerEvent } from './events/event';
 import type { FileStore } from './fileStore';
+import type { IdVerifier } from './id-verifier/idVerifier';
 import type { Keys } from './keys';
 import type { Mailer } from './messages/mail';
 import type { SmsSender } from './messages/sms';
@@ -14,6 +15,7 @@ import type { Threads } from './threads/threads';
 export interface Adapters {
   clock: Clock;
   files: FileStore;
+  idVerifier: IdVerifier;
   log: Logger;
   mailer: Mailer;
   /** Null where the firm has set up no SMS. */
