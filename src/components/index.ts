@@ -12,6 +12,7 @@ export * from './inputs/DateField';
 export * from './inputs/DiscardGuard';
 export * from './inputs/Field';
 export * from './inputs/FormScreen';
+export * from './inputs/MoneyField';
 export * from './inputs/SearchBox';
 export * from './inputs/TextField';
 export * from './inputs/useSubmitForm';

@@ -1,3 +1,11 @@
-export const errors = {} as const;
+export const errors = {
+  request_has_project: 409,
+} as const;
 
-export type FieldCodes = never;
+export type FieldCodes =
+  | 'money_invalid'
+  | 'money_unit_unclear'
+  | 'budget_reversed'
+  | 'month_invalid'
+  | 'month_past'
+  | 'photo_needed';

@@ -1,1 +1,3 @@
-export const money = {} as const;
+export const money = {
+  echo: ['{{digits}} · {{korean}} 원', '{{digits}} · {{english}} won'],
+} as const;

@@ -1,0 +1,94 @@
+import { fieldIssue } from '@meokjul/domain/fields';
+import {
+  amountIfManMeant,
+  amountInWords,
+  readMoney,
+} from '@meokjul/domain/money';
+import { withCommas } from '@meokjul/domain/numbers';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../i18n/format';
+import { Button } from '../Button';
+import { TextField, type TextFieldProps } from './TextField';
+
+const SCALES = [
+  '',
+  ' thousand',
+  ' million',
+  ' billion',
+  ' trillion',
+  ' quadrillion',
+];
+
+/** 1,650,000 as "1 million 650 thousand". */
+function inEnglish(amount: number) {
+  const groups = withCommas(Math.abs(amount)).split(',').map(Number);
+  const words = groups.flatMap((group, place) =>
+    group ? `${group}${SCALES[groups.length - 1 - place]}` : [],
+  );
+  return `${amount < 0 ? 'minus ' : ''}${words.join(' ') || 'zero'}`;
+}
+
+interface Props extends Omit<TextFieldProps, 'echo'> {
+  /** The price of a whole job, where `3000` may mean 3,000만. */
+  lumpSum?: boolean;
+}
+
+/**
+ * Won as Koreans type it, echoed in digits and words. Where 만 may have been left out, it offers both readings.
+ * Its schema is `typedMoney`, `typedSignedMoney` or, with `lumpSum`, `typedLumpSum`.
+ */
+export function MoneyField({ lumpSum, ...field }: Props) {
+  const { name } = field;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { getFieldState, setValue } = useFormContext();
+  const { error } = getFieldState(name, useFormState({ name }));
+  const typed: string = useWatch({ name }) ?? '';
+  const amount = readMoney(typed);
+  const readings =
+    error?.message === fieldIssue('money_unit_unclear')
+      ? [amountIfManMeant(typed, lumpSum), amount]
+          .filter(reading => reading !== null)
+          .map(format.won)
+      : [];
+
+  return (
+    <View className="gap-2">
+      <TextField
+        autoCorrect={false}
+        autoCapitalize="none"
+        {...field}
+        echo={() =>
+          amount === null
+            ? undefined
+            : t('money.echo', {
+                digits: format.won(amount),
+                korean: amountInWords(amount),
+                english: inEnglish(amount),
+              })
+        }
+      />
+      {readings.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {readings.map(reading => (
+            <Button
+              key={reading}
+              compact
+              variant="tinted"
+              label={reading}
+              onPress={() =>
+                setValue(name, reading, {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
+              className="grow"
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
