@@ -34,25 +34,43 @@ export interface ErrorBody {
   code: ErrorCode;
   message: string;
   fields?: FieldErrors;
+  /** By field path, the very characters at fault. */
+  details?: Record<string, string>;
 }
 
 /** A request that the product turns down. Clients word it by its code. */
 export class Refusal extends Error {
   readonly code: ErrorCode;
   readonly fields?: FieldErrors;
+  readonly details: ErrorBody['details'];
 
-  constructor(code: ErrorCode, fields?: FieldErrors) {
+  constructor(
+    code: ErrorCode,
+    fields?: FieldErrors,
+    details?: ErrorBody['details'],
+  ) {
     const words =
       code === 'validation'
         ? 'some fields need correcting'
         : code.replace(/_/g, ' ');
-    super(`${words.charAt(0).toUpperCase()}${words.slice(1)}.`);
+    const named = details ? `: ${Object.values(details).join(' ')}` : '';
+    super(`${words.charAt(0).toUpperCase()}${words.slice(1)}${named}.`);
     this.code = code;
     this.fields = fields;
+    this.details = details;
   }
 
   get body(): ErrorBody {
-    return { code: this.code, message: this.message, fields: this.fields };
+    const { code, message, fields, details } = this;
+    return { code, message, fields, details };
+  }
+
+  /** Each faulty field's path, with a message that `readFieldIssue` reads. */
+  get issues() {
+    return Object.entries(this.fields ?? {}).map(([path, code]) => {
+      const detail = this.details?.[path];
+      return [path, detail ? `${code}::${detail}` : code] as const;
+    });
   }
 }
 

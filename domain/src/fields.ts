@@ -6,8 +6,12 @@ export const fieldIssue = (code: FieldCode, limit?: number | bigint) =>
   limit === undefined ? code : `${code}:${limit}`;
 
 export function readFieldIssue(message: string) {
-  const [code, limit] = message.split(':');
-  return { code: code as FieldCode, limit: limit ? Number(limit) : undefined };
+  const [code, limit, detail] = message.split(':');
+  return {
+    code: code as FieldCode,
+    limit: limit ? Number(limit) : undefined,
+    detail,
+  };
 }
 
 z.config({

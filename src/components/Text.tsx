@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import type { ColorName } from '../theme';
 
 const variants = {
-  amount: 'font-bold text-3xl',
+  amount: 'font-bold text-[30px] leading-[36px]',
   title: 'font-bold text-2xl',
   sheetTitle: 'font-bold text-xl',
   heading: 'font-bold text-lg',

@@ -60,9 +60,9 @@ function formatsFor(t: TFunction) {
       (amount < 0 ? '−' : '') +
       t('format.won', { amount: withCommas(Math.abs(amount)) }),
     fieldIssue(message: string) {
-      const { code, limit } = readFieldIssue(message);
+      const { code, limit, detail } = readFieldIssue(message);
       return limit === undefined
-        ? t(`fields.${code}`)
+        ? t(`fields.${code}`, { detail })
         : t(`limits.${code as 'too_long'}`, { limit: withCommas(limit) });
     },
     /** Any failure, in words that say what to do. */
@@ -74,7 +74,7 @@ function formatsFor(t: TFunction) {
             : 'errors.internal',
         );
       }
-      const [issue] = Object.values(error.fields ?? {});
+      const issue = error.issues[0]?.[1];
       return issue ? format.fieldIssue(issue) : t(`errors.${error.code}`);
     },
   };

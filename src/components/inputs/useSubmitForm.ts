@@ -33,7 +33,7 @@ export function useSubmitForm<Typed extends FieldValues, Values, Result>({
   const underWay = useRef(false);
 
   const faultsOf = (error: unknown) =>
-    Object.entries((error instanceof Refusal && error.fields) || {}).filter(
+    (error instanceof Refusal ? error.issues : []).filter(
       ([path]) => fields.getValues(path as Path<Typed>) !== undefined,
     );
 

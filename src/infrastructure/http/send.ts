@@ -43,7 +43,7 @@ export function createSend(serverUrl: string): Send {
       const refusal =
         isAxiosError<ErrorBody | undefined>(error) && error.response?.data;
       throw refusal && refusal.code in errorStatus
-        ? new Refusal(refusal.code, refusal.fields)
+        ? new Refusal(refusal.code, refusal.fields, refusal.details)
         : new Unreachable();
     }
   };

@@ -1,0 +1,85 @@
+import { isEnoughInk, type Signature } from '@meokjul/domain/signature';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { Button, Text } from '../../../components';
+import { usePen, type Pen } from '../hooks/usePen';
+import { Ink } from './Ink';
+
+function StrokeUnderWay({ pen, drawn }: { pen: Pen; drawn: Signature }) {
+  const { t } = useTranslation();
+  const stroke = useStore(pen.wet);
+  return (
+    <>
+      {stroke.length + drawn.strokes.length === 0 && (
+        <View className="pointer-events-none px-6 opacity-60">
+          <Text color="ink" className="text-center">
+            {t('signature.prompt')}
+          </Text>
+        </View>
+      )}
+      <Ink drawn={{ ...drawn, strokes: [stroke] }} />
+    </>
+  );
+}
+
+interface Props {
+  /** Called as the pad appears, after each stroke and on clearing: with null until there is enough for a signature. */
+  onChange(signature: Signature | null): void;
+}
+
+export function SignaturePad({ onChange }: Props) {
+  const { t } = useTranslation();
+  const { pen, gesture } = usePen();
+  const drawn = useStore(pen.dry);
+  const isBlank = drawn.strokes.length === 0;
+  const signature = isEnoughInk(drawn) ? drawn : null;
+  const isTooShort = !isBlank && !signature;
+
+  const report = useEffectEvent(onChange);
+  useEffect(() => {
+    report(signature);
+  }, [signature]);
+
+  return (
+    <View className="gap-1">
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('signature.pad')}
+          collapsable={false}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.width > 0 &&
+            pen.dry.setState({ width: layout.width, height: layout.height })
+          }
+          className="h-56 justify-center overflow-hidden rounded-2xl border border-outline bg-paper"
+        >
+          <View className="pointer-events-none absolute inset-x-6 bottom-10 h-px bg-ink opacity-20" />
+          <Ink drawn={drawn} />
+          <StrokeUnderWay pen={pen} drawn={drawn} />
+        </View>
+      </GestureDetector>
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <Text
+          aria-live="polite"
+          variant="note"
+          color={isTooShort ? 'warning' : 'subtle'}
+          className="shrink grow basis-1/2"
+        >
+          {t(isTooShort ? 'fields.signature_too_short' : 'signature.hint')}
+        </Text>
+        <Button
+          compact
+          variant="plain"
+          icon="Eraser"
+          label={t('signature.clear')}
+          disabled={isBlank}
+          onPress={pen.clear}
+        />
+      </View>
+    </View>
+  );
+}

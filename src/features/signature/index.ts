@@ -1,0 +1,2 @@
+export { SignaturePad } from './components/SignaturePad';
+export { KeptSignature, SignaturePreview } from './components/shown';
