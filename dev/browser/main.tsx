@@ -4,7 +4,10 @@ import { createRoot } from 'react-dom/client';
 import { createApp } from '../../App';
 import { browserAlerts } from './alerts';
 import { browserDevice, browserNetwork } from './device';
+import { browserDocumentPicker } from './documentPicker';
+import { browserDownloads } from './downloads';
 import { browserLocalFiles } from './localFiles';
+import { BrowserPdfView } from './PdfView';
 import { browserPhotoPicker } from './photoPicker';
 import { tabSecureStore, tabStorage } from './storage';
 import {
@@ -17,6 +20,8 @@ const App = createApp({
   serverUrl: () => `${location.origin}/api`,
   alerts: () => browserAlerts,
   device: () => browserDevice,
+  documentPicker: () => browserDocumentPicker,
+  downloads: () => browserDownloads,
   localFiles: () => browserLocalFiles,
   network: () => browserNetwork,
   openSocket: () => url => new WebSocket(url),
@@ -25,6 +30,7 @@ const App = createApp({
   storage: () => tabStorage,
   DateDialog: () => BrowserDateDialog,
   Gradient: () => BrowserGradient,
+  PdfView: () => BrowserPdfView,
   RemoteImage: () => BrowserRemoteImage,
 });
 

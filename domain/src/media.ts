@@ -20,8 +20,18 @@ export const MAX_IMAGE_BYTES = 15 * MIB;
 export const MAX_DOCUMENT_BYTES = 50 * MIB;
 export const MAX_IMAGE_PIXELS = 120_000_000;
 
-/** The long edge of each size that an image is served in. */
-export const imageEdge = { thumb: 480, preview: 1280, full: 2560 } as const;
+export const PDF_MIME = 'application/pdf';
+
+/**
+ * The long edge of each size that an image is served in. `full` binds photos alone: a drawing is kept
+ * whole, and is zoomed in `large`, the most that a phone can safely decode.
+ */
+export const imageEdge = {
+  thumb: 480,
+  preview: 1280,
+  large: 4096,
+  full: 2560,
+} as const;
 export type ImageSize = keyof typeof imageEdge;
 
 export const mediaFile = z.object({
@@ -67,7 +77,7 @@ export const mediaRoutes = {
     access: 'user',
     summary: "A file's bytes, or a smaller JPEG of it",
     query: z.object({
-      size: z.enum(['thumb', 'preview', 'full']).default('full'),
+      size: z.enum(['thumb', 'preview', 'large', 'full']).default('full'),
     }),
     reply: z.unknown(),
   }),

@@ -17,6 +17,7 @@ export const cacheKeys = {
   portfolio: (...part: string[]) => ['portfolio', ...part],
   requests: (...part: string[]) => ['requests', ...part],
   staff: ['staff'],
+  viewedCopy: (fileId: string) => ['viewed-copy', fileId],
   notifications: ['notifications'],
   projectLists: ['projects'],
   projectList: (filter: object) => ['projects', filter],

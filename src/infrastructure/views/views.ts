@@ -19,3 +19,12 @@ export interface RemoteImageProps {
   fit: 'cover' | 'contain';
   onError(): void;
 }
+
+/** Fills its parent with the pages of a PDF that is already on this device. Pinch and double tap zoom it. */
+export interface PdfViewProps {
+  uri: string;
+  maxZoom: number;
+  /** The page in view, counted from 1. */
+  onPage(page: number, total: number): void;
+  onError(): void;
+}

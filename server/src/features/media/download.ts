@@ -1,6 +1,6 @@
 import { isStaff } from '@meokjul/domain/accounts';
 import { found, Refusal } from '@meokjul/domain/errors';
-import type { ImageSize, mediaRoutes } from '@meokjul/domain/media';
+import type { mediaRoutes } from '@meokjul/domain/media';
 import { encodeExtended } from 'content-disposition';
 import { eq, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../infrastructure/context';
@@ -8,9 +8,8 @@ import { prepared } from '../../infrastructure/database/queries';
 import type { Call } from '../../infrastructure/http/router';
 import { viewerOf, visibleToViewer } from '../projects';
 import { asJpegName } from './fileNames';
-import { toJpeg } from './images';
 import type { KindRules } from './kinds';
-import { keyOf } from './store';
+import { readSize } from './sizes';
 import { mediaFiles, type MediaRow } from './tables';
 
 const fileForViewer = prepared(db =>
@@ -32,21 +31,6 @@ function mayFetch(actor: Actor, file: MediaRow, seesProject: boolean) {
     everyone: true,
   };
   return isStaff(actor) || inAudience[file.audience ?? 'uploader'];
-}
-
-/** A smaller size that the upload did not make is made when first asked for. */
-async function readSize({ files }: Context, file: MediaRow, size: ImageSize) {
-  const key = keyOf(file, size);
-  return files.read(key).catch(async error => {
-    if (error.code !== 'ENOENT' || size === 'full') {
-      throw error;
-    }
-    await files.write(
-      key,
-      (await toJpeg(files.pathOf(keyOf(file)), size)).data,
-    );
-    return files.read(key);
-  });
 }
 
 export async function download(

@@ -5,7 +5,7 @@ import {
   MAX_IMAGE_PIXELS,
   type ImageSize,
 } from '@meokjul/domain/media';
-import sharp, { type Metadata } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import type { Context } from '../../infrastructure/context';
 import type decodeHeic from './decodeHeic';
 
@@ -20,6 +20,16 @@ sharp.cache(false);
 
 /** A path, or encoded bytes. */
 type Source = string | Uint8Array;
+
+/** Decoded RGBA. */
+interface Pixels {
+  data: Uint8Array | Uint8ClampedArray;
+  width: number;
+  height: number;
+}
+
+const openPixels = ({ data, width, height }: Pixels) =>
+  sharp(data, { raw: { width, height, channels: 4 } });
 
 // The default, 'warning', refuses ordinary Samsung photos; 'none' would accept half a file.
 const open = (source: Source) =>
@@ -80,24 +90,22 @@ export async function readableImage(
   if (format !== 'heif') {
     return path;
   }
-  const { data, ...size } = await threads
+  const pixels = await threads
     .run<typeof decodeHeic>(new URL('./decodeHeic.ts', import.meta.url), path)
     .catch(damaged);
-  const png = await sharp(data, { raw: { ...size, channels: 4 } })
-    .png({ compressionLevel: 0 })
-    .toBuffer();
+  const png = await openPixels(pixels).png({ compressionLevel: 0 }).toBuffer();
   return icc ? withProfile(png, icc) : png;
 }
 
 const jpegQuality: Record<ImageSize, number> = {
   thumb: 72,
   preview: 80,
+  large: 88,
   full: 85,
 };
 
-/** Upright, in sRGB, on white, no larger than the size, and with no metadata. */
-export const toJpeg = (source: Source, size: ImageSize) =>
-  open(source)
+const encode = (image: Sharp, size: ImageSize) =>
+  image
     .resize({
       width: imageEdge[size],
       height: imageEdge[size],
@@ -108,3 +116,10 @@ export const toJpeg = (source: Source, size: ImageSize) =>
     .jpeg({ quality: jpegQuality[size] })
     .toBuffer({ resolveWithObject: true })
     .catch(damaged);
+
+/** Upright, in sRGB, on white, no larger than the size, and with no metadata. */
+export const toJpeg = (source: Source, size: ImageSize) =>
+  encode(open(source), size);
+
+export const pixelsToJpeg = (pixels: Pixels, size: ImageSize) =>
+  encode(openPixels(pixels), size);

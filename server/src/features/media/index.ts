@@ -8,9 +8,11 @@ import { sweepScratch } from './sweepScratch';
 import { upload } from './upload';
 
 export { attachFiles } from './attach';
-export type { KindRules } from './kinds';
-export { photoKinds } from './photos';
-export { discardFiles } from './store';
+export { readableImage, toJpeg } from './images';
+export type { Content, KindRule, KindRules } from './kinds';
+export { documentKinds, originalRule, pdfContent } from './originals';
+export { photoKinds, photoRule } from './photos';
+export { discardFiles, keyOf, toMediaFile, withNewFile } from './store';
 
 export const media = (rules: KindRules): Feature => ({
   routes(router) {
@@ -23,5 +25,3 @@ export const media = (rules: KindRules): Feature => ({
   },
   jobs: [removeUnlistedBytes, sweepUnattached, sweepScratch],
 });
-
-export const documentKinds = {};

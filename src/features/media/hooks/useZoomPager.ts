@@ -13,7 +13,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const MAX_ZOOM = 6;
+const PHOTO_ZOOM = 6;
 const DOUBLE_TAP_ZOOM = 2.5;
 /** A swipe turns the page when it has gone, or would coast, this share of the width. */
 const TURN_AT = 0.25;
@@ -24,10 +24,17 @@ interface Pager {
   first: number;
   width: number;
   height: number;
+  maxZoom?: number;
 }
 
 /** Pinch, double-tap and drag for a row of pictures. A drag moves a zoomed picture, and otherwise turns the page. */
-export function useZoomPager({ count, first, width, height }: Pager) {
+export function useZoomPager({
+  count,
+  first,
+  width,
+  height,
+  maxZoom = PHOTO_ZOOM,
+}: Pager) {
   const [index, setIndex] = useState(first);
   const page = useSharedValue(first);
   const position = useSharedValue(first);
@@ -59,8 +66,7 @@ export function useZoomPager({ count, first, width, height }: Pager) {
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       // The point between the fingers stays where it is.
-      const growth =
-        clamp(scale.value * scaleChange, 1, MAX_ZOOM) / scale.value;
+      const growth = clamp(scale.value * scaleChange, 1, maxZoom) / scale.value;
       x.value = x.value * growth + (focalX - width / 2) * (1 - growth);
       y.value = y.value * growth + (focalY - height / 2) * (1 - growth);
       scale.value *= growth;

@@ -1,0 +1,71 @@
+import { createReadStream } from 'node:fs';
+import { Refusal, type ErrorCode } from '@meokjul/domain/errors';
+import { MAX_DOCUMENT_BYTES, PDF_MIME } from '@meokjul/domain/media';
+import type { Context } from '../../infrastructure/context';
+import { inspectImage, toJpeg } from './images';
+import type { Content, KindRule, KindRules, Received } from './kinds';
+import { firstPageJpeg } from './pdfs';
+
+const limit = { bytes: MAX_DOCUMENT_BYTES, refusal: 'file_too_large' } as const;
+
+/** Opens the file only once it is read, so that an upload which fails before then leaves nothing open. */
+async function* bytesAt(path: string) {
+  yield* createReadStream(path);
+}
+
+const asReceived = ({ path, ...facts }: Received, thumb: Uint8Array) => ({
+  ...facts,
+  sizes: { full: bytesAt(path), thumb },
+});
+
+async function keepPdf(context: Context, received: Received): Promise<Content> {
+  const thumb = await firstPageJpeg(context, received.path, 'thumb');
+  return { ...asReceived(received, thumb.data), mime: PDF_MIME };
+}
+
+async function keepImage(received: Received): Promise<Content> {
+  const { format, autoOrient } = await inspectImage(received.path);
+  if (format !== 'jpeg' && format !== 'png') {
+    throw new Refusal('pdf_or_image_required');
+  }
+  const thumb = await toJpeg(received.path, 'thumb');
+  return {
+    ...asReceived(received, thumb.data),
+    ...autoOrient,
+    mime: `image/${format}`,
+  };
+}
+
+const on =
+  <Result>(code: ErrorCode, instead: () => Result) =>
+  (error: unknown) => {
+    if (error instanceof Refusal && error.code === code) {
+      return instead();
+    }
+    throw error;
+  };
+
+/** A PDF, JPEG or PNG that is kept byte for byte, under its own name. */
+export const originalRule = {
+  limit,
+  prepare: (context, received) =>
+    keepImage(received)
+      .catch(on('image_type_unsupported', () => keepPdf(context, received)))
+      .catch(
+        on('pdf_required', () =>
+          Promise.reject(new Refusal('pdf_or_image_required')),
+        ),
+      ),
+} satisfies Partial<KindRule>;
+
+export const documentKinds: KindRules = {
+  document: { uploaders: 'staff', inProject: true, limit, prepare: keepPdf },
+};
+
+/** A PDF that the server made, ready for `withNewFile`. */
+export const pdfContent = (bytes: Uint8Array, fileName: string): Content => ({
+  mime: PDF_MIME,
+  fileName,
+  sizeBytes: bytes.length,
+  sizes: { full: bytes },
+});
