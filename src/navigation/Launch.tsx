@@ -3,6 +3,7 @@ import { StatusBar, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Logo } from '../components';
 import { signedOutScreens } from '../features/account';
+import { VersionGate } from '../features/app-update';
 import { languageSetting } from '../i18n/language';
 import { useService } from '../infrastructure';
 import { UserContext } from '../infrastructure/session/useUser';
@@ -10,7 +11,13 @@ import { useIsDark } from '../theme';
 import { ScreenStack } from './ScreenStack';
 import { SignedIn } from './SignedIn';
 
-/** What the app shows first, in order: its saved state is read, then sign-in, then the role's own tabs. */
+const splash = (
+  <View className="flex-1 items-center justify-center">
+    <Logo size={96} />
+  </View>
+);
+
+/** What the app shows first, in order: the update notice, then sign-in, then the role's own tabs. */
 export function Launch() {
   const session = useService('session');
   const language = useService(languageSetting);
@@ -23,17 +30,17 @@ export function Launch() {
   return (
     <View className="flex-1 bg-background">
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
-      {!restored ? (
-        <View className="flex-1 items-center justify-center">
-          <Logo size={96} />
-        </View>
-      ) : user ? (
-        <UserContext value={user}>
-          <SignedIn key={`${user.id} ${user.role}`} />
-        </UserContext>
-      ) : (
-        <ScreenStack screens={signedOutScreens} />
-      )}
+      <VersionGate splash={splash}>
+        {!restored ? (
+          splash
+        ) : user ? (
+          <UserContext value={user}>
+            <SignedIn key={`${user.id} ${user.role}`} />
+          </UserContext>
+        ) : (
+          <ScreenStack screens={signedOutScreens} />
+        )}
+      </VersionGate>
     </View>
   );
 }

@@ -1,3 +1,8 @@
 import type { Screens } from '../../routes';
+import { VersionPolicyFormScreen } from './screens/VersionPolicyFormScreen';
 
-export const appUpdateScreens: Screens = {};
+export { VersionGate } from './components/VersionGate';
+
+export const appUpdateScreens: Screens = {
+  VersionPolicyForm: VersionPolicyFormScreen,
+};

@@ -1,5 +1,15 @@
+import { versionRoutes } from '@meokjul/domain/appVersion';
 import type { Feature } from '../../infrastructure/feature';
+import { versionPolicyCommand } from './command';
+import { readPolicy, savePolicy } from './policy';
 
-export const appUpdate: Feature = {};
+export const appUpdate: Feature = {
+  routes(router) {
+    router.serve(versionRoutes.read, ({ db }) => readPolicy(db));
+    router.write(versionRoutes.save, ({ db }, { body }) =>
+      savePolicy(db, body),
+    );
+  },
+};
 
-export const appUpdateCommands = [];
+export const appUpdateCommands = [versionPolicyCommand];

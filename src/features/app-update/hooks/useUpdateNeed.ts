@@ -1,0 +1,31 @@
+import { updateNeed } from '@meokjul/domain/appVersion';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { useService } from '../../../infrastructure';
+import { policyWatch } from '../policyWatch';
+
+/** Checks the version at launch and on each return. A dismissal lasts until the next launch, or a newer version. */
+export function useUpdateNeed() {
+  const watch = useService(policyWatch);
+  const installed = useService('device').appVersion();
+  const { ready, policy } = useStore(watch.store);
+  const [dismissed, setDismissed] = useState<string>();
+  useEffect(() => {
+    watch.launch();
+    const foreground = AppState.addEventListener(
+      'change',
+      state => state === 'active' && watch.check(),
+    );
+    return () => foreground.remove();
+  }, [watch]);
+
+  const need = policy && updateNeed(installed, policy);
+  return {
+    ready,
+    policy,
+    blocked: need === 'required',
+    advised: need === 'recommended' && policy?.recommendedVersion !== dismissed,
+    dismiss: () => setDismissed(policy?.recommendedVersion),
+  };
+}
