@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { languages } from './accounts';
-import { email } from './addresses';
+import { email, spelledField } from './addresses';
+import { readBusinessNumber } from './businessNumber';
 import { optionalText, text } from './fields';
 import { route } from './route';
 
 const firmInput = z.object({
   name: text(80),
   representative: text(40),
-  businessNumber: text(20),
+  businessNumber: spelledField(readBusinessNumber, 'business_number_invalid'),
   licenceNumber: text(60),
   address: text(200),
   phone: text(30),

@@ -1,17 +1,16 @@
 import type { Language } from '@meokjul/domain/accounts';
 import { found } from '@meokjul/domain/errors';
-import {
-  legalPages,
-  type Firm,
-  type LegalPage,
-  type LegalText,
-} from '@meokjul/domain/firm';
+import type { Firm, LegalText } from '@meokjul/domain/firm';
 import escapeHtml from 'escape-html';
+import { deletion } from './deletion';
 import { privacy } from './privacy';
 import { terms } from './terms';
-import type { Wording } from './wording';
 
-const wordings: Record<LegalPage, Wording> = { terms, privacy };
+const wordings = new Map([
+  ['terms', terms],
+  ['privacy', privacy],
+  ['account-deletion', deletion],
+]);
 
 const labels = {
   ko: {
@@ -47,7 +46,7 @@ export function legalTextOf(
   firm: Firm,
 ): LegalText {
   const label = labels[language];
-  const wording = wordings[found(legalPages.find(name => name === page))];
+  const wording = found(wordings.get(page));
   const { title, sections } = wording[language](firm.name || label.firm);
   if (firm.name) {
     sections[label.contact] = [
@@ -64,6 +63,11 @@ export function legalTextOf(
   };
 }
 
+const otherLanguage = {
+  ko: '<a href="?language=en" lang="en">English</a>',
+  en: '<a href="?language=ko" lang="ko">한국어</a>',
+};
+
 export const toHtml = (
   { title, sections }: LegalText,
   language: Language,
@@ -75,10 +79,12 @@ export const toHtml = (
 <title>${escapeHtml(title)} · Meokjul</title>
 <style>
   main { font: 1rem/1.7 system-ui, sans-serif; max-width: 42rem; margin: 3rem auto; padding: 0 1rem }
+  nav { text-align: right }
   h2 { font-size: 1.125rem; margin: 2rem 0 0.5rem }
   p { margin: 0; white-space: pre-line; word-break: keep-all }
 </style>
 <main>
+<nav>${otherLanguage[language]}</nav>
 <h1>${escapeHtml(title)}</h1>
 ${sections.map(({ heading, body }) => `<h2>${escapeHtml(heading)}</h2>\n<p>${escapeHtml(body)}</p>`).join('\n')}
 </main>
