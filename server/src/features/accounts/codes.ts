@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { CODE_MINUTES } from '@meokjul/domain/accounts';
 import { isEmail } from '@meokjul/domain/addresses';
 import { Refusal } from '@meokjul/domain/errors';
+import type { GuardedAction } from '@meokjul/domain/myAccount';
 import { DAY, HOUR, later, MINUTE } from '@meokjul/domain/seoul';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { Context, Transaction } from '../../infrastructure/context';
@@ -17,7 +18,12 @@ const CODES_PER_IP_HOUR = 60;
 
 interface CodeFor {
   address: string;
-  purpose: 'sign-up' | 'reset' | 'phone';
+  /** A signed-in user's purpose ends in their id, so the code serves no other account. */
+  purpose:
+    | 'sign-up'
+    | 'reset'
+    | 'phone'
+    | `${GuardedAction | 'add-address'} ${string}`;
 }
 
 const hashOf = (
@@ -60,13 +66,11 @@ export async function sendCode(
     .update(codes)
     .set({ hash: null })
     .where(and(eq(codes.address, address), eq(codes.purpose, purpose)));
-  await db
-    .insert(codes)
-    .values({
-      ...target,
-      hash: hashOf(tx, target, code),
-      createdAt: clock.now().toISOString(),
-    });
+  await db.insert(codes).values({
+    ...target,
+    hash: hashOf(tx, target, code),
+    createdAt: clock.now().toISOString(),
+  });
   const letter = write(code);
   if (letter) {
     await sendLetter(tx, {

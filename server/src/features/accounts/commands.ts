@@ -1,11 +1,11 @@
 import { roles, type User } from '@meokjul/domain/accounts';
 import { readAddress } from '@meokjul/domain/addresses';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AdminTransaction, Command } from '../../infrastructure/command';
 import { takeTurn } from '../../infrastructure/database/queries';
 import { endSessions } from './sessions';
 import { users } from './tables';
-import { holderOf } from './users';
+import { holderOf, isLastAdmin } from './users';
 
 async function accountAt({ db }: AdminTransaction, typed = '') {
   await takeTurn(db, 'roles');
@@ -20,16 +20,7 @@ async function accountAt({ db }: AdminTransaction, typed = '') {
 }
 
 async function keepAnAdmin({ db }: AdminTransaction, leaving: User) {
-  const others = and(
-    eq(users.role, 'admin'),
-    isNull(users.disabledAt),
-    ne(users.id, leaving.id),
-  );
-  if (
-    leaving.role === 'admin' &&
-    !leaving.disabledAt &&
-    (await db.$count(users, others)) === 0
-  ) {
+  if (await isLastAdmin(db, leaving.id)) {
     throw new Error(
       `${leaving.displayName} is the last admin. Make another admin first.`,
     );
@@ -41,6 +32,14 @@ const change = (
   user: User,
   values: Partial<typeof users.$inferInsert>,
 ) => db.update(users).set(values).where(eq(users.id, user.id));
+
+export async function disableAccount(tx: AdminTransaction, address?: string) {
+  const user = await accountAt(tx, address);
+  await keepAnAdmin(tx, user);
+  await change(tx, user, { disabledAt: tx.clock.now().toISOString() });
+  await endSessions(tx, user.id);
+  return user;
+}
 
 export const setRole: Command = {
   name: 'set-role',
@@ -71,10 +70,7 @@ export const accountCommands: Command[] = [
     usage: 'ADDRESS',
     summary: 'Sign an account out everywhere and refuse its sign-ins.',
     async run(tx, [address]) {
-      const user = await accountAt(tx, address);
-      await keepAnAdmin(tx, user);
-      await change(tx, user, { disabledAt: tx.clock.now().toISOString() });
-      await endSessions(tx, user.id);
+      const user = await disableAccount(tx, address);
       return `${user.displayName} is disabled.`;
     },
   },

@@ -1,4 +1,5 @@
 import type { Feature } from '../../infrastructure/feature';
+import { myAccount } from './myAccountRoutes';
 import { pruneSignIns } from './prune';
 import { routes } from './routes';
 
@@ -6,4 +7,10 @@ export { identify } from './accessTokens';
 export { accountCommands } from './commands';
 export { holderOf, isActiveStaff, readUser } from './users';
 
-export const accounts: Feature = { routes, jobs: [pruneSignIns] };
+export const accounts: Feature = {
+  routes(router) {
+    routes(router);
+    myAccount(router);
+  },
+  jobs: [pruneSignIns],
+};

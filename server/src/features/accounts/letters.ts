@@ -1,4 +1,5 @@
 import { CODE_MINUTES, type Language } from '@meokjul/domain/accounts';
+import type { AddressKind, GuardedAction } from '@meokjul/domain/myAccount';
 
 export const codeLetter = (language: Language, code: string) =>
   ({
@@ -21,5 +22,45 @@ export const alreadySignedUpLetter = (language: Language) =>
     en: {
       subject: '[Meokjul] You already have an account',
       text: 'This address already has a Meokjul account.\nSign in from the app, or choose "Forgot password" to set a new password.\n\nIf you did not ask for this, you can ignore it.',
+    },
+  })[language];
+
+const actionNames: Record<GuardedAction, Record<Language, string>> = {
+  'change-password': { ko: '비밀번호 변경', en: 'change your password' },
+  'remove-email': { ko: '이메일 삭제', en: 'remove your e-mail' },
+  'remove-phone': { ko: '휴대전화 번호 삭제', en: 'remove your mobile number' },
+  'delete-account': { ko: '계정 삭제', en: 'delete your account' },
+};
+
+/** Says what the code will do, so that nobody is talked into passing it on as a mere sign-in code. */
+export function actionCodeLetter(
+  language: Language,
+  action: GuardedAction,
+  code: string,
+) {
+  const { subject, text } = codeLetter(language, code);
+  const { ko, en } = actionNames[action];
+  const use = { ko: `용도: ${ko}`, en: `It is to ${en}.` }[language];
+  return { subject, text: `${text}\n${use}` };
+}
+
+const credentialNames = {
+  email: { ko: '이메일이', en: 'e-mail address' },
+  phone: { ko: '휴대전화 번호가', en: 'mobile number' },
+  password: { ko: '비밀번호가', en: 'password' },
+};
+
+export const changedLetter = (
+  language: Language,
+  changed: AddressKind | 'password',
+) =>
+  ({
+    ko: {
+      subject: '[먹줄] 로그인 정보가 바뀌었습니다',
+      text: `[먹줄] 계정의 ${credentialNames[changed].ko} 바뀌었습니다. 직접 바꾸지 않으셨다면 바로 회사에 알려 주세요.`,
+    },
+    en: {
+      subject: '[Meokjul] Your sign-in details changed',
+      text: `[Meokjul] Your account's ${credentialNames[changed].en} was changed. If that was not you, tell the firm at once.`,
     },
   })[language];

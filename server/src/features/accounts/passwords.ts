@@ -4,7 +4,6 @@ import { later, MINUTE } from '@meokjul/domain/seoul';
 import { hash, verify } from '@node-rs/argon2';
 import { eq, lt, lte, or, sql } from 'drizzle-orm';
 import type { Context, Transaction } from '../../infrastructure/context';
-import { endSessions } from './sessions';
 import { passwordTries, users } from './tables';
 
 const TRIES_BEFORE_PAUSE = 10;
@@ -63,7 +62,7 @@ export async function checkPassword(
   return { id: account.id, passwordHash: account.passwordHash };
 }
 
-/** Also ends a pause, and every sign-in that the old password made. */
+/** Also ends a pause. */
 export async function setPassword(
   tx: Transaction,
   user: { id: string; email: string },
@@ -74,5 +73,4 @@ export async function setPassword(
     .set({ passwordHash: await hashPassword(password) })
     .where(eq(users.id, user.id));
   await forgetTries(tx, user.email);
-  await endSessions(tx, user.id);
 }

@@ -2,12 +2,12 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { SignIn, User } from '@meokjul/domain/accounts';
 import { Refusal } from '@meokjul/domain/errors';
 import { DAY, later } from '@meokjul/domain/seoul';
-import { and, eq } from 'drizzle-orm';
-import type { Context, Transaction } from '../../infrastructure/context';
+import { and, eq, ne } from 'drizzle-orm';
+import type { Actor, Context, Transaction } from '../../infrastructure/context';
 import { sole } from '../../infrastructure/database/queries';
 import { transact } from '../../infrastructure/database/transact';
 import { signAccessToken } from './accessTokens';
-import { refreshTokens, sessions } from './tables';
+import { refreshTokens, sessions, users } from './tables';
 import { readUser } from './users';
 
 const FAMILY_LIFETIME_MS = 90 * DAY;
@@ -59,6 +59,30 @@ export async function endSessions(
       ),
     );
   tx.emit({ type: 'access.changed', userId, sessionId });
+}
+
+/** Ends every sign-in of a user but the one that they are using. */
+export async function endOtherSessions(tx: Transaction, actor: Actor) {
+  const ended = await tx.db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, actor.id), ne(sessions.id, actor.sessionId)))
+    .returning({ sessionId: sessions.id });
+  for (const { sessionId } of ended) {
+    tx.emit({ type: 'access.changed', userId: actor.id, sessionId });
+  }
+}
+
+/** The caller's account, locked. A reset or a deletion that got there first has signed them out. */
+export async function lockOwnAccount({ db }: Transaction, actor: Actor) {
+  await db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, actor.id))
+    .for('no key update');
+  if ((await db.$count(sessions, eq(sessions.id, actor.sessionId))) === 0) {
+    throw new Refusal('signed_out');
+  }
+  return readUser(db, actor.id);
 }
 
 async function lockFamily({ db }: Transaction, hash: string) {

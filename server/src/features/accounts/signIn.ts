@@ -6,7 +6,7 @@ import type { Context } from '../../infrastructure/context';
 import { transact } from '../../infrastructure/database/transact';
 import { withCode } from './codes';
 import { checkPassword, hashPassword, setPassword } from './passwords';
-import { openSession } from './sessions';
+import { endSessions, openSession } from './sessions';
 import { users } from './tables';
 import { createAccount, holderOf, userColumns } from './users';
 
@@ -65,6 +65,7 @@ export const resetPassword = (
       throw new Refusal('wrong_code');
     }
     await setPassword(tx, { id: user.id, email }, password);
+    await endSessions(tx, user.id);
     return openSession(tx, { ...user, hasPassword: true });
   });
 

@@ -3,7 +3,7 @@ import { found } from '@meokjul/domain/errors';
 import { and, eq, getTableColumns, isNull, ne, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connect';
-import { sole } from '../../infrastructure/database/queries';
+import { sole, takeTurn } from '../../infrastructure/database/queries';
 import { invitations } from '../invitations/tables';
 import { users } from './tables';
 
@@ -26,6 +26,16 @@ export async function readUser(db: Database, id: string): Promise<User> {
   return found(user);
 }
 
+/** The answer holds until the transaction ends, since changes of role take turns. */
+export async function isLastAdmin(db: Database, id: string) {
+  await takeTurn(db, 'roles');
+  const admins = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.role, 'admin'), isNull(users.disabledAt)));
+  return admins.length === 1 && sole(admins).id === id;
+}
+
 /** The account that holds an e-mail address or a phone number. */
 export async function holderOf(
   db: Database,
@@ -39,7 +49,7 @@ export async function holderOf(
 }
 
 /** Lets open staff screens show who now holds an invited address. */
-async function announceHolder(tx: Transaction, address: string) {
+export async function announceHolder(tx: Transaction, address: string) {
   const invited = await tx.db
     .select({ projectId: invitations.projectId })
     .from(invitations)

@@ -1,4 +1,5 @@
 import { accountRoutes as routes } from '@meokjul/domain/accounts';
+import { myAccountRoutes as mine } from '@meokjul/domain/myAccount';
 import { newEmail, newPhone, PASSWORD } from '../../../../../test/support';
 import {
   anybody,
@@ -57,4 +58,30 @@ export const rows: AccessRow[] = [
   [routes.me, signedIn],
   [routes.editMe, signedIn, () => ({ body: { language: 'en' } })],
   [routes.staff, staffOnly],
+  [mine.requestAddress, signedIn, () => ({ body: { address: newPhone() } })],
+  [mine.requestCode, signedIn, () => ({ body: { action: 'delete-account' } })],
+  [
+    mine.setAddress,
+    signedIn,
+    async ({ server, caller }) => {
+      const address = newPhone();
+      await caller.call(mine.requestAddress, { body: { address } });
+      return { body: { address, code: await server.codeSentTo(address) } };
+    },
+  ],
+  [
+    mine.removeAddress,
+    signedIn,
+    async ({ server, caller }) => {
+      await caller.call(mine.requestCode, { body: { action: 'remove-phone' } });
+      return {
+        body: { kind: 'phone', code: await server.codeSentTo(caller.email) },
+      };
+    },
+  ],
+  [
+    mine.changePassword,
+    signedIn,
+    () => ({ body: { password: PASSWORD, newPassword: 'another one' } }),
+  ],
 ];
