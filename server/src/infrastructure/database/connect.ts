@@ -12,12 +12,24 @@ export const connectionOptions = (connectionString: string) => ({
   keepAliveInitialDelayMillis: 10_000,
 });
 
+const queryThrough = (client: pg.Pool | pg.PoolClient): Database =>
+  drizzle(client, { casing: 'snake_case' });
+
 export function connect(url: string, log: Logger) {
   const pool = new pg.Pool({ ...connectionOptions(url), max: 10 });
   // A connection that drops emits on the pool while idle, and on itself while lent out.
   const onDrop = (err: Error) => log.warn({ err }, 'database connection lost');
   pool.on('error', onDrop);
   pool.on('connect', client => client.on('error', onDrop));
-  const db: Database = drizzle(pool, { casing: 'snake_case' });
+  const db = queryThrough(pool);
+  // Drizzle never returns a connection on which BEGIN failed, so each outage would shrink the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      return await queryThrough(client).transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
   return { pool, db };
 }
