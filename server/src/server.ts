@@ -35,7 +35,7 @@ export async function startServer(settings: Settings, adapters: Adapters) {
     feature.routes?.(router);
     feature.live?.(hub, context);
   }
-  serveSockets(app, context, hub, identify);
+  await serveSockets(app, context, hub, identify);
 
   const jobs = [
     deliverLetter,

@@ -5,7 +5,12 @@ import pg from 'pg';
 import type { Context } from '../context';
 import { connectionOptions } from '../database/connect';
 import { defineJob } from '../jobs';
-import { EVENT_CHANNEL, type ServerEvent } from './event';
+import {
+  EVENT_CHANNEL,
+  HINT_CHANNEL,
+  type Hint,
+  type ServerEvent,
+} from './event';
 import { eventBatches } from './tables';
 
 const RETRY_MS = 500;
@@ -13,12 +18,12 @@ const RETRY_MS = 500;
 const OVERLAP_MS = 2 * MINUTE;
 
 /**
- * Hands every committed event to `deliver`, in order. When the database or a delivery fails,
- * it reconnects and replays what was missed.
+ * Hands every committed event and hint to `deliver`, in order. When the database or a delivery fails,
+ * it reconnects and replays the events that were missed.
  */
 export async function listenForEvents(
   { settings, log }: Context,
-  deliver: (event: ServerEvent) => Promise<void>,
+  deliver: (event: ServerEvent | Hint) => Promise<void>,
 ) {
   const deliveredAt = new Map<string, number>();
   const startedAt = Date.now();
@@ -57,19 +62,26 @@ export async function listenForEvents(
       return link.end();
     };
     link.on('error', drop);
-    link.on('notification', ({ payload }) => {
-      queue = queue.then(() => deliverWhere('id = $1', payload)).catch(drop);
+    link.on('notification', ({ channel, payload = '' }) => {
+      queue = queue
+        .then(() =>
+          channel === HINT_CHANNEL
+            ? deliver(JSON.parse(payload))
+            : deliverWhere('id = $1', payload),
+        )
+        .catch(drop);
     });
     queue = queue
       .then(async () => {
         await link.connect();
-        await link.query(`listen ${EVENT_CHANNEL}`);
+        await link.query(`listen ${EVENT_CHANNEL}; listen ${HINT_CHANNEL}`);
         if (lostAt) {
           const since = Math.max(startedAt, lostAt - OVERLAP_MS);
           await deliverWhere(
             `created_at > now() - $1 * interval '1 millisecond'`,
             Date.now() - since,
           );
+          await deliver({ type: 'hints.missed' });
           lostAt = undefined;
         }
       })

@@ -1,14 +1,11 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import websocket from '@fastify/websocket';
 import { errorStatus, Refusal } from '@meokjul/domain/errors';
 import { MINUTE } from '@meokjul/domain/seoul';
 import Fastify, { type FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { toRefusal } from './refusals';
-
-const MAX_FRAME_BYTES = 64 * 1024;
 
 /** Fastify with what every route shares: headers, limits, the request log and the error shape. */
 export async function createApp({ settings, log }: Context) {
@@ -50,7 +47,6 @@ export async function createApp({ settings, log }: Context) {
 
   await app.register(helmet);
   await app.register(multipart);
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
   await app.register(rateLimit, {
     hook: 'preParsing',
     max: settings.RATE_LIMIT_PER_MINUTE,

@@ -1,55 +1,98 @@
-import { CLOSE_SIGNED_OUT, type ServerFrame } from '@meokjul/domain/socket';
+import { CLOSE_SIGNED_OUT, type ClientFrame } from '@meokjul/domain/socket';
 import type { Actor } from '../context';
-import type { ServerEvent } from '../events/event';
+import type { Hint, ServerEvent } from '../events/event';
+import type { Link } from './link';
 
 /** One signed-in socket. */
-export interface Peer {
+export interface Peer extends Link {
   actor: Actor;
-  send(frame: ServerFrame): void;
-  close(code: number): void;
 }
 
-type EventHandler<Type> = (
-  event: Extract<ServerEvent, { type: Type }>,
-) => void | Promise<void>;
+/** The frames that slices handle. The endpoint answers the others itself. */
+export type SliceFrame = Exclude<ClientFrame, { type: 'auth' | 'ping' }>;
 
-/** This process's signed-in sockets, and what the slices do with each committed event. */
+type Heard = ServerEvent | Hint;
+type Outcome = void | Promise<void>;
+
+/** This process's signed-in sockets, and what the slices do with each frame and each committed event. */
 export function createHub() {
   const peersByUser = new Map<string, Set<Peer>>();
-  const handlers = new Map<
+  const eventHandlers = new Map<string, ((event: never) => Outcome)[]>();
+  const frameHandlers = new Map<
     string,
-    ((event: never) => void | Promise<void>)[]
+    (peer: Peer, frame: never) => Outcome
   >();
+  const goneHandlers: ((peer: Peer) => void)[] = [];
+  /** For each sign-in under way, the users whose access has changed since it began. */
+  const signIns = new Set<Set<string>>();
 
   const hub = {
-    add(peer: Peer) {
-      peersByUser.set(
-        peer.actor.id,
-        (peersByUser.get(peer.actor.id) ?? new Set<Peer>()).add(peer),
-      );
+    /**
+     * Adds the peer that `signIn` gives. A change of access that is announced meanwhile finds
+     * no socket to close, and may be newer than the answer, so then it asks again.
+     */
+    async admit(signIn: () => Promise<Peer>): Promise<Peer> {
+      const changed = new Set<string>();
+      signIns.add(changed);
+      try {
+        const peer = await signIn();
+        const { id } = peer.actor;
+        if (changed.has(id)) {
+          return hub.admit(signIn);
+        }
+        if (peer.isOpen()) {
+          peersByUser.set(
+            id,
+            (peersByUser.get(id) ?? new Set<Peer>()).add(peer),
+          );
+        }
+        return peer;
+      } finally {
+        signIns.delete(changed);
+      }
     },
     remove(peer: Peer) {
       const peers = peersByUser.get(peer.actor.id);
       if (peers?.delete(peer) && peers.size === 0) {
         peersByUser.delete(peer.actor.id);
       }
+      goneHandlers.forEach(handler => handler(peer));
     },
     peersOf: (userId: string) => [...(peersByUser.get(userId) ?? [])],
     peers: () => [...peersByUser.values()].flatMap(peers => [...peers]),
-    onEvent<Type extends ServerEvent['type']>(
-      type: Type,
-      handler: EventHandler<Type>,
-    ) {
-      handlers.set(type, [...(handlers.get(type) ?? []), handler]);
+
+    onGone(handler: (peer: Peer) => void) {
+      goneHandlers.push(handler);
     },
-    async deliver(event: ServerEvent) {
-      for (const handler of handlers.get(event.type) ?? []) {
+
+    /** What the handler throws is sent to the peer as an `error` frame. */
+    onFrame<Type extends SliceFrame['type']>(
+      type: Type,
+      handler: (
+        peer: Peer,
+        frame: Extract<SliceFrame, { type: Type }>,
+      ) => Outcome,
+    ) {
+      frameHandlers.set(type, handler);
+    },
+    handle: (peer: Peer, frame: SliceFrame) =>
+      frameHandlers.get(frame.type)?.(peer, frame as never),
+
+    onEvent<Type extends Heard['type']>(
+      type: Type,
+      handler: (event: Extract<Heard, { type: Type }>) => Outcome,
+    ) {
+      eventHandlers.set(type, [...(eventHandlers.get(type) ?? []), handler]);
+    },
+    async deliver(event: Heard) {
+      for (const handler of eventHandlers.get(event.type) ?? []) {
         await handler(event as never);
       }
     },
   };
 
   hub.onEvent('access.changed', ({ userId, sessionId }) => {
+    signIns.forEach(changed => changed.add(userId));
     for (const peer of hub.peersOf(userId)) {
       if (!sessionId || peer.actor.sessionId === sessionId) {
         peer.close(CLOSE_SIGNED_OUT);
