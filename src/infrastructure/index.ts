@@ -9,6 +9,9 @@ export { useService, type Resolve } from './di/container';
 export type { LocalFile } from './files/localFiles';
 export { isRefusal, Unreachable } from './http/send';
 export { useOfflineReason, useOnline } from './network/useOnline';
+export type { Outbox } from './outbox/outbox';
+export type { Courier, Parcel } from './outbox/parcel';
+export { useOutbox, useParcels } from './outbox/useOutbox';
 export { useIsStaff, useUser } from './session/useUser';
 // Hermes has no crypto, and a clientId only has to be unique for its own user.
 export { nanoid as newClientId } from 'nanoid/non-secure';

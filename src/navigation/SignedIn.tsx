@@ -12,6 +12,7 @@ import { mediaScreens } from '../features/media';
 import { projectScreens } from '../features/projects';
 import { logScreens } from '../features/work-logs';
 import { useLiveCache } from '../infrastructure/cache/useLiveCache';
+import { UserData } from '../infrastructure/user-data/UserData';
 import type { Screens } from '../routes';
 import { MainTabs } from './MainTabs';
 import { ProjectTabs } from './ProjectTabs';
@@ -34,10 +35,16 @@ const screens: Screens = {
   ...projectScreens,
 };
 
-/** Every screen behind sign-in, and what runs as long as one user is signed in. */
-export function SignedIn() {
+function Running() {
   useLiveCache();
   useLanguageSync();
   useChatDelivery();
   return <ScreenStack screens={screens} />;
 }
+
+/** Every screen behind sign-in, and what runs as long as one user is signed in. */
+export const SignedIn = () => (
+  <UserData>
+    <Running />
+  </UserData>
+);

@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import WebSocket from 'ws';
 import { createApp } from '../../../App';
 import { PhoneRemoteImage } from '../../../src/infrastructure/views/PhoneRemoteImage';
+import { phoneMemory } from '../../support/phoneMemory';
 
 const Nothing = () => null;
 
@@ -10,16 +11,11 @@ export const newPhone = () => new Map<string, string>();
 
 /** Renders the whole app on React Native's renderer, against the real server. */
 export function launch(kept = newPhone(), otherPorts = {}) {
-  const storage = {
-    get: async key => kept.get(key) ?? null,
-    set: async (key, value) => kept.set(key, value),
-    remove: async key => kept.delete(key),
-    keys: async () => [...kept.keys()],
-  };
+  const { storage, localFiles } = phoneMemory(kept);
   const ports = {
     serverUrl: process.env.TEST_SERVER_URL,
     device: { locale: () => 'ko-KR', appVersion: () => '1.0.0', store: 'ios' },
-    localFiles: { wipeCache: async () => {} },
+    localFiles,
     network: { watch: () => () => {} },
     openSocket: url => new WebSocket(url),
     secureStore: {

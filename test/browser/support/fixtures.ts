@@ -8,6 +8,7 @@ import { preview } from 'vite';
 import type { Person } from '../../../dev/server/people';
 import { browserBuild, proxyTo } from '../../../dev/vite';
 import { startTestServer, type TestServer } from '../../support/server';
+import { cutSocketsWhileOffline } from './signal';
 
 /** Serves the built app in front of a server. */
 export async function serveApp(serverUrl: string) {
@@ -62,6 +63,7 @@ export const test = base.extend<
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => crashes.push(error));
+      await page.addInitScript(cutSocketsWhileOffline);
       if (person) {
         const saved = JSON.stringify({
           ...(await person.signIn()),

@@ -1,3 +1,4 @@
 export { expect } from '@playwright/test';
 export * from './actions';
 export * from './fixtures';
+export { goOffline, goOnline, restart } from './signal';

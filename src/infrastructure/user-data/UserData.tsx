@@ -1,0 +1,44 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useService } from '../di/container';
+import type { Outbox } from '../outbox/outbox';
+import { OutboxContext } from '../outbox/useOutbox';
+import { useUser } from '../session/useUser';
+import { dataKeeper } from './keeper';
+
+/** Has the outbox try again at every sign that the server may be back. */
+function useWaking(outbox?: Outbox) {
+  const connection = useService('connection');
+  const network = useService('network');
+  useEffect(() => {
+    const wakeIf = (due: boolean) => due && outbox?.wake();
+    const foreground = AppState.addEventListener('change', state =>
+      wakeIf(state === 'active'),
+    );
+    const stopWatching = network.watch(wakeIf);
+    const stopListening = connection.listen(frame =>
+      wakeIf(frame.type === 'ready'),
+    );
+    return () => {
+      foreground.remove();
+      stopWatching();
+      stopListening();
+    };
+  }, [connection, network, outbox]);
+}
+
+/** Opens what the signed-in user has on this phone, and then shows its children. */
+export function UserData({ children }: { children: ReactNode }) {
+  const { id, role } = useUser();
+  const keeper = useService(dataKeeper);
+  const [outbox, setOutbox] = useState<Outbox>();
+  useEffect(() => {
+    const data = keeper.open({ id, role });
+    data.outbox.then(setOutbox);
+    return () => {
+      data.close();
+    };
+  }, [keeper, id, role]);
+  useWaking(outbox);
+  return outbox && <OutboxContext value={outbox}>{children}</OutboxContext>;
+}

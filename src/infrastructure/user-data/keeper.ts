@@ -1,0 +1,54 @@
+import type { User } from '@meokjul/domain/accounts';
+import pLimit from 'p-limit';
+import { saveQueries } from '../cache/savedQueries';
+import type { Resolve } from '../di/container';
+import { openOutbox } from '../outbox/outbox';
+import { shelfOf } from '../outbox/shelf';
+import { removeAll, sectionOf } from '../storage/section';
+
+/** Looks after what each user has on this phone: their saved queries and their outbox. */
+export function dataKeeper(get: Resolve) {
+  const disk = { storage: get('storage'), localFiles: get('localFiles') };
+  const caches = sectionOf(disk.storage, 'cache/');
+  // One user's data is closed and wiped before the next one's is opened.
+  const inOrder = pLimit(1);
+
+  async function load({ id, role }: Pick<User, 'id' | 'role'>) {
+    await removeAll(caches, key => !key.startsWith(`${id}/`));
+    const [outbox, stopSaving] = await Promise.all([
+      openOutbox(id, disk),
+      saveQueries(
+        get('queryClient'),
+        sectionOf(caches, `${id}/`),
+        `${get('device').appVersion()} ${role}`,
+      ),
+    ]);
+    return { outbox, stopSaving };
+  }
+
+  return {
+    open(user: Pick<User, 'id' | 'role'>) {
+      const loading = inOrder(() => load(user));
+      return {
+        outbox: loading.then(({ outbox }) => outbox),
+
+        /** Once the sign-in has ended the cache goes, and unsent work too unless it merely expired. */
+        close() {
+          const { signIn, expired } = get('session').store.getState();
+          return inOrder(async () => {
+            const { outbox, stopSaving } = await loading;
+            await Promise.all([outbox.close(), stopSaving()]);
+            if (!signIn) {
+              await removeAll(caches);
+            }
+            if (!signIn && !expired) {
+              await shelfOf(user.id, disk).wipe();
+            }
+          });
+        },
+      };
+    },
+
+    dropUnsent: (userId: string) => inOrder(shelfOf(userId, disk).wipe),
+  };
+}
