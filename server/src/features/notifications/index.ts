@@ -1,7 +1,8 @@
 import type { Feature } from '../../infrastructure/feature';
 import { routes } from './routes';
 
-export { notify, retractNotifications } from './notify';
+export { notificationColumns } from './columns';
+export { excerptOf, notify, retractNotifications } from './notify';
 
 export const notifications: Feature = {
   routes,

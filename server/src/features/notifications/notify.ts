@@ -17,6 +17,10 @@ interface News {
   excerpt?: string | null;
 }
 
+/** The opening of a text, on one line. */
+export const excerptOf = (text: string) =>
+  Array.from(text.replace(/\s+/g, ' ')).slice(0, EXCERPT_CHARACTERS).join('');
+
 /** Writes a notification for each user, in the transaction that causes it. */
 export async function notify(
   tx: Transaction,
@@ -29,11 +33,7 @@ export async function notify(
   const shared = {
     ...news,
     type: notificationTypeOf[news.event],
-    excerpt:
-      excerpt &&
-      Array.from(excerpt.replace(/\s+/g, ' '))
-        .slice(0, EXCERPT_CHARACTERS)
-        .join(''),
+    excerpt: excerpt && excerptOf(excerpt),
     createdAt: tx.clock.now().toISOString(),
   };
   const written = await tx.db
