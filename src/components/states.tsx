@@ -6,6 +6,7 @@ import { isRefusal } from '../infrastructure';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { PushedScreen } from './Screen';
 import { Text } from './Text';
 
 interface EmptyProps {
@@ -112,3 +113,16 @@ export function Loaded<Data>({
     skeleton
   );
 }
+
+/** For a screen that draws its own header once it has its data, such as a form. Until then there is still a way back. */
+export const LoadedScreen = <Data,>({
+  title,
+  ...loaded
+}: LoadedProps<Data> & { title: string }) =>
+  loaded.query.data === undefined ? (
+    <PushedScreen title={title}>
+      <Loaded {...loaded} />
+    </PushedScreen>
+  ) : (
+    loaded.children(loaded.query.data)
+  );

@@ -7,9 +7,8 @@ import { fieldIssue } from '@meokjul/domain/fields';
 import { useTranslation } from 'react-i18next';
 import {
   FormScreen,
-  Loaded,
+  LoadedScreen,
   Notice,
-  PushedScreen,
   TextField,
   useSubmitForm,
 } from '../../../components';
@@ -73,17 +72,15 @@ function PolicyForm({ policy }: { policy: VersionPolicy }) {
 export function VersionPolicyFormScreen() {
   const { t } = useTranslation();
   // Never from the cache: the admin command may have changed it.
-  const policy = useRouteQuery(
+  const query = useRouteQuery(
     cacheKeys.versionPolicy,
     versionRoutes.read,
     {},
     { gcTime: 0 },
   );
-  return policy.data ? (
-    <PolicyForm policy={policy.data} />
-  ) : (
-    <PushedScreen title={t('appUpdate.policy')}>
-      <Loaded query={policy}>{() => null}</Loaded>
-    </PushedScreen>
+  return (
+    <LoadedScreen title={t('appUpdate.policy')} query={query}>
+      {policy => <PolicyForm policy={policy} />}
+    </LoadedScreen>
   );
 }
