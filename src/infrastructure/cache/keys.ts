@@ -11,6 +11,7 @@ export const cacheKeys = {
   signInMethods: ['sign-in-methods'],
   legal: (page: string, language: string) => ['firm', 'legal', page, language],
   firm: ['firm'],
+  firmForm: ['firm', 'form'],
   versionPolicy: ['version-policy'],
   keptDocuments: ['kept-documents'],
   inbox: (...part: string[]) => ['inbox', ...part],
