@@ -78,3 +78,6 @@ export const strokePath = (points: Stroke) =>
       return at === 0 ? `M${x} ${y}l0.01 0L${end}` : `Q${x} ${y} ${end}`;
     })
     .join('');
+
+/** The request header in which the app names its phone, for the trail beside a signature. */
+export const DEVICE_HEADER = 'x-device';

@@ -32,6 +32,7 @@ export async function startServer(settings: Settings, adapters: Adapters) {
   const router = createRouter(app, context, identify);
   const hub = createHub();
   for (const feature of features) {
+    await feature.checkSettings?.(context);
     feature.routes?.(router);
     feature.live?.(hub, context);
   }

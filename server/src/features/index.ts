@@ -4,6 +4,7 @@ import { accounts } from './accounts';
 import { appUpdate } from './app-update';
 import { chat } from './chat';
 import { contracts } from './contracts';
+import { documents } from './documents';
 import { drawingKinds, drawings } from './drawings';
 import { extraQuotes } from './extra-quotes';
 import { firm } from './firm';
@@ -25,6 +26,7 @@ export const features: Feature[] = [
   appUpdate,
   chat,
   contracts,
+  documents,
   drawings,
   extraQuotes,
   firm,

@@ -5,6 +5,8 @@ import type { SocketHub } from './sockets/hub';
 
 /** What a slice adds to the server. */
 export interface Feature {
+  /** Stops the server's start if a setting names something that the slice cannot use. */
+  checkSettings?(context: Context): Promise<unknown>;
   routes?(router: Router): void;
   jobs?: Job<never>[];
   /** Connects the slice to open sockets and to committed events. */

@@ -8,6 +8,8 @@ export interface Job<Payload> {
   name: string;
   /** A crontab time, in UTC, for a job that also runs by itself. */
   cron?: string;
+  /** Also runs whenever a server starts. */
+  atStart?: boolean;
   run: (context: Context, payload: Payload) => PromiseLike<unknown>;
 }
 
@@ -37,12 +39,15 @@ export const workerLogger = ({ log }: Context) =>
     }
   });
 
-export const startWorker = (
+export async function startWorker(
   context: Context,
   pgPool: Pool,
   jobs: Job<never>[],
-) =>
-  run({
+) {
+  for (const job of jobs.filter(({ atStart }) => atStart)) {
+    await enqueue(context, job as Job<void>, undefined);
+  }
+  return run({
     pgPool,
     concurrency: 4,
     noHandleSignals: true,
@@ -67,3 +72,4 @@ export const startWorker = (
       ]),
     ),
   });
+}

@@ -30,6 +30,11 @@ export const serverSettings = databaseSettings
       .optional(),
     SMS_URL: url(/^https?$/, 'https://host/path').optional(),
     SMS_TOKEN: z.string().optional(),
+    SEAL_P12_FILE: z.string().optional(),
+    SEAL_P12_PASSWORD: z
+      .string()
+      .regex(/^[ -~]*$/, 'must be ASCII')
+      .default(''),
     HOST: z.string().default('127.0.0.1'),
     PORT: whole(0, 65_535, 3000),
     TRUSTED_PROXIES: z.string().default('loopback'),

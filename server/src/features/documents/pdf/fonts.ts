@@ -1,0 +1,45 @@
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
+import { oncePer } from '../../../infrastructure/oncePer';
+
+const file = (name: string) =>
+  new URL(`../../../../assets/fonts/${name}.ttf`, import.meta.url);
+
+export const faces = {
+  regular: file('Pretendard-Regular'),
+  bold: file('Pretendard-Bold'),
+  // Pretendard has no Hanja and no ㉠, and would print them as boxes without a word.
+  fallback: file('NotoSansKR-Regular'),
+};
+export type Face = keyof typeof faces;
+
+export const bytesOf = oncePer((url: URL) => readFileSync(url));
+const fontOf = oncePer((url: URL) => create(bytesOf(url)) as Font);
+
+/** The first face that has the character. */
+export const faceFor = (character: string, bold = false) =>
+  ([bold ? 'bold' : 'regular', 'fallback'] as const).find(face =>
+    fontOf(faces[face]).hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+  );
+
+/** Drops marks that draw nothing, and makes every kind of gap a space or a line break. */
+const visible = (text: string) =>
+  text
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/[\v\f\u2028\u2029]/g, '\n')
+    .replace(/(?!\n)[\p{Cc}\p{Zs}]/gu, ' ');
+
+const isUnprintable = (character: string) =>
+  character !== '\n' && !faceFor(character);
+
+/** The characters that no font has, each once. */
+export const unprintableIn = (text: string) =>
+  [...new Set(visible(text))].filter(isUnprintable);
+
+/** The text as it is printed. A character that no font has is written by its number. */
+export const asPrinted = (text: string) =>
+  Array.from(visible(text), character =>
+    isUnprintable(character)
+      ? `[U+${character.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0')}]`
+      : character,
+  ).join('');
