@@ -19,6 +19,7 @@ export interface NewPerson {
   phone?: string;
   role?: Role;
   language?: Language;
+  reminders?: boolean;
 }
 
 const passwordHash = hashPassword(PASSWORD);

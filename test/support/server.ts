@@ -113,7 +113,11 @@ export async function startTestServer({
 
     /** A new project with its own customer and its own member of staff. */
     async site(facts = {}) {
-      const [customer, staff] = await Promise.all([person(), person('staff')]);
+      // Reminders would land among the letters that a test waits for, and only by day.
+      const [customer, staff] = await Promise.all([
+        person('customer', { reminders: false }),
+        person('staff', { reminders: false }),
+      ]);
       const project = await staff.call(projectRoutes.create, {
         body: {
           name: '망원동 아파트',

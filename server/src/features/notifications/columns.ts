@@ -1,7 +1,11 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { notifications } from './tables';
 
-const { ordinal: _ordinal, ...stored } = getTableColumns(notifications);
+const {
+  ordinal: _ordinal,
+  remindAt: _remindAt,
+  ...stored
+} = getTableColumns(notifications);
 
 /** A notification as the API shows it. */
 export const notificationColumns = {

@@ -1,11 +1,12 @@
 import type { Feature } from '../../infrastructure/feature';
+import { sendReminders } from './reminders';
 import { routes } from './routes';
 
-export { notificationColumns } from './columns';
-export { excerptOf, notify, retractNotifications } from './notify';
+export { notify, readNotificationsOf, retractNotifications } from './notify';
 
 export const notifications: Feature = {
   routes,
+  jobs: [sendReminders],
   live(hub) {
     hub.onEvent('notification.new', event => {
       for (const peer of hub.peersOf(event.notification.userId)) {

@@ -23,6 +23,8 @@ export const notifications = pgTable(
     projectId: uuid().references(() => projects.id),
     excerpt: text(),
     read: boolean().notNull().default(false),
+    /** When it is due to go out by mail or SMS too. Null once that is settled. */
+    remindAt: moment(),
     createdAt: moment().notNull(),
   },
   table => [
@@ -31,5 +33,8 @@ export const notifications = pgTable(
       .on(table.userId)
       .where(sql`not ${table.read}`),
     index().on(table.targetId),
+    index('notifications_to_remind')
+      .on(table.remindAt)
+      .where(sql`${table.remindAt} is not null`),
   ],
 );
