@@ -1,0 +1,2 @@
+ALTER TABLE "notifications" ADD COLUMN "remind_at" timestamp with time zone;--> statement-breakpoint
+CREATE INDEX "notifications_to_remind" ON "notifications" USING btree ("remind_at") WHERE "notifications"."remind_at" is not null;
