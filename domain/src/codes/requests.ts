@@ -7,5 +7,4 @@ export type FieldCodes =
   | 'money_unit_unclear'
   | 'budget_reversed'
   | 'month_invalid'
-  | 'month_past'
-  | 'photo_needed';
+  | 'month_past';

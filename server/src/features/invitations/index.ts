@@ -1,4 +1,6 @@
 import type { Feature } from '../../infrastructure/feature';
 import { routes } from './routes';
 
+export { holdsInvitedAddress, isOpenAt } from './openInvitations';
+
 export const invitations: Feature = { routes };

@@ -3,6 +3,22 @@ import type { Context } from '../../infrastructure/context';
 import { users } from '../accounts/tables';
 import { invitations } from './tables';
 
+/** Joins an invitation to the active customer account that holds its address. */
+export const holdsInvitedAddress = and(
+  or(
+    eq(users.email, invitations.address),
+    eq(users.phone, invitations.address),
+  ),
+  eq(users.role, 'customer'),
+  isNull(users.disabledAt),
+);
+
+export const isOpenAt = (now: Date) =>
+  and(
+    eq(invitations.status, 'open'),
+    gt(invitations.expiresAt, now.toISOString()),
+  );
+
 /** Invitations that have not been decided or lapsed, each with the customer who holds its address. */
 export const openInvitations = ({ db, clock }: Context, where?: SQL) =>
   db
@@ -16,22 +32,6 @@ export const openInvitations = ({ db, clock }: Context, where?: SQL) =>
       createdAt: invitations.createdAt,
     })
     .from(invitations)
-    .leftJoin(
-      users,
-      and(
-        or(
-          eq(users.email, invitations.address),
-          eq(users.phone, invitations.address),
-        ),
-        eq(users.role, 'customer'),
-        isNull(users.disabledAt),
-      ),
-    )
-    .where(
-      and(
-        where,
-        eq(invitations.status, 'open'),
-        gt(invitations.expiresAt, clock.now().toISOString()),
-      ),
-    )
+    .leftJoin(users, holdsInvitedAddress)
+    .where(and(where, isOpenAt(clock.now())))
     .orderBy(desc(invitations.ordinal));

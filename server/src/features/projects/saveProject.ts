@@ -49,7 +49,7 @@ export async function openProject(
   {
     customerIds,
     staffIds,
-    managerId,
+    managerId = null,
     ...fields
   }: Body<typeof projectRoutes.create>,
 ) {

@@ -1,0 +1,36 @@
+import { spaceTypes } from '@meokjul/domain/portfolio';
+import {
+  boolean,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  enumCheck,
+  moment,
+  ordinal,
+  primaryId,
+} from '../../infrastructure/database/columns';
+
+export const portfolioItems = pgTable(
+  'portfolio_items',
+  {
+    id: primaryId(),
+    ordinal: ordinal().unique(),
+    title: text().notNull(),
+    spaceType: text({ enum: spaceTypes }).notNull(),
+    areaM2: numeric({ precision: 7, scale: 2, mode: 'number' }).notNull(),
+    durationDays: integer().notNull(),
+    description: text().notNull(),
+    photoIds: uuid().array().notNull(),
+    published: boolean().notNull(),
+    createdAt: moment().notNull(),
+  },
+  table => [
+    enumCheck('portfolio_items_space_type', table.spaceType, spaceTypes),
+    index().on(table.spaceType, table.ordinal),
+  ],
+);
