@@ -1,5 +1,7 @@
+import type { PortfolioItem } from '@meokjul/domain/portfolio';
 import type { Project } from '@meokjul/domain/projects';
 import type { LegalPage } from '@meokjul/domain/firm';
+import type { QuoteRequest } from '@meokjul/domain/quoteRequests';
 import type { WorkLog } from '@meokjul/domain/workLogs';
 import { useNavigation } from '@react-navigation/native';
 import type {
@@ -38,12 +40,12 @@ export type ScreenParams = {
   StageOrder: { projectId: string };
   ScheduleTemplate: { projectId: string };
   PortfolioItem: { itemId: string };
-  PortfolioForm: { itemId?: string };
-  RequestForm: { portfolioItemId?: string };
-  RequestSent: { requestId: string };
+  PortfolioForm: { item?: PortfolioItem };
+  RequestForm: { portfolioItem?: PortfolioItem };
+  RequestSent: undefined;
   MyRequests: undefined;
   Request: { requestId: string };
-  RequestAnswer: { requestId: string };
+  RequestAnswer: { request: QuoteRequest };
   Contract: { projectId: string; contractId: string };
   /** With `contractId`, the form starts from that version: a draft, a correction or an accepted rewrite. */
   ContractForm: { projectId: string; contractId?: string };

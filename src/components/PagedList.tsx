@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -21,6 +21,8 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
   empty: ReactNode;
   skeleton?: ReactNode;
+  /** Follows the last item, once there are no more to load. */
+  closing?: ReactElement;
 }
 
 /** A virtualised list that loads more as it scrolls, with its loading, empty and failed states. */
@@ -28,6 +30,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   empty,
   skeleton,
+  closing,
   ...list
 }: Props<Item>) {
   const { t } = useTranslation();
@@ -83,7 +86,7 @@ export function PagedList<Item extends { id: string }>({
                 : undefined
             }
             onEndReachedThreshold={1}
-            ListFooterComponent={query.hasNextPage ? footer : undefined}
+            ListFooterComponent={query.hasNextPage ? footer : closing}
             {...list}
           />
         )

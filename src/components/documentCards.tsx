@@ -83,6 +83,8 @@ interface ListedProps {
   context: string;
   title: string;
   amount?: number;
+  /** A line or two under the title. */
+  detail?: string | null;
   status: Status;
   /** At the right of the status strip. */
   note?: string;
@@ -94,6 +96,7 @@ export function DocumentCard({
   context,
   title,
   amount,
+  detail,
   status: { label, tone },
   note,
   onPress,
@@ -119,6 +122,11 @@ export function DocumentCard({
             </Text>
           )}
         </View>
+        {detail ? (
+          <Text variant="note" color="subtle" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       <View className={`flex-row items-center gap-1 px-4 py-2 bg-${tone}-fill`}>
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">

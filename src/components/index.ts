@@ -4,6 +4,7 @@ export * from './Badge';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './ContactButton';
 export * from './Dialog';
 export * from './documentCards';
 export * from './Icon';

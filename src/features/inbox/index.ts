@@ -1,3 +1,2 @@
-export const InboxScreen = () => null;
-
-export const useInboxCount = () => 0;
+export { useInboxCount } from './hooks/useInboxCounts';
+export { InboxScreen } from './screens/InboxScreen';

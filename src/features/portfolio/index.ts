@@ -1,5 +1,11 @@
 import type { Screens } from '../../routes';
+import { PortfolioFormScreen } from './screens/PortfolioFormScreen';
+import { PortfolioItemScreen } from './screens/PortfolioItemScreen';
 
-export const portfolioScreens: Screens = {};
+export { SpaceTypeField } from './components/SpaceTypeField';
+export { PortfolioScreen } from './screens/PortfolioScreen';
 
-export const PortfolioScreen = () => null;
+export const portfolioScreens: Screens = {
+  PortfolioItem: PortfolioItemScreen,
+  PortfolioForm: PortfolioFormScreen,
+};

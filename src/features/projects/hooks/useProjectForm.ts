@@ -5,6 +5,11 @@ import {
   projectRoutes,
   type Project,
 } from '@meokjul/domain/projects';
+import {
+  requestRoutes,
+  type QuoteRequest,
+} from '@meokjul/domain/quoteRequests';
+import { useTranslation } from 'react-i18next';
 import { changedFields, useSubmitForm } from '../../../components';
 import { useChanged, useService } from '../../../infrastructure';
 
@@ -23,21 +28,39 @@ const blank = {
   managerId: null,
 };
 
-export function useProjectForm(project?: Project) {
+/** What the form starts from: a project to edit, a quote request to open one from, or neither. */
+export interface ProjectOrigin {
+  project?: Project;
+  request?: QuoteRequest;
+}
+
+export function useProjectForm({ project, request }: ProjectOrigin) {
+  const { t } = useTranslation();
   const api = useService('api');
   const changed = useChanged();
+  const requested = request && {
+    name: `${request.region} ${t(`portfolio.space.${request.spaceType}`)}`,
+    siteLabel: request.region,
+    areaM2: String(request.areaM2),
+  };
   return useSubmitForm({
     schema,
     initial: project
       ? { ...project, areaM2: String(project.areaM2) }
-      : { ...blank, status: 'planning' },
+      : { ...blank, ...requested, status: 'planning' },
     async send(values, clientId) {
+      const body = { ...values, clientId };
       const saved = await (project
         ? api(projectRoutes.edit, {
             params: { id: project.id },
             body: changedFields(project, values),
           })
-        : api(projectRoutes.create, { body: { ...values, clientId } }));
+        : request
+          ? api(requestRoutes.openProject, { params: { id: request.id }, body })
+          : api(projectRoutes.create, { body }));
+      if (request) {
+        changed({ type: 'requests.changed' });
+      }
       changed({
         type: 'project.changed',
         projectId: saved.id,

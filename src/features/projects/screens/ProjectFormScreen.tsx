@@ -7,19 +7,20 @@ import {
   DateField,
   Failure,
   FormScreen,
+  Loaded,
+  Notice,
+  PushedScreen,
   TextField,
 } from '../../../components';
 import { cacheKeys, useRouteQuery } from '../../../infrastructure';
-import type { ScreenProps } from '../../../routes';
-import { useProjectForm } from '../hooks/useProjectForm';
+import { useScreens, type ScreenProps } from '../../../routes';
+import { useRequest } from '../../quote-requests';
+import { useProjectForm, type ProjectOrigin } from '../hooks/useProjectForm';
 
-export function ProjectFormScreen({
-  route,
-  navigation,
-}: ScreenProps<'ProjectForm'>) {
-  const { project } = route.params;
+function ProjectEditor({ project, request }: ProjectOrigin) {
   const { t } = useTranslation();
-  const form = useProjectForm(project);
+  const screens = useScreens();
+  const form = useProjectForm({ project, request });
   const staff = useRouteQuery(
     cacheKeys.staff,
     accountRoutes.staff,
@@ -39,9 +40,18 @@ export function ProjectFormScreen({
       onDone={
         project
           ? undefined
-          : ({ id }) => navigation.replace('Project', { projectId: id })
+          : ({ id }) => screens.replace('Project', { projectId: id })
       }
     >
+      {request && (
+        <Notice
+          tone="info"
+          icon="UserPlus"
+          message={t('requests.projectNotice', {
+            name: request.requester.displayName,
+          })}
+        />
+      )}
       <TextField
         name="name"
         label={t('projects.name')}
@@ -73,5 +83,26 @@ export function ProjectFormScreen({
         choices={people}
       />
     </FormScreen>
+  );
+}
+
+function FromRequest({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const request = useRequest(id);
+  return request.data ? (
+    <ProjectEditor request={request.data} />
+  ) : (
+    <PushedScreen title={t('projects.create')}>
+      <Loaded query={request}>{() => null}</Loaded>
+    </PushedScreen>
+  );
+}
+
+export function ProjectFormScreen({ route }: ScreenProps<'ProjectForm'>) {
+  const { project, requestId } = route.params;
+  return requestId ? (
+    <FromRequest id={requestId} />
+  ) : (
+    <ProjectEditor project={project} />
   );
 }

@@ -23,8 +23,4 @@ export const fields = {
     '이미 지난 달입니다. 이번 달부터 고를 수 있습니다.',
     'That month has passed. Choose this month or a later one.',
   ],
-  photo_needed: [
-    '공개하려면 사진이 한 장 이상 필요합니다.',
-    'Add at least one photo before publishing.',
-  ],
 } as const;
