@@ -27,7 +27,9 @@ export type ScreenParams = {
   ProjectForm: { project?: Project; requestId?: string };
   Customers: { projectId: string };
   Log: { projectId: string; logId: string };
-  LogForm: { projectId: string; log?: WorkLog };
+  /** With `unsentId`, the form starts from that log in the outbox, and replaces it. */
+  LogForm: { projectId: string; log?: WorkLog; unsentId?: string };
+  Outbox: undefined;
   AddPhotos: { log: WorkLog };
   PhotoViewer: { photoIds: string[]; index: number };
   FileViewer: { fileId: string; title: string; fileName: string; mime: string };

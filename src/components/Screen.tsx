@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreens } from '../routes';
 import { IconButton } from './Button';
+import { SignalBanner } from './SignalBanner';
 import { Text } from './Text';
 
 /** A screen's ground, clear of the status bar, the keyboard and, unless a tab bar is, the home bar. */
@@ -53,6 +54,7 @@ export const RootScreen = ({
       </View>
       {actions}
     </View>
+    <SignalBanner />
     {children}
   </Screen>
 );
@@ -79,6 +81,7 @@ export function PushedScreen({ title, actions, children }: Props) {
         </Text>
         <View className="min-w-12 flex-row">{actions}</View>
       </View>
+      <SignalBanner />
       {children}
     </Screen>
   );

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useFormat } from '../i18n/format';
-import { isRefusal } from '../infrastructure';
+import { isRefusal, useOnline } from '../infrastructure';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { PushedScreen } from './Screen';
+import { FetchedAt } from './SignalBanner';
 import { Text } from './Text';
 
 interface EmptyProps {
@@ -64,6 +65,7 @@ export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'pictures' }) {
 
 export interface Loadable<Data> {
   data: Data | undefined;
+  dataUpdatedAt?: number;
   error: unknown;
   isFetching: boolean;
   refetch(): Promise<unknown>;
@@ -83,6 +85,7 @@ export function Loaded<Data>({
 }: LoadedProps<Data>) {
   const { t } = useTranslation();
   const format = useFormat();
+  const online = useOnline();
   if (isRefusal(query.error, 'not_found')) {
     return (
       <EmptyState
@@ -93,7 +96,14 @@ export function Loaded<Data>({
     );
   }
   if (query.data !== undefined) {
-    return children(query.data);
+    return (
+      <>
+        {children(query.data)}
+        {!online && query.dataUpdatedAt ? (
+          <FetchedAt at={query.dataUpdatedAt} />
+        ) : null}
+      </>
+    );
   }
   return query.error ? (
     <EmptyState

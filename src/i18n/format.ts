@@ -12,7 +12,7 @@ import {
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Unreachable } from '../infrastructure';
+import { NotSaved, Unreachable } from '../infrastructure';
 
 // Written by hand, since Hermes' Intl is partial and follows the phone's time zone.
 function formatsFor(t: TFunction) {
@@ -67,6 +67,9 @@ function formatsFor(t: TFunction) {
     },
     /** Any failure, in words that say what to do. */
     failure(error: unknown): string {
+      if (error instanceof NotSaved) {
+        return t('offline.notSaved');
+      }
       if (!(error instanceof Refusal)) {
         return t(
           error instanceof Unreachable

@@ -9,7 +9,7 @@ export { useService, type Resolve } from './di/container';
 export type { LocalFile } from './files/localFiles';
 export { isRefusal, Unreachable } from './http/send';
 export { useOfflineReason, useOnline } from './network/useOnline';
-export type { Outbox } from './outbox/outbox';
+export { isFinal, NotSaved, type Outbox } from './outbox/outbox';
 export type { Courier, Parcel } from './outbox/parcel';
 export { useOutbox, useParcels } from './outbox/useOutbox';
 export { useIsStaff, useUser } from './session/useUser';

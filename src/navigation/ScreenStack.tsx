@@ -1,5 +1,8 @@
 import { NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { Screens } from '../routes';
 import { useIsDark, usePalette } from '../theme';
@@ -15,6 +18,12 @@ const fonts = {
   medium: font('Medium'),
   bold: font('SemiBold'),
   heavy: font('Bold'),
+};
+
+// Dragging in a viewer must not be taken for the system's swipe back.
+const viewerOptions: Record<string, NativeStackNavigationOptions> = {
+  PhotoViewer: { animation: 'fade', gestureEnabled: false },
+  FileViewer: { gestureEnabled: false },
 };
 
 function useNavigationTheme(): Theme {
@@ -46,12 +55,7 @@ export const ScreenStack = ({ screens }: { screens: Screens }) => (
           key={name}
           name={name}
           component={component as ComponentType}
-          // The viewer's own swipe must not be taken for the system's swipe back.
-          options={
-            name === 'PhotoViewer'
-              ? { animation: 'fade', gestureEnabled: false }
-              : undefined
-          }
+          options={viewerOptions[name]}
         />
       ))}
     </Stack.Navigator>

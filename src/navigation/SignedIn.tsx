@@ -9,8 +9,9 @@ import { requestScreens } from '../features/quote-requests';
 import { scheduleScreens } from '../features/schedule';
 import { useChatDelivery } from '../features/chat';
 import { mediaScreens } from '../features/media';
+import { offlineScreens } from '../features/offline';
 import { projectScreens } from '../features/projects';
-import { logScreens } from '../features/work-logs';
+import { logScreens, useLogDelivery } from '../features/work-logs';
 import { useLiveCache } from '../infrastructure/cache/useLiveCache';
 import { UserData } from '../infrastructure/user-data/UserData';
 import type { Screens } from '../routes';
@@ -32,6 +33,7 @@ const screens: Screens = {
   ...scheduleScreens,
   ...logScreens,
   ...mediaScreens,
+  ...offlineScreens,
   ...projectScreens,
 };
 
@@ -39,6 +41,7 @@ function Running() {
   useLiveCache();
   useLanguageSync();
   useChatDelivery();
+  useLogDelivery();
   return <ScreenStack screens={screens} />;
 }
 

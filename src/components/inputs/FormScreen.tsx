@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { useOfflineReason } from '../../infrastructure';
 import { useScreens } from '../../routes';
 import { Button } from '../Button';
 import { Failure } from '../Notice';
@@ -35,6 +36,8 @@ interface ScreenProps<Result> {
   unsaved?: boolean;
   /** Why it cannot be sent yet. The button is disabled, and says this. */
   blocked?: string;
+  /** For a form that hands its work to the outbox. Any other is disabled offline, and says so. */
+  worksOffline?: boolean;
   doneMessage?: string;
   /** Where to go once it is sent. Back, unless set. */
   onDone?(result: Result): void;
@@ -47,11 +50,14 @@ export function FormScreen<Typed extends FieldValues, Values, Result>({
   submitLabel,
   unsaved = false,
   blocked,
+  worksOffline,
   doneMessage,
   onDone,
   children,
 }: FormProps<Typed, Values, Result> & ScreenProps<Result>) {
   const screens = useScreens();
+  const offlineReason = useOfflineReason();
+  const obstacle = (!worksOffline && offlineReason) || blocked;
   const finish = useEffectEvent(() => {
     if (doneMessage) {
       showToast(doneMessage);
@@ -70,12 +76,12 @@ export function FormScreen<Typed extends FieldValues, Values, Result>({
       <Page>
         <FormProvider {...form.fields}>{children}</FormProvider>
       </Page>
-      <ActionBar note={blocked}>
+      <ActionBar note={obstacle}>
         <Failure error={form.failure} />
         <Button
           label={submitLabel}
           busy={form.busy || form.sent}
-          disabled={Boolean(blocked)}
+          disabled={Boolean(obstacle)}
           onPress={form.submit}
         />
       </ActionBar>

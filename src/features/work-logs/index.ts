@@ -3,6 +3,7 @@ import { AddPhotosScreen } from './screens/AddPhotosScreen';
 import { LogFormScreen } from './screens/LogFormScreen';
 import { LogScreen } from './screens/LogScreen';
 
+export { useLogDelivery } from './hooks/useLogOutbox';
 export { LogsTab } from './screens/LogsTab';
 
 export const logScreens: Screens = {

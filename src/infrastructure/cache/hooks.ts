@@ -73,12 +73,18 @@ export function useListedItem<Item extends { id: string }>(
           .flatMap(page => page.items)
           .find(row => row.id === id);
         return item
-          ? [{ item, at: state.isInvalidated ? 1 : state.dataUpdatedAt }]
+          ? [{ item, at: state.dataUpdatedAt, old: state.isInvalidated }]
           : [];
       })
       .sort((one, other) => other.at - one.at)[0];
   return {
     initialData: () => newest()?.item,
     initialDataUpdatedAt: () => newest()?.at,
+    refetchOnMount({ state }: { state: { dataUpdatedAt: number } }) {
+      const row = newest();
+      return row?.old && state.dataUpdatedAt <= row.at
+        ? ('always' as const)
+        : true;
+    },
   };
 }

@@ -19,7 +19,7 @@ const limits = { entry: 500_000, total: 3_000_000 };
 const MAX_AGE_MS = 30 * DAY;
 const MAX_PAGES = 2;
 
-/** What stays readable with no network. Contracts, quotes and people's addresses never reach the disk. */
+/** What stays readable with no network. Contracts, quotes and requests never reach the disk. */
 function isSaved([root, scope, subject, part, more]: QueryKey) {
   switch (root) {
     case 'projects':
@@ -28,8 +28,10 @@ function isSaved([root, scope, subject, part, more]: QueryKey) {
       return (
         subject === 'logs' || subject === 'stages' || (part === 'card' && !more)
       );
+    case 'firm':
+      return !scope;
     default:
-      return root === 'chat' || root === 'notifications' || root === 'firm';
+      return root === 'chat' || root === 'notifications';
   }
 }
 

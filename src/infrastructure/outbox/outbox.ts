@@ -7,12 +7,14 @@ import { shelfOf, type Disk } from './shelf';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
+/** So many failures in a row are a hiccup, and not worth the user's attention. */
+const QUIET_FAILURES = 2;
 
 /** The phone could not store a parcel, most likely for lack of space. */
 export class NotSaved extends Error {}
 
 /** Whether sending the same again would meet the same answer. */
-const isFinal = (error: unknown): error is Refusal =>
+export const isFinal = (error: unknown): error is Refusal =>
   error instanceof Refusal &&
   errorStatus[error.code] < 500 &&
   ![401, 429].includes(errorStatus[error.code]);
@@ -112,7 +114,8 @@ export async function openOutbox(userId: string, disk: Disk) {
         () => attempt(lane, courier, failures + 1),
         ceiling * (0.5 + Math.random() / 2),
       );
-      show(id, { pct: undefined });
+      const stalled = failures >= QUIET_FAILURES || find(id)?.stalled;
+      show(id, { pct: undefined, stalled });
     }
   }
 

@@ -14,7 +14,7 @@ export interface NewParcel<Body = unknown> {
   /** Also the clientId that it is sent with, so that sending it twice changes nothing. */
   id: string;
   /** Names the courier that delivers it. */
-  kind: 'chat' | 'log';
+  kind: 'chat' | 'log' | 'log-photos';
   /** Parcels of one lane leave in order, one at a time. Lanes never wait for each other. */
   lane: string;
   projectId: string;
@@ -32,6 +32,8 @@ export interface Parcel<Body = unknown> extends NewParcel<Body> {
   photos: ParcelPhoto[];
   /** How much of its photos has been uploaded. Set only while it is being sent. */
   pct?: number;
+  /** Set once several attempts in a row have not got through. */
+  stalled?: boolean;
   /** Why the server turned it down. It then stands aside until its user decides. */
   refusal?: Refusal;
 }

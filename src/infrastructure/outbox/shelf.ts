@@ -59,7 +59,7 @@ export function shelfOf(userId: string, { storage, localFiles }: Disk) {
       return keptPhotos(parcel);
     },
 
-    save: ({ pct, refusal, ...parcel }: Parcel) =>
+    save: ({ pct, stalled, refusal, ...parcel }: Parcel) =>
       records.set(
         parcel.id,
         JSON.stringify({ ...parcel, refusal: refusal?.body }),

@@ -38,6 +38,15 @@ function Tile({
           >
             <Icon name="RotateCw" size={24} color="paper" />
           </Pressable>
+        ) : photo.waiting ? (
+          <View
+            accessible
+            role="img"
+            aria-label={t('offline.photoWaits', { place })}
+            className="absolute bottom-1.5 left-1.5 rounded-full bg-scrim/60 p-1"
+          >
+            <Icon name="Clock" size={16} color="paper" />
+          </View>
         ) : (
           !photo.id && (
             <View className="flex-1 justify-end bg-scrim/40 p-2">

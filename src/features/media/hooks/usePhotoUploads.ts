@@ -1,9 +1,11 @@
 import { Refusal } from '@meokjul/domain/errors';
 import { MAX_IMAGE_BYTES, type UploadFields } from '@meokjul/domain/media';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import {
+  isFinal,
   newClientId,
+  useOnline,
   useService,
   type LocalFile,
 } from '../../../infrastructure';
@@ -18,18 +20,34 @@ export interface Photo {
   file?: LocalFile;
   pct?: number;
   error?: unknown;
+  /** It did not get through, and is left for later. */
+  waiting?: boolean;
 }
 
 interface Options extends Pick<UploadFields, 'kind' | 'projectId'> {
   max: number;
   initialIds?: string[];
+  /** Photos on this phone that the form opens with. */
+  initialPhotos?: Photo[];
+  /** For a form that ends in the outbox, where having no signal is not a failure. */
+  canWait?: boolean;
 }
 
 function createUploads(
   upload: ReturnType<typeof uploader>,
-  { kind, projectId, max, initialIds = [] }: Options,
+  {
+    kind,
+    projectId,
+    max,
+    initialIds = [],
+    initialPhotos = [],
+    canWait,
+  }: Options,
 ) {
-  const initial: Photo[] = initialIds.map(id => ({ key: id, id }));
+  const initial: Photo[] = [
+    ...initialIds.map(id => ({ key: id, id })),
+    ...initialPhotos.map(photo => ({ ...photo, waiting: !photo.id })),
+  ];
   const store = createStore<Photo[]>(() => initial);
   const running = new Map<
     string,
@@ -51,7 +69,7 @@ function createUploads(
     if (file.sizeBytes > MAX_IMAGE_BYTES) {
       return set({ error: new Refusal('image_too_large') });
     }
-    set({ pct: 0, error: undefined });
+    set({ pct: 0, error: undefined, waiting: false });
     const stop = new AbortController();
     const done = upload(
       file,
@@ -60,7 +78,8 @@ function createUploads(
     )
       .then(
         stored => set({ id: stored.id }),
-        error => set({ error }),
+        error =>
+          set(canWait && !isFinal(error) ? { waiting: true } : { error }),
       )
       .finally(() => running.delete(key));
     running.set(key, { done, stop });
@@ -82,6 +101,22 @@ function createUploads(
       running.get(key)?.stop.abort();
       update(photos => photos.filter(photo => photo.key !== key));
     },
+    resume: () =>
+      store
+        .getState()
+        .filter(photo => photo.waiting)
+        .forEach(start),
+    /** Stops uploading and gives the photos as they stand, for the outbox to finish. Fails if one was refused. */
+    handOver() {
+      const refused = store.getState().find(photo => photo.error);
+      if (refused) {
+        throw refused.error;
+      }
+      running.forEach(({ stop }) => stop.abort());
+      return store
+        .getState()
+        .flatMap(({ key, id, file }) => (file ? [{ key, id, file }] : []));
+    },
     /** Every photo's id, in order, after trying failed ones again. Fails if any is still missing. */
     async finish() {
       store.getState().forEach(start);
@@ -101,10 +136,16 @@ function createUploads(
 /** A form's photos. Each starts uploading as soon as it is picked. */
 export function usePhotoUploads(options: Options) {
   const upload = useService(uploader);
-  const [{ store, initial, ...uploads }] = useState(() =>
+  const [{ store, initial, resume, ...uploads }] = useState(() =>
     createUploads(upload, options),
   );
   const photos = useStore(store);
+  const online = useOnline();
+  useEffect(() => {
+    if (online) {
+      resume();
+    }
+  }, [online, resume]);
   return { ...uploads, photos, changed: photos !== initial };
 }
 export type PhotoUploads = ReturnType<typeof usePhotoUploads>;

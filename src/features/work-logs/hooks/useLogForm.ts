@@ -6,53 +6,81 @@ import {
   typedWorkerCount,
   type WorkLog,
 } from '@meokjul/domain/workLogs';
+import { useState } from 'react';
 import { changedFields, useSubmitForm } from '../../../components';
-import { useChanged, useService } from '../../../infrastructure';
+import {
+  useChanged,
+  useOutbox,
+  useService,
+  type Parcel,
+} from '../../../infrastructure';
+import type { ScreenParams } from '../../../routes';
 import { usePhotoUploads } from '../../media';
+import type { UnsentLog } from './useLogOutbox';
 
 const schema = logFields.extend({ workerCount: typedWorkerCount });
 
-export function useLogForm(projectId: string, log?: WorkLog) {
+/** A new log goes to the outbox, as does a refused one once it is put right. A posted one is edited on the server. */
+export function useLogForm({
+  projectId,
+  log,
+  unsentId,
+}: ScreenParams['LogForm']) {
   const api = useService('api');
   const changed = useChanged();
+  const outbox = useOutbox();
+  const [unsent] = useState(
+    () =>
+      outbox.store.getState().find(({ id }) => id === unsentId) as
+        Parcel<UnsentLog> | undefined,
+  );
   const uploads = usePhotoUploads({
     kind: 'site_photo',
     projectId,
     max: MAX_LOG_PHOTOS,
     initialIds: log?.photoIds,
+    initialPhotos: unsent?.photos,
+    canWait: !log,
   });
+
+  async function edit(posted: WorkLog, values: UnsentLog) {
+    await api(logRoutes.edit, {
+      params: { id: posted.id },
+      body: {
+        ...changedFields(posted, values),
+        photoIds: await uploads.finish(),
+        seenPhotoIds: posted.photoIds,
+      },
+    });
+    changed({ type: 'project.changed', projectId, subject: 'logs' });
+  }
+
+  async function queue(body: UnsentLog, clientId: string) {
+    await outbox.add({
+      id: clientId,
+      kind: 'log',
+      lane: projectId,
+      projectId,
+      excerpt: body.summary,
+      body,
+      photos: uploads.handOver(),
+    });
+    if (unsent) {
+      await outbox.remove(unsent.id);
+    }
+  }
+
+  const before = log ?? unsent?.body;
   const form = useSubmitForm({
     schema,
-    initial: log
-      ? {
-          date: log.date,
-          summary: log.summary,
-          weather: log.weather,
-          workerCount: String(log.workerCount),
-        }
-      : {
-          date: seoulDay(Date.now()),
-          summary: '',
-          weather: null,
-          workerCount: '',
-        },
-    async send(values, clientId) {
-      const photoIds = await uploads.finish();
-      await (log
-        ? api(logRoutes.edit, {
-            params: { id: log.id },
-            body: {
-              ...changedFields(log, values),
-              photoIds,
-              seenPhotoIds: log.photoIds,
-            },
-          })
-        : api(logRoutes.post, {
-            params: { id: projectId },
-            body: { ...values, photoIds, clientId },
-          }));
-      changed({ type: 'project.changed', projectId, subject: 'logs' });
+    initial: {
+      date: before?.date ?? seoulDay(Date.now()),
+      summary: before?.summary ?? '',
+      weather: before?.weather ?? null,
+      workerCount: String(before?.workerCount ?? ''),
     },
+    send: (values, clientId) =>
+      log ? edit(log, values) : queue(values, clientId),
   });
   return { form, uploads };
 }

@@ -1,37 +1,43 @@
-import { logRoutes, MAX_LOG_PHOTOS } from '@meokjul/domain/workLogs';
+import { MAX_LOG_PHOTOS } from '@meokjul/domain/workLogs';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Card, FormScreen, Text, useSubmitForm } from '../../../components';
 import { useFormat } from '../../../i18n/format';
-import { useChanged, useService } from '../../../infrastructure';
+import { useOutbox } from '../../../infrastructure';
 import type { ScreenProps } from '../../../routes';
 import { PhotosField, usePhotoUploads } from '../../media';
+import { useQueuedMessage, type UnsentPhotos } from '../hooks/useLogOutbox';
 
 export function AddPhotosScreen({ route }: ScreenProps<'AddPhotos'>) {
   const { id, projectId, date, summary, photoIds } = route.params.log;
   const { t } = useTranslation();
   const format = useFormat();
-  const api = useService('api');
-  const changed = useChanged();
+  const outbox = useOutbox();
+  const queuedMessage = useQueuedMessage();
   const uploads = usePhotoUploads({
     kind: 'site_photo',
     projectId,
     max: MAX_LOG_PHOTOS - photoIds.length,
+    canWait: true,
   });
   const form = useSubmitForm({
     schema: z.object({}),
     initial: {},
-    async send() {
-      await api(logRoutes.addPhotos, {
-        params: { id },
-        body: { photoIds: await uploads.finish() },
-      });
-      changed({ type: 'project.changed', projectId, subject: 'logs' });
-    },
+    send: async (_, clientId) =>
+      outbox.add<UnsentPhotos>({
+        id: clientId,
+        kind: 'log-photos',
+        lane: projectId,
+        projectId,
+        excerpt: summary,
+        body: { logId: id },
+        photos: uploads.handOver(),
+      }),
   });
   return (
     <FormScreen
       form={form}
+      worksOffline
       unsaved={uploads.photos.length > 0}
       blocked={
         uploads.photos.length === 0
@@ -40,7 +46,7 @@ export function AddPhotosScreen({ route }: ScreenProps<'AddPhotos'>) {
       }
       title={t('logs.addPhotos')}
       submitLabel={t('logs.addPhotosSubmit')}
-      doneMessage={t('logs.photosAdded')}
+      doneMessage={queuedMessage}
     >
       <Card className="gap-1 p-4">
         <Text variant="strong">{format.fullDay(date)}</Text>

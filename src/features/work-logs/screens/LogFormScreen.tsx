@@ -9,20 +9,23 @@ import {
 import type { ScreenProps } from '../../../routes';
 import { PhotosField } from '../../media';
 import { useLogForm } from '../hooks/useLogForm';
+import { useQueuedMessage } from '../hooks/useLogOutbox';
 import { useWeathers } from '../hooks/useWeathers';
 
 export function LogFormScreen({ route }: ScreenProps<'LogForm'>) {
-  const { projectId, log } = route.params;
+  const { log } = route.params;
   const { t } = useTranslation();
-  const { form, uploads } = useLogForm(projectId, log);
+  const { form, uploads } = useLogForm(route.params);
+  const queuedMessage = useQueuedMessage();
   const weathers = useWeathers(log?.weather);
   return (
     <FormScreen
       form={form}
+      worksOffline={!log}
       unsaved={uploads.changed}
       title={t(log ? 'logs.edit' : 'logs.write')}
       submitLabel={t(log ? 'common.save' : 'logs.post')}
-      doneMessage={t(log ? 'common.saved' : 'logs.posted')}
+      doneMessage={log ? t('common.saved') : queuedMessage}
     >
       <DateField
         name="date"

@@ -14,12 +14,15 @@ import {
   cacheKeys,
   useIsStaff,
   useListedItem,
+  useParcels,
   useRouteQuery,
 } from '../../../infrastructure';
 import type { ScreenProps } from '../../../routes';
 import { PhotoGrid } from '../../media';
 import { LogFacts } from '../components/LogFacts';
 import { LogMenu } from '../components/LogMenu';
+import { Unsent } from '../components/Unsent';
+import type { UnsentPhotos } from '../hooks/useLogOutbox';
 
 export function LogScreen({ route }: ScreenProps<'Log'>) {
   const { projectId, logId: id } = route.params;
@@ -31,6 +34,9 @@ export function LogScreen({ route }: ScreenProps<'Log'>) {
     logRoutes.read,
     { params: { id } },
     useListedItem<WorkLog>(cacheKeys.logs(projectId), id),
+  );
+  const unsent = useParcels<UnsentPhotos>('log-photos', projectId).filter(
+    ({ body }) => body.logId === id,
   );
   return (
     <PushedScreen
@@ -58,6 +64,7 @@ export function LogScreen({ route }: ScreenProps<'Log'>) {
                   .join(' · ')}
               </Text>
             </Card>
+            {unsent.length > 0 && <Unsent parcels={unsent} />}
             {log.photoIds.length > 0 && (
               <Section title={t('logs.photos')} count={log.photoIds.length}>
                 <PhotoGrid photoIds={log.photoIds} columns={2} />

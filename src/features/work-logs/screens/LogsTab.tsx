@@ -1,9 +1,15 @@
 import { logRoutes } from '@meokjul/domain/workLogs';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, FloatingButton, PagedList } from '../../../components';
-import { cacheKeys, useIsStaff, usePagedQuery } from '../../../infrastructure';
+import {
+  cacheKeys,
+  useIsStaff,
+  usePagedQuery,
+  useParcels,
+} from '../../../infrastructure';
 import { useScreens, type ProjectTabProps } from '../../../routes';
 import { LogEntry } from '../components/LogEntry';
+import { Unsent } from '../components/Unsent';
 
 export function LogsTab({ projectId }: ProjectTabProps) {
   const { t } = useTranslation();
@@ -12,10 +18,19 @@ export function LogsTab({ projectId }: ProjectTabProps) {
   const logs = usePagedQuery(cacheKeys.logs(projectId), logRoutes.list, {
     params: { id: projectId },
   });
+  const unsent = useParcels('log', projectId);
   return (
     <>
       <PagedList
-        query={logs}
+        // What waits shows even where the project's logs were never fetched.
+        query={
+          unsent.length > 0 && !logs.data
+            ? { ...logs, data: { items: [] } }
+            : logs
+        }
+        ListHeaderComponent={
+          unsent.length > 0 ? <Unsent parcels={unsent} /> : undefined
+        }
         renderItem={({ item, index }) => (
           <LogEntry
             log={item}
