@@ -44,3 +44,23 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+#tray {
+  position: fixed;
+  top: 16px;
+  left: calc(50% + 231px);
+  display: grid;
+  gap: 8px;
+  width: 256px;
+  font: 14px/20px Pretendard-Regular;
+}
+
+#tray button {
+  display: grid;
+  padding: 12px 16px;
+  border-radius: 16px;
+  color: rgb(var(--foreground));
+  background: rgb(var(--card));
+  text-align: left;
+  overflow-wrap: anywhere;
+}

@@ -9,6 +9,7 @@ import { requestScreens } from '../features/quote-requests';
 import { scheduleScreens } from '../features/schedule';
 import { useChatDelivery } from '../features/chat';
 import { mediaScreens } from '../features/media';
+import { useAlerts } from '../features/notifications';
 import { offlineScreens } from '../features/offline';
 import { projectScreens } from '../features/projects';
 import { logScreens, useLogDelivery } from '../features/work-logs';
@@ -19,8 +20,13 @@ import { MainTabs } from './MainTabs';
 import { ProjectTabs } from './ProjectTabs';
 import { ScreenStack } from './ScreenStack';
 
+function Main() {
+  useAlerts();
+  return <MainTabs />;
+}
+
 const screens: Screens = {
-  Main: MainTabs,
+  Main,
   Project: ProjectTabs,
   ...accountScreens,
   ...appUpdateScreens,

@@ -8,6 +8,12 @@ export const notifications = {
     '새 일지와 계약, 견적 소식을 여기에 모아 드립니다.',
     'News of logs, contracts and quotes is gathered here.',
   ],
+  channel: ['현장 소식과 채팅', 'Project news and chat'],
+  alertsOff: [
+    '기기 알림이 꺼져 있습니다. 새 소식은 이 목록에서 계속 볼 수 있습니다.',
+    'Alerts are turned off on this phone. Everything still appears in this list.',
+  ],
+  turnOn: ['설정에서 알림 켜기', 'Turn on in Settings'],
   events: {
     log_posted: ['새 작업 일지가 올라왔습니다', 'New work log'],
     log_photos_added: ['일지에 사진이 추가되었습니다', 'Photos added to a log'],

@@ -19,6 +19,7 @@ export const cacheKeys = {
   requests: (...part: string[]) => ['requests', ...part],
   staff: ['staff'],
   viewedCopy: (fileId: string) => ['viewed-copy', fileId],
+  alertsAllowed: ['alerts-allowed'],
   notifications: ['notifications'],
   projectLists: ['projects'],
   projectList: (filter: object) => ['projects', filter],

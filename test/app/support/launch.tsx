@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import WebSocket from 'ws';
+import { createStore } from 'zustand/vanilla';
 import { createApp } from '../../../App';
 import { PhoneRemoteImage } from '../../../src/infrastructure/views/PhoneRemoteImage';
 import { phoneMemory } from '../../support/phoneMemory';
@@ -14,6 +15,14 @@ export function launch(kept = newPhone(), otherPorts = {}) {
   const { storage, localFiles } = phoneMemory(kept);
   const ports = {
     serverUrl: process.env.TEST_SERVER_URL,
+    alerts: {
+      tapped: createStore(() => null),
+      requestPermission: async () => {},
+      isAllowed: async () => true,
+      show: async () => {},
+      dismiss: async () => {},
+      dismissAll: async () => {},
+    },
     device: { locale: () => 'ko-KR', appVersion: () => '1.0.0', store: 'ios' },
     localFiles,
     network: { watch: () => () => {} },

@@ -1,4 +1,5 @@
 import { found, invalidField } from '@meokjul/domain/errors';
+import { mergeEdit, without } from '@meokjul/domain/lists';
 import type { Body } from '@meokjul/domain/route';
 import { seoulDay } from '@meokjul/domain/seoul';
 import { MAX_LOG_PHOTOS, type logRoutes } from '@meokjul/domain/workLogs';
@@ -13,9 +14,6 @@ import { readLog } from './readLogs';
 import { workLogs } from './tables';
 
 type LogRow = typeof workLogs.$inferSelect;
-
-const without = (ids: string[], others: string[]) =>
-  ids.filter(id => !others.includes(id));
 
 function refuseFutureDate({ clock }: Transaction, date?: string) {
   if (date && date > seoulDay(clock.now())) {
@@ -98,15 +96,9 @@ export async function editLog(
   input: Body<typeof logRoutes.edit>,
 ) {
   const log = await lockLog(tx, id);
-  const {
-    seenPhotoIds: seen = log.photoIds,
-    photoIds: wanted = seen,
-    ...fields
-  } = input;
+  const { seenPhotoIds, photoIds: wanted, ...fields } = input;
   refuseFutureDate(tx, fields.date);
-  const removedMeanwhile = without(seen, log.photoIds);
-  const addedMeanwhile = without(log.photoIds, [...seen, ...wanted]);
-  const photoIds = [...without(wanted, removedMeanwhile), ...addedMeanwhile];
+  const photoIds = mergeEdit(log.photoIds, seenPhotoIds, wanted);
   await settlePhotos(tx, actor, log.projectId, log.photoIds, photoIds);
   await tx.db
     .update(workLogs)

@@ -1,8 +1,18 @@
 import type { Notification } from '@meokjul/domain/notifications';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconTile, Text } from '../../../components';
+import { Card, IconTile, Text, type IconName } from '../../../components';
 import { useFormat } from '../../../i18n/format';
+
+const icons: Record<Notification['type'], IconName> = {
+  log: 'ClipboardList',
+  drawing: 'Layers',
+  chat: 'MessageCircle',
+  contract: 'FileText',
+  rewrite: 'FilePenLine',
+  quote: 'ReceiptText',
+  request: 'Inbox',
+};
 
 export function NotificationRow({
   notification,
@@ -13,10 +23,10 @@ export function NotificationRow({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { event, read, excerpt, projectName, createdAt } = notification;
+  const { type, event, read, excerpt, projectName, createdAt } = notification;
   return (
     <Card onPress={onOpen} className="flex-row gap-3 p-4">
-      <IconTile name="ClipboardList" tone={read ? 'neutral' : 'info'} />
+      <IconTile name={icons[type]} tone={read ? 'neutral' : 'info'} />
       <View className="flex-1 gap-0.5">
         <Text variant="strong" color={read ? 'subtle' : 'foreground'}>
           {t(`notifications.events.${event}`)}

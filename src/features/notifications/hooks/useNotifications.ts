@@ -2,6 +2,7 @@ import {
   notificationRoutes,
   type Notification,
 } from '@meokjul/domain/notifications';
+import { CommonActions } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { showToast } from '../../../components';
 import { useFormat } from '../../../i18n/format';
@@ -10,39 +11,51 @@ import {
   useChanged,
   usePagedQuery,
   useService,
+  useUser,
 } from '../../../infrastructure';
 import { useScreens } from '../../../routes';
+import { targetOf } from '../target';
 
 const useList = () =>
   usePagedQuery(cacheKeys.notifications, notificationRoutes.list, {});
 
 export const useUnreadCount = () => useList().data?.unreadCount ?? 0;
 
+export function useMarkRead() {
+  const api = useService('api');
+  const changed = useChanged();
+  return ({ id }: Notification) =>
+    api(notificationRoutes.markRead, { params: { id } }).finally(() =>
+      changed({ type: 'notifications.read' }),
+    );
+}
+
 export function useNotifications() {
+  const alerts = useService('alerts');
   const api = useService('api');
   const changed = useChanged();
   const format = useFormat();
+  const markRead = useMarkRead();
   const screens = useScreens();
-  const onSuccess = () => changed({ type: 'notifications.read' });
-  const markOne = useMutation({
-    mutationFn: (id: string) =>
-      api(notificationRoutes.markRead, { params: { id } }),
-    onSuccess,
-  });
+  const { role } = useUser();
   return {
     list: useList(),
     markAll: useMutation({
       mutationFn: () => api(notificationRoutes.markAllRead, {}),
-      onSuccess,
+      onSuccess() {
+        changed({ type: 'notifications.read' });
+        alerts.dismissAll();
+      },
       onError: error => showToast(format.failure(error)),
     }),
-    open({ id, read, projectId, targetId }: Notification) {
-      if (!read) {
-        markOne.mutate(id);
+    open(notification: Notification) {
+      if (!notification.read) {
+        // Offline it opens all the same, and stays unread.
+        markRead(notification).catch(() => {});
       }
-      if (projectId) {
-        screens.navigate('Log', { projectId, logId: targetId });
-      }
+      alerts.dismiss(notification.targetId);
+      const { name, params } = targetOf(notification, role);
+      screens.dispatch(CommonActions.navigate(name, params));
     },
   };
 }

@@ -1,12 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, PagedList, RootScreen } from '../../../components';
+import { AlertsOffHint } from '../components/AlertsOffHint';
 import { NotificationRow } from '../components/NotificationRow';
+import { useAlertPermission } from '../hooks/useAlertPermission';
 import { useNotifications } from '../hooks/useNotifications';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const { list, open, markAll } = useNotifications();
   const count = list.data?.unreadCount ?? 0;
+  const permission = useAlertPermission();
+  const empty = (
+    <EmptyState
+      icon="Bell"
+      title={t('notifications.emptyTitle')}
+      hint={t('notifications.emptyHint')}
+    />
+  );
   return (
     <RootScreen
       title={t('tabs.Notifications')}
@@ -35,12 +45,12 @@ export function NotificationsScreen() {
         renderItem={({ item }) => (
           <NotificationRow notification={item} onOpen={() => open(item)} />
         )}
-        empty={
-          <EmptyState
-            icon="Bell"
-            title={t('notifications.emptyTitle')}
-            hint={t('notifications.emptyHint')}
-          />
+        empty={empty}
+        ListEmptyComponent={empty}
+        ListHeaderComponent={
+          permission.data === false ? (
+            <AlertsOffHint onReturn={permission.refetch} />
+          ) : undefined
         }
       />
     </RootScreen>
