@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { day, fieldIssue, id, text } from './fields';
-import { clientId, pageOf, route } from './route';
+import { day, fieldIssue, id, ids, text } from './fields';
+import { clientId, done, pageOf, route } from './route';
 
 export const stageStatuses = [
   'not_started',
@@ -9,6 +9,10 @@ export const stageStatuses = [
   'delayed',
 ] as const;
 export type StageStatus = (typeof stageStatuses)[number];
+
+export const MAX_STAGES = 100;
+/** The most working days that a template's stage can last, or that stages can be shifted at once. */
+export const MAX_WORKING_DAYS = 250;
 
 export const stage = z.object({
   id,
@@ -24,6 +28,13 @@ export const stage = z.object({
 });
 export type Stage = z.output<typeof stage>;
 
+export const stagePlan = stage
+  .pick({ name: true, plannedStart: true, plannedEnd: true })
+  .refine(input => input.plannedStart <= input.plannedEnd, {
+    path: ['plannedEnd'],
+    error: fieldIssue('ends_before_start'),
+  });
+
 export const stageRoutes = {
   list: route({
     method: 'GET',
@@ -37,13 +48,7 @@ export const stageRoutes = {
     path: '/projects/:id/stages',
     access: 'staff',
     summary: 'Add a stage at the end',
-    body: stage
-      .pick({ name: true, plannedStart: true, plannedEnd: true })
-      .extend({ clientId })
-      .refine(input => input.plannedStart <= input.plannedEnd, {
-        path: ['plannedEnd'],
-        error: fieldIssue('ends_before_start'),
-      }),
+    body: stagePlan.safeExtend({ clientId }),
     reply: stage,
     status: 201,
   }),
@@ -55,5 +60,56 @@ export const stageRoutes = {
       'Change a stage; status, percent and actual dates follow each other',
     body: stage.omit({ id: true, projectId: true }).partial(),
     reply: stage,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/stages/:id',
+    access: 'staff',
+    summary: 'Remove a stage; the others keep their dates',
+    reply: done,
+  }),
+  layOut: route({
+    method: 'POST',
+    path: '/projects/:id/stages/template',
+    access: 'staff',
+    summary:
+      'Lay out an empty schedule on weekdays, from these stages or the standard ones',
+    body: z.object({
+      startDate: day,
+      stages: z
+        .array(
+          z.object({
+            name: stage.shape.name,
+            days: z.int().min(1).max(MAX_WORKING_DAYS),
+          }),
+        )
+        .min(1)
+        .max(MAX_STAGES)
+        .optional(),
+      clientId,
+    }),
+    reply: pageOf(stage),
+    status: 201,
+  }),
+  reorder: route({
+    method: 'PUT',
+    path: '/projects/:id/stages/order',
+    access: 'staff',
+    summary:
+      "Put the stages in this order; 409 unless these are exactly the project's stages",
+    body: z.object({ stageIds: ids(MAX_STAGES) }),
+    reply: pageOf(stage),
+  }),
+  shiftLater: route({
+    method: 'POST',
+    path: '/stages/:id/shift-later',
+    access: 'staff',
+    summary:
+      'Move the plans of the unfinished stages after this one by so many working days',
+    body: z.object({
+      days: z.int().min(-MAX_WORKING_DAYS).max(MAX_WORKING_DAYS),
+      clientId,
+    }),
+    reply: pageOf(stage),
   }),
 };

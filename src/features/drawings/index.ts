@@ -1,5 +1,6 @@
 import type { Screens } from '../../routes';
+import { DrawingFormScreen } from './screens/DrawingFormScreen';
 
-export const drawingScreens: Screens = {};
+export { DrawingsTab } from './screens/DrawingsTab';
 
-export const DrawingsTab = () => null;
+export const drawingScreens: Screens = { DrawingForm: DrawingFormScreen };

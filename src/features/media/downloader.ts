@@ -5,7 +5,7 @@ import { pathOf } from '@meokjul/domain/route';
 import { Unreachable, type Resolve } from '../../infrastructure';
 
 /** One of the server's files, with the name that it is saved under. */
-export interface StoredFile {
+export interface ServerFile {
   fileId: string;
   fileName: string;
   mime: string;
@@ -24,7 +24,7 @@ const refusals: Record<number, ErrorCode> = {
 export const downloader =
   (get: Resolve) =>
   (
-    { fileId, mime }: StoredFile,
+    { fileId, mime }: ServerFile,
     size: ImageSize,
     onProgress: (pct: number) => void,
   ) => {

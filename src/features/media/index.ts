@@ -9,6 +9,7 @@ export { MediaImage } from './components/MediaImage';
 export { PhotoButtons } from './components/PhotoButtons';
 export { PhotoGrid } from './components/PhotoGrid';
 export { PhotosField } from './components/PhotosField';
+export { fileSize } from './fileSize';
 export { useDownload } from './hooks/useDownload';
 export { useFileUpload } from './hooks/useFileUpload';
 export { usePhotoUploads } from './hooks/usePhotoUploads';

@@ -2,6 +2,7 @@ import type { Screens } from '../../routes';
 import { CustomersScreen } from './screens/CustomersScreen';
 import { ProjectFormScreen } from './screens/ProjectFormScreen';
 
+export { ProgressSummary } from './components/ProgressSummary';
 export { useProject } from './hooks/useProject';
 export { HomeScreen } from './screens/HomeScreen';
 export { OverviewTab } from './screens/OverviewTab';

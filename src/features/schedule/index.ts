@@ -1,5 +1,12 @@
 import type { Screens } from '../../routes';
+import { StageFormScreen } from './screens/StageFormScreen';
+import { StageOrderScreen } from './screens/StageOrderScreen';
+import { TemplateScreen } from './screens/TemplateScreen';
 
-export const scheduleScreens: Screens = {};
+export { ScheduleTab } from './screens/ScheduleTab';
 
-export const ScheduleTab = () => null;
+export const scheduleScreens: Screens = {
+  ScheduleTemplate: TemplateScreen,
+  StageForm: StageFormScreen,
+  StageOrder: StageOrderScreen,
+};

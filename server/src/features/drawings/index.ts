@@ -1,5 +1,6 @@
 import type { Feature } from '../../infrastructure/feature';
+import { routes } from './routes';
 
-export const drawings: Feature = {};
+export { drawingKinds } from './revisions';
 
-export const drawingKinds = {};
+export const drawings: Feature = { routes };

@@ -1,6 +1,13 @@
 import { mediaKinds } from '@meokjul/domain/media';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {
   enumCheck,
   moment,
@@ -42,6 +49,9 @@ export const mediaFiles = pgTable(
     enumCheck('media_files_kind', table.kind, mediaKinds),
     enumCheck('media_files_audience', table.audience, audiences),
     index().on(table.projectId, table.kind, table.ordinal),
+    uniqueIndex('media_files_revision')
+      .on(table.projectId, table.kind, table.title, table.revision)
+      .where(sql`${table.revision} is not null`),
     index('media_files_unattached')
       .on(table.createdAt)
       .where(sql`${table.audience} is null`),

@@ -9,7 +9,7 @@ import {
   type ButtonProps,
 } from '../../../components';
 import { useService } from '../../../infrastructure';
-import type { StoredFile } from '../downloader';
+import type { ServerFile } from '../downloader';
 import { useDownload, type Download } from '../hooks/useDownload';
 
 /** A download's progress, or why it failed and a retry. Nothing while it rests. */
@@ -57,7 +57,7 @@ export function DownloadStatus({ download }: { download: Download }) {
 }
 
 interface Props extends Partial<Omit<ButtonProps, 'onPress' | 'busy'>> {
-  file: StoredFile;
+  file: ServerFile;
 }
 
 /** Saves a file and offers the share sheet. Its progress or its failure takes the button's place. */

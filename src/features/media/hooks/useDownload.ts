@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components';
 import { useFormat } from '../../../i18n/format';
 import { useService } from '../../../infrastructure';
-import { downloader, type StoredFile } from '../downloader';
+import { downloader, type ServerFile } from '../downloader';
 
 /** Fetches a file, saves it where the user can find it, and opens the share sheet. */
-export function useDownload(file: StoredFile) {
+export function useDownload(file: ServerFile) {
   const { t } = useTranslation();
   const format = useFormat();
   const fetchFile = useService(downloader);

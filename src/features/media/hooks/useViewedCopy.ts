@@ -2,10 +2,10 @@ import { PDF_MIME } from '@meokjul/domain/media';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { cacheKeys, useService } from '../../../infrastructure';
-import { downloader, type StoredFile } from '../downloader';
+import { downloader, type ServerFile } from '../downloader';
 
 /** The address of a copy to show: a PDF itself, or an image in a size that a phone can decode. */
-export function useViewedCopy(file: StoredFile) {
+export function useViewedCopy(file: ServerFile) {
   const fetchFile = useService(downloader);
   const [pct, setPct] = useState(0);
   const copy = useQuery({

@@ -23,6 +23,33 @@ export function StaffActions({ project }: { project: Project }) {
             onPress: () => navigate('LogForm', { projectId }),
           },
           {
+            icon: 'Layers',
+            title: t('drawings.upload'),
+            subtitle: t('drawings.uploadHint'),
+            onPress: () => navigate('DrawingForm', { projectId }),
+          },
+          {
+            icon: 'CalendarRange',
+            title: t('schedule.manage'),
+            subtitle: t('schedule.manageHint'),
+            onPress: () =>
+              navigate('Project', { projectId, screen: 'Schedule' }),
+          },
+          {
+            icon: 'FilePenLine',
+            tone: 'warning',
+            title: t('projects.issueContract'),
+            subtitle: t('projects.issueContractHint'),
+            onPress: () => navigate('ContractForm', { projectId }),
+          },
+          {
+            icon: 'ReceiptText',
+            tone: 'warning',
+            title: t('projects.issueQuote'),
+            subtitle: t('projects.issueQuoteHint'),
+            onPress: () => navigate('ExtraQuoteForm', { projectId }),
+          },
+          {
             icon: 'UserPlus',
             tone: 'success',
             title: t('projects.customers.title'),

@@ -1,0 +1,77 @@
+import { day, fieldIssue } from '@meokjul/domain/fields';
+import { seoulDay } from '@meokjul/domain/seoul';
+import { addWorkingDays, lastPlannedDay } from '@meokjul/domain/stagePlan';
+import {
+  stage as stageSchema,
+  stagePlan,
+  stageRoutes,
+  type Stage,
+} from '@meokjul/domain/stages';
+import { z } from 'zod';
+import { changedFields, useSubmitForm } from '../../../components';
+import { useService } from '../../../infrastructure';
+import { useScheduleChanged, type Schedule } from './useSchedule';
+
+const actualDay = z
+  .string()
+  .refine(value => value <= seoulDay(Date.now()), fieldIssue('date_in_future'))
+  .transform(value => value || null)
+  .pipe(day.nullable());
+
+const schema = stagePlan.safeExtend({
+  status: stageSchema.shape.status,
+  pct: stageSchema.shape.pct,
+  actualStart: actualDay,
+  actualEnd: actualDay,
+  days: stageRoutes.shiftLater.body.shape.days,
+});
+export type StageFields = z.input<typeof schema>;
+
+/** A new stage begins on the working day after the others end. */
+function blankStage({ project, stages }: Schedule) {
+  const last = lastPlannedDay(stages);
+  const next = last ? addWorkingDays(last, 1) : project.startDate;
+  return {
+    name: '',
+    plannedStart: next,
+    plannedEnd: next,
+    status: 'not_started',
+    pct: 0,
+  } as const;
+}
+
+/** `stage` is as it was when the form opened. */
+export function useStageForm(schedule: Schedule, stage?: Stage) {
+  const api = useService('api');
+  const changed = useScheduleChanged(schedule.project.id);
+  return useSubmitForm({
+    schema,
+    initial: {
+      ...(stage ?? blankStage(schedule)),
+      actualStart: stage?.actualStart ?? '',
+      actualEnd: stage?.actualEnd ?? '',
+      days: 0,
+    },
+    async send({ days, ...values }, clientId) {
+      if (stage) {
+        const params = { id: stage.id };
+        await api(stageRoutes.edit, {
+          params,
+          body: changedFields(stage, values),
+        });
+        if (days) {
+          await api(stageRoutes.shiftLater, {
+            params,
+            body: { days, clientId },
+          });
+        }
+      } else {
+        await api(stageRoutes.add, {
+          params: { id: schedule.project.id },
+          body: { ...values, clientId },
+        });
+      }
+      changed();
+    },
+  });
+}
