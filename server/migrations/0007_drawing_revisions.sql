@@ -1,0 +1,1 @@
+CREATE UNIQUE INDEX "media_files_revision" ON "media_files" USING btree ("project_id","kind","title","revision") WHERE "media_files"."revision" is not null;
