@@ -1,0 +1,119 @@
+import { versionRoutes } from '@meokjul/domain/appVersion';
+import type { Page } from '@playwright/test';
+import { button, expect, field, fill, shown, tab, tap, test } from './support';
+
+const storeUrls = {
+  ios: 'https://apps.example/meokjul',
+  android: 'https://play.example/meokjul',
+};
+
+const setPolicy = async (
+  server,
+  minVersion: string,
+  recommendedVersion: string,
+) =>
+  (await server.person('admin')).call(versionRoutes.save, {
+    body: { minVersion, recommendedVersion, storeUrls },
+  });
+
+const returnToApp = (page: Page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+/** The address that a button hands to the system, which is kept from opening it. */
+async function openedBy(page: Page, name: string) {
+  await page.evaluate(() => {
+    window.open = url => sessionStorage.setItem('opened', url);
+  });
+  await tap(page, name);
+  return (await page.waitForFunction(() => sessionStorage.opened)).jsonValue();
+}
+
+test.afterEach(({ server }) => setPolicy(server, '0', '0'));
+
+test('acceptance 11: below the minimum, the notice blocks every screen, also with no network', async ({
+  server,
+  phone,
+}) => {
+  const { customer } = await server.site();
+  await setPolicy(server, '1.2.0', '1.10.0');
+  const page = await phone(customer);
+  await expect(page.locator('#root')).toContainText(
+    /업데이트가 필요합니다.*1\.0\.0.*1\.2\.0.*1\.10\.0/,
+  );
+  expect(await openedBy(page, 'Google Play에서 업데이트')).toBe(
+    storeUrls.android,
+  );
+
+  const asked = [];
+  await page.route('**/api/**', route => {
+    asked.push(new URL(route.request().url()).pathname);
+    return route.abort();
+  });
+  await page.reload();
+  await expect(page.getByRole('button', { includeHidden: true })).toHaveText([
+    'Google Play에서 업데이트',
+  ]);
+  expect(asked).toEqual(['/api/app-version-policy']);
+
+  await page.unrouteAll();
+  await setPolicy(server, '1.0', '1');
+  await returnToApp(page);
+  await expect(button(page, /망원동/)).toBeVisible();
+
+  await setPolicy(server, '2', '2');
+  await returnToApp(page);
+  await expect(page.getByRole('button', { includeHidden: true })).toHaveText([
+    'Google Play에서 업데이트',
+  ]);
+});
+
+test('a recommended update can be put off, and a half-filled form survives it', async ({
+  server,
+  phone,
+}) => {
+  const page = await phone(undefined, { at: '?store=ios' });
+  await fill(page, { 이메일: 'half@typed' });
+  await setPolicy(server, '1.0.0', '1.1.0');
+  await returnToApp(page);
+  expect(await openedBy(page, 'App Store에서 업데이트')).toBe(storeUrls.ios);
+  await expect(field(page, '이메일')).toBeHidden();
+  await tap(page, '나중에');
+  await Promise.all([
+    page.waitForResponse('**/app-version-policy'),
+    returnToApp(page),
+  ]);
+  await fill(page, { 비밀번호: 'still here' });
+  await expect(field(page, '이메일')).toHaveValue('half@typed');
+});
+
+test('with no policy yet, a server that never answers does not keep the user out', async ({
+  phone,
+}) => {
+  const page = await phone();
+  await expect(button(page, '로그인')).toBeVisible();
+  await page.evaluate(() => sessionStorage.clear());
+  await page.route('**/app-version-policy', () => {});
+  await page.reload();
+  await expect(button(page, '로그인')).toBeVisible();
+});
+
+test('an admin sets the policy, but cannot lock out their own app', async ({
+  server,
+  phone,
+}) => {
+  const page = await phone(await server.person('admin'), {
+    at: '?version=1.10.0',
+  });
+  await tab(page, '마이페이지').click();
+  await tap(page, /^앱 버전 정책/);
+  await fill(page, { '최소 버전': '1.11', '권장 버전': '1.11' });
+  await tap(page, '저장');
+  await expect(page.getByRole('alert')).toContainText('이 기기도 막힙니다');
+  await fill(page, { '최소 버전': '1.9.1' });
+  await tap(page, '저장');
+  await expect(shown(page, '저장했습니다')).toBeVisible();
+  expect(await server.nobody.call(versionRoutes.read)).toMatchObject({
+    minVersion: '1.9.1',
+    recommendedVersion: '1.11',
+  });
+});
