@@ -1,5 +1,8 @@
 import type { Screens } from '../../routes';
+import { AddressScreen } from './screens/AddressScreen';
+import { EditProfileScreen } from './screens/EditProfileScreen';
 import { LegalScreen } from './screens/LegalScreen';
+import { PasswordScreen } from './screens/PasswordScreen';
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
@@ -8,7 +11,12 @@ export { useHasSms } from './hooks/useHasSms';
 export { useLanguageSync } from './hooks/useLanguageSync';
 export { MyPageScreen } from './screens/MyPageScreen';
 
-export const accountScreens: Screens = { Legal: LegalScreen };
+export const accountScreens: Screens = {
+  Profile: EditProfileScreen,
+  Address: AddressScreen,
+  Password: PasswordScreen,
+  Legal: LegalScreen,
+};
 
 export const signedOutScreens: Screens = {
   SignIn: SignInScreen,

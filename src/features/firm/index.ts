@@ -1,3 +1,10 @@
 import type { Screens } from '../../routes';
+import { FirmFormScreen } from './screens/FirmFormScreen';
+import { FirmScreen } from './screens/FirmScreen';
 
-export const firmScreens: Screens = {};
+export { useFirm } from './hooks/useFirm';
+
+export const firmScreens: Screens = {
+  Firm: FirmScreen,
+  FirmForm: FirmFormScreen,
+};

@@ -66,10 +66,4 @@ export const account = {
     ko: ['한국어', '한국어'],
     en: ['English', 'English'],
   },
-  signOut: ['로그아웃', 'Sign out'],
-  signOutTitle: ['로그아웃할까요?', 'Sign out?'],
-  signOutBody: [
-    '이 기기에 임시로 저장된 현장 정보가 지워집니다.',
-    'Project data cached on this phone will be erased.',
-  ],
 } as const;

@@ -26,7 +26,8 @@ export const firm = {
   address: ['주소', 'Address'],
   phone: ['대표 전화', 'Phone'],
   email: ['대표 이메일', 'E-mail'],
-  cannotOpen: ['이 기기에서는 열 수 없습니다', 'This device cannot open that'],
+  call: ['전화 걸기', 'Call the firm'],
+  write: ['이메일 보내기', 'Write to the firm'],
   formNote: [
     '앞으로 발행하는 문서에 들어갑니다. 이미 발행한 계약서는 바뀌지 않습니다.',
     'These go on every new document. Contracts already issued do not change.',

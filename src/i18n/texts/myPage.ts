@@ -6,8 +6,7 @@ export const myPage = {
     '현장 개요와 채팅에서 고객에게 보입니다.',
     'Customers see it on the project and in chat.',
   ],
-  myRequests: ['내 견적 문의', 'My requests'],
-  signInSection: ['로그인 정보', 'Sign-in'],
+  accountSection: ['계정', 'Account'],
   settingsSection: ['설정', 'Settings'],
   adminSection: ['관리', 'Administration'],
   aboutSection: ['안내', 'About'],
@@ -84,6 +83,10 @@ export const deletion = {
   keptBody: [
     '서명한 계약서와 결정한 추가 견적은 보관되며 그대로 유효합니다. 채팅은 "탈퇴한 사용자"의 이름으로 남습니다.',
     'Signed contracts and decided quotes are kept, and stay in force. Your chat messages stay, under "Deleted user".',
+  ],
+  keptOfStaff: [
+    '작성한 일지와 도면, 문서, 채팅은 "탈퇴한 사용자"의 이름으로 남습니다.',
+    'Your logs, drawings, documents and chat messages stay, under "Deleted user".',
   ],
   documents: ['먼저 내려받으세요', 'Download these first'],
   document: {

@@ -1,84 +1,89 @@
-import { languages } from '@meokjul/domain/accounts';
-import { showAddress } from '@meokjul/domain/addresses';
 import { legalPages } from '@meokjul/domain/firm';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useStore } from 'zustand';
 import {
-  Badge,
-  Button,
-  Chip,
-  ConfirmDialog,
   Page,
   RootScreen,
   Row,
   RowGroup,
   Section,
-  useOpen,
+  Text,
 } from '../../../components';
-import { languageSetting } from '../../../i18n/language';
 import { useService, useUser } from '../../../infrastructure';
 import { useScreens } from '../../../routes';
+import { useFirm } from '../../firm';
+import { SignOutButton } from '../../offline';
+import { NameCard } from '../components/NameCard';
+import { Preferences } from '../components/Preferences';
+import { AccountRows } from '../components/AccountRows';
+
+const legalIcons = { terms: 'FileText', privacy: 'ShieldCheck' } as const;
 
 export function MyPageScreen() {
   const { t } = useTranslation();
-  const user = useUser();
+  const { role } = useUser();
   const screens = useScreens();
-  const session = useService('session');
-  const language = useService(languageSetting);
-  const chosen = useStore(language.store);
-  const signingOut = useOpen();
+  const firm = useFirm().data;
+  const version = useService('device').appVersion();
+  const unfilled = firm?.name === '';
   return (
     <RootScreen title={t('tabs.MyPage')}>
       <Page>
-        <RowGroup>
-          <Row
-            icon="User"
-            title={user.displayName}
-            subtitle={showAddress(user.email ?? user.phone ?? '')}
-          >
-            <Badge tone="neutral" label={t(`account.roles.${user.role}`)} />
-          </Row>
-        </RowGroup>
-        <Section title={t('account.language')}>
-          <View
-            role="radiogroup"
-            aria-label={t('account.language')}
-            className="flex-row flex-wrap gap-x-2"
-          >
-            {(['device', ...languages] as const).map(choice => (
-              <Chip
-                key={choice}
-                label={t(`account.languages.${choice}`)}
-                selected={choice === chosen}
-                onPress={() => language.choose(choice)}
+        <NameCard />
+        {role === 'customer' && (
+          <RowGroup>
+            <Row
+              icon="ClipboardList"
+              title={t('requests.mine')}
+              onPress={() => screens.navigate('MyRequests')}
+            />
+          </RowGroup>
+        )}
+        {role === 'admin' && (
+          <Section title={t('myPage.adminSection')}>
+            <RowGroup>
+              <Row
+                icon={unfilled ? 'TriangleAlert' : 'FilePenLine'}
+                tone={unfilled ? 'warning' : 'info'}
+                title={t(unfilled ? 'firm.fillIn' : 'firm.edit')}
+                subtitle={t(unfilled ? 'firm.neededHint' : 'firm.editHint')}
+                onPress={() => screens.navigate('FirmForm')}
+              />
+              <Row
+                icon="CircleArrowUp"
+                title={t('appUpdate.policy')}
+                subtitle={t('appUpdate.policyHint')}
+                onPress={() => screens.navigate('VersionPolicyForm')}
+              />
+            </RowGroup>
+          </Section>
+        )}
+        <AccountRows />
+        <Preferences />
+        <Section title={t('myPage.aboutSection')}>
+          <RowGroup>
+            <Row
+              icon="Building2"
+              tone="neutral"
+              title={t('firm.title')}
+              subtitle={firm?.name}
+              onPress={() => screens.navigate('Firm')}
+            />
+            {legalPages.map(page => (
+              <Row
+                key={page}
+                icon={legalIcons[page]}
+                tone="neutral"
+                title={t(`account.legal.${page}`)}
+                onPress={() => screens.navigate('Legal', { page })}
               />
             ))}
-          </View>
+          </RowGroup>
         </Section>
-        <RowGroup>
-          {legalPages.map(page => (
-            <Row
-              key={page}
-              title={t(`account.legal.${page}`)}
-              onPress={() => screens.navigate('Legal', { page })}
-            />
-          ))}
-        </RowGroup>
-        <Button
-          variant="outline"
-          icon="LogOut"
-          label={t('account.signOut')}
-          onPress={signingOut.open}
-        />
+        <SignOutButton />
+        <Text variant="note" color="subtle" className="text-center">
+          {t('myPage.version', { version })}
+        </Text>
       </Page>
-      <ConfirmDialog
-        {...signingOut.props}
-        title={t('account.signOutTitle')}
-        body={t('account.signOutBody')}
-        confirmLabel={t('account.signOut')}
-        onDone={session.signOut}
-      />
     </RootScreen>
   );
 }

@@ -12,12 +12,7 @@ import {
   TextField,
   useSubmitForm,
 } from '../../../components';
-import {
-  cacheKeys,
-  useOfflineReason,
-  useRouteQuery,
-  useService,
-} from '../../../infrastructure';
+import { cacheKeys, useRouteQuery, useService } from '../../../infrastructure';
 
 const asTyped = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -39,7 +34,6 @@ function PolicyForm({ policy }: { policy: VersionPolicy }) {
       title={t('appUpdate.policy')}
       submitLabel={t('common.save')}
       doneMessage={t('common.saved')}
-      blocked={useOfflineReason()}
     >
       <Notice tone="info" message={t('appUpdate.policyNote', { version })} />
       <TextField
