@@ -28,7 +28,7 @@ export function PdfPreview({ uri, onError }: Props) {
         onPage={(page, total) => setPlace({ page, total })}
         onError={onError}
       />
-      {place && (
+      {place && place.total > 1 && (
         <View className="pointer-events-none absolute bottom-4 self-center rounded-full bg-ink/80 px-3 py-1.5">
           <Text variant="tag" color="paper" tabular>
             {t('files.page', place)}
