@@ -15,6 +15,9 @@ export const projectStatuses = [
 const pendingAction = z.object({
   kind: z.enum(['consent', 'sign', 'approve']),
   targetId: id,
+  /** The contract's version, or the quote's number. */
+  number: z.int(),
+  total: z.int(),
 });
 export type PendingAction = z.output<typeof pendingAction>;
 

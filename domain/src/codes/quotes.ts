@@ -5,6 +5,8 @@ export const errors = {
 export type FieldCodes =
   | 'signature_too_short'
   | 'unprintable'
+  | 'unprintable_in_firm'
+  | 'unprintable_in_project'
   | 'attachment_encrypted'
   | 'attachment_signed'
   | 'attachment_unreadable'

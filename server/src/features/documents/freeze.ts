@@ -13,6 +13,12 @@ import { unprintableIn } from './pdf/fonts';
 
 const MAX_NAMED_CHARACTERS = 10;
 
+/** These texts are not in the form that issues the document, so their codes say where to look. */
+const codeByPlace: FieldErrors = {
+  firm: 'unprintable_in_firm',
+  project: 'unprintable_in_project',
+};
+
 function* textsOf(value: unknown, path: string[]): Generator<[string, string]> {
   if (typeof value === 'string') {
     yield [path.join('.'), value];
@@ -30,7 +36,7 @@ export function refuseUnprintable(texts: object) {
   for (const [path, text] of textsOf(texts, [])) {
     const characters = unprintableIn(text).slice(0, MAX_NAMED_CHARACTERS);
     if (characters.length > 0) {
-      fields[path] = 'unprintable';
+      fields[path] = codeByPlace[path.split('.')[0] ?? ''] ?? 'unprintable';
       details[path] = characters.join(' ');
     }
   }

@@ -14,6 +14,14 @@ export const fields = {
     '문서에 넣을 수 없는 글자가 있습니다: {{detail}}. 지우거나 다른 글자로 바꿔 주세요.',
     'A document cannot show {{detail}}. Remove or replace it.',
   ],
+  unprintable_in_firm: [
+    '회사 정보에 문서에 넣을 수 없는 글자가 있습니다: {{detail}}. 관리자가 먼저 고쳐야 합니다.',
+    "A document cannot show {{detail}}, which is in the firm's profile. An admin must change it first.",
+  ],
+  unprintable_in_project: [
+    '현장 이름이나 주소에 문서에 넣을 수 없는 글자가 있습니다: {{detail}}. 현장 정보를 먼저 고쳐 주세요.',
+    "A document cannot show {{detail}}, which is in the project's name or address. Edit the project first.",
+  ],
   attachment_encrypted: [
     '암호나 편집 제한이 걸린 PDF는 붙일 수 없습니다. "PDF로 인쇄"로 새로 저장해서 올려 주세요.',
     'This PDF is encrypted or restricted. Save a new copy with "Print to PDF" and attach that.',

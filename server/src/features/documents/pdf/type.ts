@@ -24,7 +24,7 @@ const shaping = ({ align }: Style) =>
   ({
     lineBreak: false,
     baseline: 'alphabetic',
-    features: { calt: false, liga: false, tnum: align === 'right' },
+    features: { calt: false, clig: false, tnum: align === 'right' },
   }) as unknown as PDFKit.Mixins.TextOptions;
 
 /** Splits a line where its font changes. */

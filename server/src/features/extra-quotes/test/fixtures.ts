@@ -1,0 +1,38 @@
+import { quoteRoutes } from '@meokjul/domain/extraQuotes';
+import { mediaRoutes } from '@meokjul/domain/media';
+import { handwriting } from '../../../../../dev/server/handwriting';
+import { until } from '../../../../../test/support/until';
+
+export const quoteBody = {
+  reason: '철거 후 욕실 배관의 누수를 발견했습니다.',
+  lines: [
+    { label: '배관 교체', qty: 1, unitPrice: 1_000_000 },
+    { label: '방수 보강', qty: 2, unitPrice: 250_000 },
+  ],
+};
+
+export const approval = {
+  decision: 'approve',
+  signature: handwriting,
+} as const;
+export const rejection = {
+  decision: 'reject',
+  reason: '예산을 넘습니다.',
+} as const;
+
+/** The firm's profile must be filled in. */
+export const issueQuote = ({ staff, params }, fields = {}) =>
+  staff.call(quoteRoutes.issue, { params, body: { ...quoteBody, ...fields } });
+
+export const decide = (customer, { id }, body: object = approval) =>
+  customer.call(quoteRoutes.decide, { params: { id }, body });
+
+/** Waits for an approved quote's seal, and gives its bytes. */
+export async function sealedPdf(reader, { id }) {
+  const fileId = await until(
+    async () =>
+      (await reader.call(quoteRoutes.read, { params: { id } })).signedFileId,
+    'the seal',
+  );
+  return reader.call(mediaRoutes.fetch, { params: { id: fileId } });
+}
