@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { penAt, seeded, type Pen } from './perspective';
+import { penAt, seeded, type Pen, type Point } from './perspective';
 
 const [LEFT, RIGHT, HEIGHT, DEPTH] = [-2.1, 2.1, 2.4, 3];
 
@@ -126,6 +126,41 @@ function plant(pen: Pen, random: Random, x: number, z: number) {
     );
   }
   pen.box('#d9d2c5', [x - 0.15, 0, z - 0.15], [0.3, 0.38, 0.3]);
+}
+
+function pendant(pen: Pen, x: number, z: number) {
+  pen.line('#33373c', 3, [x, HEIGHT, z], [x, 1.9, z]);
+  pen.face(
+    '#c9a25a',
+    [x - 0.03, 1.92, z],
+    [x + 0.03, 1.92, z],
+    [x + 0.13, 1.76, z],
+    [x - 0.13, 1.76, z],
+  );
+}
+
+/** A top on four thin legs: a desk, a table or a stool. */
+function table(
+  pen: Pen,
+  top: string,
+  [x, y, z]: Point,
+  width: number,
+  depth: number,
+) {
+  for (const legZ of [z + 0.04, z + depth - 0.04]) {
+    [x + 0.04, x + width - 0.04].forEach(legX =>
+      pen.line('#33373c', 6, [legX, 0, legZ], [legX, y, legZ]),
+    );
+  }
+  pen.box(top, [x, y, z], [width, 0.04, depth]);
+}
+
+function squareFloor(pen: Pen, random: Random, size: number, shades: string[]) {
+  for (const x of steps(LEFT, RIGHT, size)) {
+    steps(0, DEPTH, size).forEach(z =>
+      pen.level(pick(random, shades), x, x + size - 0.01, z, z + size - 0.01),
+    );
+  }
 }
 
 const scenes = {
@@ -270,16 +305,7 @@ const scenes = {
     );
     pen.box('#b68d5d', [-0.5, 0, 1.2], [1.5, 0.72, 0.45]);
     pen.box('#faf8f4', [-0.55, 0.72, 1.15], [1.6, 0.04, 0.58]);
-    for (const x of [-0.1, 0.6]) {
-      pen.line('#33373c', 3, [x, HEIGHT, 1.4], [x, 1.9, 1.4]);
-      pen.face(
-        '#c9a25a',
-        [x - 0.03, 1.92, 1.4],
-        [x + 0.03, 1.92, 1.4],
-        [x + 0.13, 1.76, 1.4],
-        [x - 0.13, 1.76, 1.4],
-      );
-    }
+    [-0.1, 0.6].forEach(x => pendant(pen, x, 1.4));
   },
   living(pen, random) {
     const fabric = pick(random, ['#9aa9b5', '#c4a58a', '#8c9c86', '#d9d2c4']);
@@ -308,6 +334,71 @@ const scenes = {
       pen.box(fabric, [LEFT + 0.28, 0, z], [0.65, 0.44, 0.74]),
     );
     pen.box('#b68d5d', [-0.55, 0, 1], [0.7, 0.32, 0.6]);
+  },
+  bedroom(pen, random) {
+    const linen = pick(random, ['#8fa3b0', '#b98f73', '#93a089']);
+    oakFloor(pen, random, pick(random, ['#e9e2d6', '#dfe4e6']));
+    steps(LEFT, 0.7, 0.08).forEach(x =>
+      pen.upright('#b68d5d', x, x + 0.07, 0, 1.15),
+    );
+    cityWindow(pen, random, 0.95, 1.9, 0.8);
+    pen.upright('#fdfcf9', -1.1, -0.3, 1.4, 2);
+    pen.upright(linen, -1, -0.4, 1.5, 1.9);
+    pen.box('#f4f1ea', [0.2, 0, 0], [0.4, 0.45, 0.38]);
+    pendant(pen, 0.4, 0.25);
+    pen.box('#fbfaf7', [-1.5, 0, 0], [1.6, 0.5, 0.7]);
+    [-1.4, -0.65].forEach(x =>
+      pen.box('#ece7dc', [x, 0.5, 0.05], [0.65, 0.16, 0.35]),
+    );
+    pen.box(linen, [-1.53, 0, 0.7], [1.66, 0.53, 1.1]);
+    plant(pen, random, 1.7, 0.5);
+  },
+  office(pen, random) {
+    const accent = pick(random, ['#3f5f7f', '#c9794f', '#5d7f6c']);
+    shell(pen, '#eef0f1', '#7c838b', '#4a5058');
+    squareFloor(pen, random, 0.6, ['#a3a9b0', '#99a0a8']);
+    cityWindow(pen, random, -1.9, 1.9, 0.8);
+    pen.side(accent, LEFT, 0, HEIGHT, 0, DEPTH);
+    pen.side('#fdfdfd', LEFT, 0.95, 1.9, 0.4, 1.7);
+    pen.box('#f7f7f5', [1.75, 0, 0.2], [0.35, 1.05, 2]);
+    plant(pen, random, 0, 0.25);
+    for (const z of [0.3, 1.25]) {
+      for (const x of [-1.6, 0.3]) {
+        pen.level('#fff8e0', x, x + 1.2, z + 0.2, z + 0.27, 2.25);
+        table(pen, '#d8b688', [x, 0.7, z], 1.2, 0.55);
+        pen.upright('#23272d', x + 0.57, x + 0.63, 0.74, 0.85, z + 0.15);
+        pen.upright('#23272d', x + 0.35, x + 0.85, 0.83, 1.12, z + 0.15);
+        table(pen, accent, [x + 0.4, 0.42, z + 0.35], 0.4, 0.38);
+        pen.box(accent, [x + 0.4, 0.46, z + 0.7], [0.4, 0.38, 0.04]);
+      }
+    }
+  },
+  cafe(pen, random) {
+    const counter = pick(random, ['#48665a', '#a85f43', '#3d4a5c']);
+    shell(pen, '#ead9c3', '#b9ab98', '#f3eadc');
+    squareFloor(pen, random, 0.3, ['#c98e68', '#c2845e', '#d09a76']);
+    cityWindow(pen, random, 0.85, 1.95, 0.5);
+    for (const y of [1.4, 1.8]) {
+      pen.box('#8d6742', [-1.9, y, 0], [2.3, 0.04, 0.2]);
+      steps(-1.8, 0.3, 0.22).forEach(x =>
+        pen.box(
+          pick(random, ['#fbfaf7', '#6b4a32', counter]),
+          [x, y + 0.04, 0.04],
+          [0.11, 0.1 + random() * 0.12, 0.1],
+        ),
+      );
+    }
+    pen.box(counter, [LEFT, 0, 0.5], [2.6, 0.95, 0.5]);
+    steps(-2, 0.5, 0.1).forEach(x =>
+      pen.line('#00000024', 2, [x, 0.02, 1], [x, 0.94, 1]),
+    );
+    pen.box('#faf8f4', [LEFT, 0.95, 0.46], [2.65, 0.05, 0.6]);
+    pen.box('#b9bec3', [-1.6, 1, 0.55], [0.6, 0.3, 0.35]);
+    table(pen, '#d8b688', [1.1, 0.7, 0.6], 0.7, 0.7);
+    [-1.4, -0.7, 0, 1.3].forEach(x => {
+      pendant(pen, x + 0.15, 0.9);
+      table(pen, '#b68d5d', [x, x > 1 ? 0.42 : 0.62, 1.2], 0.3, 0.3);
+    });
   },
 } satisfies Record<string, (pen: Pen, random: Random) => void>;
 
