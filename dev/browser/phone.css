@@ -40,6 +40,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A phone's text box grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 input:focus,
 textarea:focus {
   outline: none;

@@ -43,6 +43,8 @@ export const project = z.object({
     })
     .nullable(),
   roomId: id,
+  /** Chat messages that the caller has yet to read. */
+  unreadCount: z.int(),
   currentStage: stage.pick({ id: true, name: true, status: true }).nullable(),
   latestLogDate: day.nullable(),
   coverPhotoId: id.nullable(),

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { CountBadge, Icon, Text, type IconName } from '../components';
 import { MyPageScreen } from '../features/account';
+import { useUnreadMessages } from '../features/chat';
 import { NotificationsScreen, useUnreadCount } from '../features/notifications';
 import { InboxScreen, useInboxCount } from '../features/inbox';
 import { PortfolioScreen } from '../features/portfolio';
@@ -41,7 +42,10 @@ const staffTabs: MainTabName[] = [
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const unreadMessages = useUnreadMessages();
   const counts: Partial<Record<MainTabName, number>> = {
+    Home: unreadMessages,
+    Projects: unreadMessages,
     Inbox: useInboxCount(),
     Notifications: useUnreadCount(),
   };

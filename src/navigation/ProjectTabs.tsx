@@ -25,8 +25,13 @@ const tabs: Record<ProjectTabName, ComponentType<ProjectTabProps>> = {
   Chat: ChatTab,
 };
 
-function TabStrip({ state, navigation }: BottomTabBarProps & ProjectTabProps) {
+function TabStrip({
+  state,
+  navigation,
+  projectId,
+}: BottomTabBarProps & ProjectTabProps) {
   const { t } = useTranslation();
+  const unreadCount = useProject(projectId).data?.unreadCount;
   const strip = useRef<ScrollView>(null);
   const inSecondHalf = state.index >= state.routes.length / 2;
   const showSelected = useCallback(
@@ -52,6 +57,7 @@ function TabStrip({ state, navigation }: BottomTabBarProps & ProjectTabProps) {
               role="tab"
               label={t(`tabs.${name}`)}
               selected={place === state.index}
+              count={name === 'Chat' && place !== state.index ? unreadCount : 0}
               onPress={() => navigation.navigate(name)}
             />
           ))}

@@ -1,3 +1,3 @@
-export const ChatTab = () => null;
-
-export function useChatDelivery() {}
+export { useChatDelivery } from './hooks/useChatDelivery';
+export { useUnreadMessages } from './hooks/useUnreadMessages';
+export { ChatTab } from './screens/ChatTab';

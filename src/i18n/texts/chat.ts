@@ -1,1 +1,34 @@
-export const chat = {} as const;
+export const chat = {
+  messages: ['대화 내용', 'Conversation'],
+  message: ['메시지', 'Message'],
+  send: ['보내기', 'Send'],
+  attach: ['사진 보내기', 'Send photos'],
+  pending: ['전송 대기', 'Pending'],
+  sent: ['전송됨', 'Sent'],
+  read: ['읽음', 'Read'],
+  refused: ['전송 실패', 'Not sent'],
+  resend: ['다시 보내기', 'Send again'],
+  discard: ['삭제', 'Discard'],
+  uploading: ['사진 올리는 중', 'Uploading the photo'],
+  unsentPhoto: ['아직 보내지 않은 사진', 'Photo, not yet sent'],
+  photoFrom: ['{{name}} 님이 보낸 사진', 'Photo from {{name}}'],
+  unreadFromHere: ['여기부터 새 메시지', 'New from here'],
+  newMessages_one: ['새 메시지 {{count}}개', '{{count}} new message'],
+  newMessages_other: ['새 메시지 {{count}}개', '{{count}} new messages'],
+  manyNewMessages: ['새 메시지 99+', '99+ new messages'],
+  toNewest: ['최신 메시지로', 'Go to the newest message'],
+  loadOlder: ['이전 대화 불러오기', 'Load earlier messages'],
+  historyLater: [
+    '이전 대화는 연결된 뒤에 보입니다.',
+    'Earlier messages will show once you are connected.',
+  ],
+  emptyTitle: ['아직 대화가 없습니다', 'No messages yet'],
+  emptyHint: [
+    '궁금한 점이나 요청을 남겨 주세요. 담당자를 비롯한 모든 직원이 함께 봅니다.',
+    'Ask a question or send a photo. Your manager and everyone at the firm can read it.',
+  ],
+  emptyStaffHint: [
+    '고객에게 첫 인사를 건네 보세요. 이 현장의 고객과 모든 직원이 함께 봅니다.',
+    'Say hello. This project’s customers and all staff can read it.',
+  ],
+} as const;

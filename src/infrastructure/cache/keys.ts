@@ -21,6 +21,8 @@ export const cacheKeys = {
   viewedCopy: (fileId: string) => ['viewed-copy', fileId],
   alertsAllowed: ['alerts-allowed'],
   notifications: ['notifications'],
+  room: (roomId: string) => ['chat', roomId],
+  unreadMessages: ['chat', 'unread'],
   projectLists: ['projects'],
   projectList: (filter: object) => ['projects', filter],
   subject: within,

@@ -5,6 +5,7 @@ import { cacheKeys } from './keys';
 /** A change, whether this phone made it or the socket reported it. */
 export type Change =
   | ServerFrame
+  | { type: 'unread.changed'; projectId: string }
   | {
       type:
         | 'notifications.read'
@@ -33,6 +34,13 @@ const staleKeys: StaleKeys = {
     cacheKeys.notifications,
     ...(notification.type === 'request' ? requestKeys : []),
   ],
+  'unread.changed': ({ projectId }) => [
+    cacheKeys.project(projectId),
+    cacheKeys.projectLists,
+    cacheKeys.unreadMessages,
+  ],
+  // Reading a room, on any of the user's phones, clears its notification.
+  'room.unread': ({ count }) => (count === 0 ? [cacheKeys.notifications] : []),
   'firm.changed': () => [cacheKeys.firm],
   'portfolio.changed': () => [cacheKeys.portfolio()],
   'requests.changed': () => requestKeys,

@@ -14,6 +14,7 @@ import { chatRooms } from '../chat/tables';
 import { viewerOf, visibleToViewer } from './access';
 import { pendingActions } from './pendingActions';
 import { projects } from './tables';
+import { unreadMessages } from './unreadMessages';
 
 /** All that a project's card shows, so that Home takes one query. */
 const cardColumns = {
@@ -50,6 +51,7 @@ const cardColumns = {
     select photo_ids[1] from work_logs log where log.project_id = projects.id and photo_ids <> '{}'
     order by log.date desc, log.ordinal desc limit 1)`,
   pendingActions,
+  unreadCount: unreadMessages(sql.placeholder('viewerId')),
 };
 
 const selectCards = (db: Database) =>

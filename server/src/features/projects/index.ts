@@ -8,7 +8,9 @@ export {
   customersOf,
   removeCustomers,
   staffToTell,
+  staffToTellIn,
 } from './members';
 export { openProject } from './saveProject';
+export { unreadMessages } from './unreadMessages';
 
 export const projects: Feature = { routes, live };

@@ -1,5 +1,14 @@
 import { invalidField } from '@meokjul/domain/errors';
-import { and, eq, inArray, isNull, notInArray, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNull,
+  notInArray,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connect';
 import { isActiveStaff } from '../accounts';
@@ -31,16 +40,17 @@ const belongsTo = (db: Database, table: Membership, projectId: string) =>
 export const customersOf = (db: Database, projectId: string) =>
   userIds(db, belongsTo(db, projectCustomers, projectId));
 
-/** A project's assigned staff. With none active, or no project, all staff. */
-export async function staffToTell(db: Database, projectId?: string) {
-  const assigned = projectId
-    ? await userIds(
-        db,
-        and(isActiveStaff, belongsTo(db, projectStaff, projectId)),
-      )
-    : [];
-  return assigned.length > 0 ? assigned : userIds(db, isActiveStaff);
-}
+/** A table of the `id` of a project's assigned staff. With none active, or no project, of all staff. */
+export const staffToTellIn = (projectId: SQLWrapper | string | null) => sql`(
+  with assigned as (
+    select users.id from project_staff member join users on users.id = member.user_id
+    where member.project_id = ${projectId} and ${isActiveStaff})
+  select id from assigned
+  union all
+  select id from users where ${isActiveStaff} and not exists (select from assigned))`;
+
+export const staffToTell = (db: Database, projectId?: string) =>
+  userIds(db, sql`${users.id} in ${staffToTellIn(projectId ?? null)}`);
 
 /** Refuses `field` unless each id is a user of the given sort. */
 export async function requirePeople(

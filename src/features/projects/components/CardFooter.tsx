@@ -1,3 +1,4 @@
+import { MOST_UNREAD } from '@meokjul/domain/chat';
 import type { Project } from '@meokjul/domain/projects';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { useFormat } from '../../../i18n/format';
 
 /** The latest log's date, and what awaits the user. */
 export function CardFooter({
-  project: { latestLogDate, pendingActions },
+  project: { latestLogDate, pendingActions, unreadCount },
 }: {
   project: Project;
 }) {
@@ -22,12 +23,24 @@ export function CardFooter({
             : t('projects.noLogs')
         }
       />
-      {pendingActions.length > 0 && (
-        <Badge
-          tone="warning"
-          label={t('projects.waiting', { count: pendingActions.length })}
-        />
-      )}
+      <View className="max-w-full flex-row flex-wrap gap-2">
+        {unreadCount > 0 && (
+          <Badge
+            tone="info"
+            label={
+              unreadCount < MOST_UNREAD
+                ? t('chat.newMessages', { count: unreadCount })
+                : t('chat.manyNewMessages')
+            }
+          />
+        )}
+        {pendingActions.length > 0 && (
+          <Badge
+            tone="warning"
+            label={t('projects.waiting', { count: pendingActions.length })}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -1,0 +1,70 @@
+import type { chatRoutes, Message, ReadPosition } from '@meokjul/domain/chat';
+import { found } from '@meokjul/domain/errors';
+import type { Query, Reply } from '@meokjul/domain/route';
+import { sql } from 'drizzle-orm';
+import type { Actor, Context } from '../../infrastructure/context';
+import { ordinalBefore, prepared } from '../../infrastructure/database/queries';
+import { viewerOf } from '../projects';
+import { isViewersRoom } from './access';
+import { chatRooms } from './tables';
+
+const seq = sql`${sql.placeholder('seq')}::bigint`;
+const sides = {
+  before: sql`seq < ${seq} order by seq desc`,
+  after: sql`seq > ${seq} order by seq`,
+};
+type Side = keyof typeof sides;
+
+/** Up to `limit` of the room's messages on one side of `seq`, nearest first, as the API shows them. */
+export const messagesOn = (side: Side) => sql<Message[]>`to_json(array(
+  select json_build_object(
+    'id', message.id,
+    'roomId', room_id,
+    'seq', seq,
+    'clientId', client_id,
+    'senderId', sender_id,
+    'senderName', (select display_name from users where users.id = sender_id),
+    'senderTitle', (select title from users where users.id = sender_id),
+    'text', text,
+    'imageId', image_id,
+    'imageRatio', (select round(width::numeric / height, 3) from media_files where media_files.id = image_id),
+    'createdAt', to_char(message.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+  from chat_messages message
+  where room_id = chat_rooms.id and ${sides[side]}
+  limit ${sql.placeholder('limit')}))`;
+
+const reads = sql<ReadPosition[]>`to_json(array(
+  select json_build_object('userId', user_id, 'seq', seq, 'isStaff', users.role <> 'customer')
+  from chat_reads join users on users.id = user_id
+  where room_id = chat_rooms.id))`;
+
+const pageOn = (side: Side) =>
+  prepared(db =>
+    db
+      .select({ messages: messagesOn(side), reads })
+      .from(chatRooms)
+      .where(isViewersRoom)
+      .prepare(`messages_${side}`),
+  );
+const pages = { before: pageOn('before'), after: pageOn('after') };
+
+export async function readHistory(
+  { db }: Context,
+  viewer: Actor,
+  roomId: string,
+  { before, after, limit }: Query<typeof chatRoutes.history>,
+): Promise<Reply<typeof chatRoutes.history>> {
+  const [row] = await pages[after ? 'after' : 'before'](db).execute({
+    roomId,
+    seq: after ?? ordinalBefore(before),
+    limit: limit + 1,
+    ...viewerOf(viewer),
+  });
+  const page = found(row);
+  const last = page.messages.length > limit && page.messages[limit - 1];
+  return {
+    items: page.messages.slice(0, limit),
+    nextCursor: last ? String(last.seq) : null,
+    reads: page.reads,
+  };
+}

@@ -1,0 +1,73 @@
+import { MAX_MESSAGE_CHARACTERS } from '@meokjul/domain/chat';
+import { text } from '@meokjul/domain/fields';
+import type { Project } from '@meokjul/domain/projects';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { useFormat } from '../../../i18n/format';
+import {
+  newClientId,
+  useOutbox,
+  type LocalFile,
+} from '../../../infrastructure';
+import { messageParcel } from '../client/courier';
+
+const messageText = text(MAX_MESSAGE_CHARACTERS);
+
+/** Half-written messages by room. They are held by their user's outbox, so they end with the sign-in. */
+const draftsByOutbox = new WeakMap<object, Record<string, string>>();
+
+/** The box is uncontrolled, since writing a value back breaks Hangul in mid-syllable. */
+export function useComposer(
+  project: Pick<Project, 'id' | 'roomId'>,
+  onSend: () => void,
+) {
+  const format = useFormat();
+  const outbox = useOutbox();
+  const input = useRef<TextInput>(null);
+  const draft = () => draftsByOutbox.get(outbox)?.[project.roomId] ?? '';
+  const [box, setBox] = useState({ key: 0, text: draft() });
+  const [blank, setBlank] = useState(!box.text.trim());
+  const [fault, setFault] = useState<string>();
+
+  function onType(typed: string) {
+    draftsByOutbox.set(outbox, {
+      ...draftsByOutbox.get(outbox),
+      [project.roomId]: typed,
+    });
+    setBlank(!typed.trim());
+    setFault(undefined);
+  }
+
+  async function post(content: { text?: string; photo?: LocalFile }) {
+    onSend();
+    try {
+      await outbox.add(messageParcel(newClientId(), project, content));
+    } catch (error) {
+      if (content.text) {
+        onType([content.text, draft()].join('\n').trim());
+        setBox(({ key }) => ({ key: key + 1, text: draft() }));
+      }
+      setFault(format.failure(error));
+    }
+  }
+
+  return {
+    input,
+    box,
+    blank,
+    fault,
+    onType,
+    sendText() {
+      const { data, error } = messageText.safeParse(draft());
+      if (error) {
+        setFault(draft() && format.fieldIssue(error.issues[0]!.message));
+      } else {
+        input.current?.clear();
+        onType('');
+        post({ text: data });
+      }
+    },
+    sendPhotos: (photos: LocalFile[]) =>
+      photos.forEach(photo => post({ photo })),
+  };
+}
