@@ -15,9 +15,9 @@ export function validated<Schema extends z.ZodType>(
   return result.data;
 }
 
-// Socket errors, SQLSTATE classes for connections and shutdown, and the driver's own words, which have no code.
+// Socket errors, SQLSTATEs for connections, shutdown and a closed database, and the driver's own words, which have no code.
 const DATABASE_AWAY =
-  /^(ECONN|EPIPE|ETIMEDOUT|08|57P|53300|Connection terminated|timeout exceeded|Client has encountered)/;
+  /^(ECONN|EPIPE|ETIMEDOUT|08|57P|53300|55000|Connection terminated|timeout exceeded|Client has encountered)/;
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 
 /** What a client is told about any error. The server's own faults are logged here. */

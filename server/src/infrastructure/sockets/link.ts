@@ -11,11 +11,7 @@ export const encode = (frame: ServerFrame) =>
   Buffer.from(JSON.stringify(frame));
 
 /** The sending side of a socket. It drops a client that has stopped reading, or stopped answering. */
-export function openLink(
-  socket: WebSocket,
-  stream: Writable,
-  pingEveryMs = PING_EVERY_MS,
-) {
+export function openLink(socket: WebSocket, stream: Writable) {
   const isOpen = () => socket.readyState === socket.OPEN;
 
   function dropIfBehind() {
@@ -42,7 +38,7 @@ export function openLink(
     }
     heard = false;
     socket.ping();
-  }, pingEveryMs);
+  }, PING_EVERY_MS);
   socket
     .on('message', hear)
     .on('pong', hear)

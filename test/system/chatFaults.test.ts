@@ -1,0 +1,173 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { MINUTE } from '@meokjul/domain/seoul';
+import { asc, eq } from 'drizzle-orm';
+import fc from 'fast-check';
+import { onPostgres } from '../../dev/server/databases';
+import { chatMessages } from '../../server/src/features/chat/tables';
+import {
+  enter,
+  seqsOf,
+  upTo,
+} from '../../server/src/features/chat/test/fixtures';
+import { serverForFile, until } from '../support';
+import { openChatPhone } from '../support/chatPhone';
+import { spawnServer } from '../support/processes';
+
+const SEED = Number(process.env.SEED ?? 20270107);
+const MESSAGES = 1200;
+
+// This one only sets the scene. The phones talk to the two processes.
+const ground = await serverForFile({ environment: { LOG_LEVEL: 'silent' } });
+const spawned = [
+  spawnServer(ground.environment),
+  spawnServer(ground.environment),
+];
+const servers = await Promise.all(spawned);
+after(() =>
+  Promise.all(spawned.map(async server => (await server).stop('SIGKILL'))),
+);
+
+const endConnections = () =>
+  onPostgres(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1',
+    [ground.database],
+  );
+
+test('while the database is away sockets stay open and are told so, and afterwards get what they missed', async () => {
+  const { customer, staff, project } = await ground.site();
+  const home = await enter(servers[0].url, customer, project.roomId);
+  const office = await enter(servers[1].url, staff, project.roomId);
+  const allowConnections = (allow: boolean) =>
+    onPostgres(`alter database ${ground.database} allow_connections ${allow}`);
+
+  await allowConnections(false);
+  await endConnections();
+  const refusals = await Promise.all(
+    ['하나', '둘'].map(text =>
+      office.next('error', { clientId: office.post(text) }),
+    ),
+  );
+  await allowConnections(true);
+  assert.deepEqual(
+    refusals.map(({ code }) => code),
+    ['unavailable', 'unavailable'],
+  );
+
+  await office.say('하나', { clientId: refusals[0].clientId });
+  await office.settled({
+    type: 'message.read',
+    roomId: project.roomId,
+    seq: 1,
+  });
+  await home.next('message.read', { userId: staff.id, seq: 1 });
+  assert.deepEqual(
+    home.messages().map(({ text }) => text),
+    ['하나'],
+  );
+});
+
+test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled or out of order (SEED=${SEED})`, async t => {
+  const { customer, staff, project } = await ground.site();
+  const people = [
+    customer,
+    staff,
+    await ground.person('staff'),
+    await ground.person('admin'),
+  ];
+  let turn = 0;
+  const pickServer = () => servers[turn++ % servers.length].url;
+  const phones = await Promise.all(
+    people.map(person => openChatPhone(person, project, pickServer)),
+  );
+  t.after(() => Promise.all(phones.map(phone => phone.quit())));
+  await until(
+    () => phones.every(phone => phone.connection.ready.getState()),
+    'the phones to connect',
+  );
+
+  type Phone = (typeof phones)[number];
+  async function expireToken({ person, session }: Phone) {
+    ground.clock.advance(2000 - 15 * MINUTE);
+    const signIn = await until(
+      () => person.signIn().catch(() => null),
+      'a sign-in that is about to expire',
+    );
+    ground.clock.reset();
+    await session.begin(signIn);
+  }
+  async function killServer() {
+    await servers.shift().stop('SIGKILL');
+    spawned.push(spawnServer(ground.environment));
+    spawned.at(-1).then(server => servers.push(server));
+  }
+  const kinds: [times: number, strike: (phone: Phone) => unknown][] = [
+    [12, phone => phone.cutSocket()],
+    [6, phone => phone.dropAcknowledgement()],
+    [4, phone => phone.restart()],
+    [4, expireToken],
+    [4, endConnections],
+    [1, killServer],
+  ];
+  const faults = kinds.flatMap(([times, strike]) => Array(times).fill(strike));
+  const exactly = (length: number) => ({
+    minLength: length,
+    maxLength: length,
+  });
+  const [{ writers, moments }] = fc.sample(
+    fc.record({
+      writers: fc.array(fc.nat(phones.length - 1), exactly(MESSAGES)),
+      moments: fc.uniqueArray(
+        fc.integer({ min: 50, max: MESSAGES - 100 }),
+        exactly(faults.length),
+      ),
+    }),
+    { seed: SEED, numRuns: 1, unbiased: true },
+  );
+
+  for (const [moment, writer] of writers.entries()) {
+    const phone = phones[writer];
+    // Keeps pace with the luckiest phone, so that faults strike messages in flight.
+    await until(
+      () => phones.some(other => other.unsent().length < 4),
+      'some phone to get through',
+    );
+    await phone.write(`메시지 ${moment}`);
+    phone.visit.markRead(phone.timeline().messages[0]?.seq ?? 0);
+    await faults[moments.indexOf(moment)]?.(phone);
+  }
+
+  await until(
+    () => phones.every(phone => phone.unsent().length === 0),
+    'the outboxes to empty',
+  );
+  const stored = await ground.context.db
+    .select()
+    .from(chatMessages)
+    .where(eq(chatMessages.roomId, project.roomId))
+    .orderBy(asc(chatMessages.seq));
+  assert.deepEqual(seqsOf(stored), upTo(MESSAGES));
+
+  phones.forEach(phone => phone.visit.markRead(MESSAGES));
+  const gist = ({ id, seq, senderId, text }) => [id, seq, senderId, text];
+  for (const { person, written, timeline, glitches } of phones) {
+    assert.deepEqual(
+      stored.filter(row => row.senderId === person.id).map(row => row.text),
+      written,
+    );
+    await until(
+      () =>
+        timeline().messages[0]?.seq === MESSAGES &&
+        timeline().reads.filter(read => read.seq === MESSAGES).length ===
+          phones.length,
+      'a phone to catch up',
+    );
+    assert.deepEqual(
+      timeline().messages.toReversed().map(gist),
+      stored.map(gist),
+    );
+    assert.deepEqual(glitches, []);
+  }
+  assert(phones.some(({ suffered }) => suffered.droppedAcknowledgements > 0));
+  assert(phones.some(({ suffered }) => suffered.closeCodes.includes(4401)));
+});
