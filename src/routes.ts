@@ -48,7 +48,8 @@ export type ScreenParams = {
   MyRequests: undefined;
   Request: { requestId: string };
   RequestAnswer: { request: QuoteRequest };
-  Contract: { projectId: string; contractId: string };
+  /** Moves on from a superseded version to the newest, unless it was opened as an `earlier` one. */
+  Contract: { projectId: string; contractId: string; earlier?: boolean };
   /** With `contractId`, the form starts from that version: a draft, a correction or an accepted rewrite. */
   ContractForm: { projectId: string; contractId?: string };
   Signing: { projectId: string; contractId: string };

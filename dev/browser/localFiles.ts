@@ -33,5 +33,6 @@ export const browserLocalFiles: LocalFiles = {
     URL.createObjectURL(new Blob(await onDisk(kept => kept.getAll(name)))),
   drop: prefix =>
     onDisk(kept => kept.delete(IDBKeyRange.bound(prefix, `${prefix}\uffff`))),
+  forgetPicked: async ({ uri }) => URL.revokeObjectURL(uri),
   async wipeCache() {},
 };

@@ -76,3 +76,14 @@ export const trailActions = [
   'signed',
 ] as const;
 export type TrailAction = (typeof trailActions)[number];
+
+/** Ticking 200 items one by one is 200 steps. To a reader, only the last of such a run matters. */
+export const withoutPartialConsents = <Step extends { action: TrailAction }>(
+  trail: Step[],
+) =>
+  trail.filter(({ action }, place) => {
+    const next = trail[place + 1]?.action;
+    return (
+      action !== 'consent_changed' || (next !== action && next !== 'consented')
+    );
+  });

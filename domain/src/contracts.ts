@@ -28,6 +28,11 @@ import { signature } from './signature';
 export const MAX_CONTRACT_ITEMS = 500;
 export const MIN_REWRITE_REASON = 10;
 
+export const CONTRACT_TITLE = '실내건축 공사 계약서';
+export const SEALED_CONTRACT_NAME = `${CONTRACT_TITLE} 서명본.pdf`;
+export const contractFileName = ({ version }: { version: number }) =>
+  `${CONTRACT_TITLE} 제${version}판.pdf`;
+
 export const DEFAULT_INSTALMENTS = [
   { label: '계약금', percent: 10 },
   { label: '착수금', percent: 40 },
@@ -112,7 +117,6 @@ const contract = z.object({
   createdAt: instant,
 });
 export type Contract = z.output<typeof contract>;
-export type ContractItem = Contract['items'][number];
 
 const trailEvent = z.object({
   id,
@@ -120,8 +124,6 @@ const trailEvent = z.object({
   /** Null where the server acted by itself. */
   actorName: z.string().nullable(),
   at: instant,
-  ip: z.string().nullable(),
-  device: z.string().nullable(),
 });
 
 export const itemFields = z.object({ label: text(200), amount: won });
@@ -176,7 +178,8 @@ export const contractFields = z.object({
 });
 export type ContractFields = z.output<typeof contractFields>;
 
-export const declineFields = z.object({ reply: text(2000) });
+export const declineReply = text(2000);
+export const acceptanceReply = optionalText(2000);
 
 export const contractRoutes = {
   list: route({
@@ -269,10 +272,14 @@ export const contractRoutes = {
     access: 'staff',
     summary: 'Decline a rewrite with a reply, or accept it with a new version',
     body: z.discriminatedUnion('decision', [
-      declineFields.extend({ decision: z.literal('decline'), clientId }),
+      z.object({
+        decision: z.literal('decline'),
+        reply: declineReply,
+        clientId,
+      }),
       z.object({
         decision: z.literal('accept'),
-        reply: optionalText(2000),
+        reply: acceptanceReply,
         contract: contractFields.extend({ draft: z.literal(false).optional() }),
         clientId,
       }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { contractRoutes } from './contracts';
-import { idMethods, idResults } from './contractStatus';
+import { contractRoutes, type Contract } from './contracts';
+import { allows, idMethods, idResults } from './contractStatus';
 import { fieldIssue, id, instant, optionalText } from './fields';
 import { idFlag, idReason } from './idReasons';
 import { route } from './route';
@@ -12,6 +12,10 @@ export const ID_KEPT_DAYS = 90;
 
 /** How long a pass stays good, and how long an image not used to sign is kept. */
 export const ID_UNUSED_DAYS = 30;
+
+/** A review is set aside, not ended, while a consent is missing or a rewrite is open. */
+export const awaitsReview = ({ status, reviewCause }: Contract) =>
+  reviewCause !== null && allows(status, 'pass_id');
 
 const idCheck = z.object({
   id,

@@ -20,6 +20,7 @@ import {
   serverSettings,
 } from '../../server/src/infrastructure/settings';
 import { startServer } from '../../server/src/server';
+import { scriptedVerifier } from './scriptedVerifier';
 import { until } from './until';
 
 const unique = () => randomBytes(6).toString('hex');
@@ -80,6 +81,7 @@ export async function startTestServer({
 } = {}) {
   const ground = await openGround();
   const clock = movableClock();
+  const idVerifier = scriptedVerifier();
   const settings = readSettings(serverSettings, {
     ...ground.environment,
     ...environment,
@@ -87,6 +89,7 @@ export async function startTestServer({
   const server = await startServer(settings, {
     ...(await releaseAdapters(settings)),
     clock,
+    idVerifier,
     ...adapters,
   });
 
@@ -103,6 +106,7 @@ export async function startTestServer({
     ...server,
     ...ground,
     clock,
+    idVerifier,
     nobody: createClient(() => server.url),
     holding: (token: string) =>
       createClient(

@@ -16,6 +16,8 @@ export interface LocalFiles {
   keptUri(name: string): Promise<string>;
   /** Deletes the kept files whose names start so. */
   drop(prefix: string): Promise<void>;
+  /** Deletes a picked photo, and every copy that the picker made on the way. */
+  forgetPicked(file: LocalFile): Promise<void>;
   /** Deletes every picked, downloaded or displayed file that the app has cached. */
   wipeCache(): Promise<void>;
 }

@@ -42,6 +42,13 @@ export const phoneLocalFiles: LocalFiles = {
   },
   keptUri: async name => `file://${await keptFolder()}/${name}`,
   drop: async prefix => empty(await keptFolder(), prefix),
+  async forgetPicked({ uri }) {
+    await Promise.allSettled([
+      BlobUtil.fs.unlink(pathOf(uri)),
+      // On Android the picker also leaves an unscaled copy, whose path it never gives.
+      empty(BlobUtil.fs.dirs.CacheDir, 'rn_image_picker_lib_temp_'),
+    ]);
+  },
   async wipeCache() {
     const { CacheDir, DocumentDir } = BlobUtil.fs.dirs;
     await empty(CacheDir);

@@ -1,0 +1,172 @@
+import type { ItemFields } from './contracts';
+import { readDecimal } from './fields';
+import { amountIfManMeant, readMoney } from './money';
+
+export interface LeftOutRow {
+  /** Counts from 1, as in the spreadsheet. */
+  row: number;
+  text: string;
+  why: 'header' | 'total' | 'discount' | 'no_amount' | 'no_label' | 'unclear';
+}
+
+const oneOf = (words: string) =>
+  new RegExp(`^(${words.replace(/\s+/g, '|')})$`);
+
+const AMOUNT_HEADING =
+  oneOf(`.{0,4}금액 합계 총액 소계 계 견적가 공사비 비용 가격
+  공급가액? amount total linetotal totalprice price cost`);
+const ASIDE_HEADING =
+  oneOf(`no 번호 순번 연번 단위 수량 물량 단가 세액 부가세 비고 메모
+  qty quantity unit unitprice rate vat tax notes? remarks?`);
+const TOTAL =
+  oneOf(`.*[합소총누]계(금?액)? 계 총합 총액 총?(공사|견적|계약)?금액
+  [총순]공사비 공급가액? 부가세(별도|포함)? 부가가치세 세액 (sub|grand)?total sum vat tax`);
+const DISCOUNT = /(할인|네고|절사|절삭|에누리|discount)(금?액)?$|^dc$/;
+const UNIT =
+  oneOf(`식 개 개소 조 세트 평 자 장 롤 통 인 품 일 회 대 짝 틀 톤 박스
+  m ea set lot box`);
+const FREE = oneOf('서비스 무상 무료 free');
+
+/** A cell's word without spacing, numbers or a bracketed remark: `[합 계] (VAT 10%)` is 합계. */
+const wordOf = (cell: string) =>
+  cell
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/(.)[([][^([]*$/, '$1')
+    .replace(/[^a-z가-힣]/g, '');
+
+// A spreadsheet quotes a cell that holds a line break or a quotation mark.
+const CELL = /(?:"((?:[^"\t]|"")*)"|([^\t\n]*))([\t\n])/g;
+
+function splitTable(pasted: string) {
+  const rows: string[][] = [];
+  let cells: string[] = [];
+  const text = `${pasted.normalize('NFC').replace(/\r\n?/g, '\n')}\n`;
+  for (const [, quoted, plain = '', end] of text
+    .replace(/[\u200b\ufeff]/g, '')
+    .matchAll(CELL)) {
+    const cell = quoted?.replace(/""/g, '"') ?? plain;
+    cells.push(cell.replace(/\s+/g, ' ').trim());
+    if (end === '\n') {
+      rows.push(cells);
+      cells = [];
+    }
+  }
+  return rows;
+}
+
+/** `unit` is what a note such as (단위: 천원) says a bare number counts. */
+function amountIn(cell: string, unit = '') {
+  if (FREE.test(wordOf(cell)) && !/\p{Nd}/u.test(cell)) {
+    return 0;
+  }
+  const spelled = readDecimal(cell) === null ? cell : `${cell}${unit}원`;
+  return /\p{Nd}|원$/u.test(cell) && amountIfManMeant(spelled) === null
+    ? readMoney(spelled)
+    : null;
+}
+
+/** A line from a message or a note, such as `도배: 300만원`. A bare small number may be a year or a count. */
+function splitLine(line: string) {
+  const words = line.split(/ [-–] |[ :;|]+/);
+  for (let at = Math.max(1, words.length - 5); at < words.length; at++) {
+    const tail = words.slice(at).join(' ');
+    if (amountIn(tail) !== null && !/^\d{1,4}$/.test(tail)) {
+      return [words.slice(0, at).join(' '), tail];
+    }
+  }
+  return [line];
+}
+
+/** With no header to name it: the line totals are the column that adds up to most. */
+function largestColumn(rows: string[][]) {
+  const sums: number[] = [];
+  for (const cells of rows) {
+    cells.forEach((cell, at) => {
+      sums[at] = (sums[at] ?? 0) + Math.abs(amountIn(cell) ?? 0);
+    });
+  }
+  return sums.lastIndexOf(Math.max(...sums));
+}
+
+const placesOf = (cells: string[], heading: RegExp) =>
+  cells.flatMap((cell, at) => (heading.test(wordOf(cell)) ? at : []));
+
+const isHeader = (cells: string[]) =>
+  cells.filter(Boolean).length > 1 &&
+  placesOf(cells, AMOUNT_HEADING).length > 0 &&
+  !cells.some(cell => /\d{3}/.test(cell) || amountIn(cell) !== null);
+
+interface Layout {
+  amountAt: number;
+  /** Columns that are no part of an item's name. */
+  aside: number[];
+  unit?: string;
+}
+
+function readRow(
+  cells: string[],
+  { amountAt, aside, unit }: Layout,
+): ItemFields | LeftOutRow['why'] {
+  const isText = (cell: string, at: number) =>
+    at !== amountAt && /\p{L}/u.test(cell) && amountIn(cell) === null;
+  const isName = (cell: string, at: number) =>
+    isText(cell, at) && !aside.includes(at) && !UNIT.test(wordOf(cell));
+  const left = cells.slice(0, amountAt);
+  const side = left.some(isText) ? left : cells;
+  const words = side.filter(isText).map(wordOf);
+  const label = side.filter(isName).join(' ');
+  const amountCell = cells[amountAt] ?? '';
+  const amount = amountIn(amountCell, unit);
+
+  if (words.some(word => TOTAL.test(word))) {
+    return 'total';
+  }
+  if (amount === null) {
+    return label && amountCell ? 'unclear' : 'no_amount';
+  }
+  if (amount < 0 || words.some(word => DISCOUNT.test(word))) {
+    return 'discount';
+  }
+  return label ? { label, amount } : 'no_label';
+}
+
+const unitNotedIn = (text = '') =>
+  /(?:단위\s*:?|[([])\s*(천|만|백만)\s*원/.exec(text.normalize('NFKC'))?.[1];
+
+/** The items in rows copied from a spreadsheet, and every other row that was not blank, with why it was left out. */
+export function readPastedItems(pasted: string) {
+  const table = splitTable(pasted);
+  const rows = table.some(cells => cells.filter(Boolean).length > 1)
+    ? table
+    : table.map(cells => splitLine(cells.join('')));
+  const layout: Layout = { amountAt: largestColumn(rows), aside: [] };
+  const firstHeader = rows.findIndex(isHeader);
+  const items: ItemFields[] = [];
+  const leftOut: LeftOutRow[] = [];
+
+  rows.forEach((cells, at) => {
+    const text = cells.filter(Boolean).join(' ');
+    const read = isHeader(cells) ? 'header' : readRow(cells, layout);
+    if (read === 'header') {
+      // A header of two rows names 금액 under each of materials, labour and, last, their sum.
+      layout.amountAt = Math.max(...placesOf(cells, AMOUNT_HEADING));
+      layout.aside = [
+        ...layout.aside.filter(column => !cells[column]),
+        ...placesOf(cells, ASIDE_HEADING),
+      ];
+      layout.unit = unitNotedIn(cells[layout.amountAt]) ?? layout.unit;
+    } else if (
+      read === 'no_amount' &&
+      (at < firstHeader || /단위/.test(text))
+    ) {
+      layout.unit = unitNotedIn(text) ?? layout.unit;
+    }
+    if (typeof read !== 'string') {
+      items.push(read);
+    } else if (text) {
+      leftOut.push({ row: at + 1, text, why: read });
+    }
+  });
+  return { items, leftOut };
+}
