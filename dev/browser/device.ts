@@ -8,6 +8,7 @@ export const pretence = new URLSearchParams(location.search);
 export const browserDevice: Device = {
   locale: () => navigator.language,
   appVersion: () => pretence.get('version') ?? version,
+  model: () => 'Browser preview',
   store: pretence.get('store') === 'ios' ? 'ios' : 'android',
   // As if the user had allowed everything there.
   openSettings: async () => pretence.delete('deny'),

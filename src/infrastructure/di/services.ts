@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createQueryClient } from '../cache/queryClient';
+import { deviceHeader } from '../device/device';
 import { createApi, type Api } from '../http/api';
 import { createSend } from '../http/send';
 import { createSession, type Session } from '../session/session';
@@ -17,7 +18,11 @@ export interface Services {
 export const serviceFactories: Factories<Services> = {
   session: get =>
     createSession(createSend(get('serverUrl')), get('secureStore')),
-  api: get => createApi(createSend(get('serverUrl')), get('session')),
+  api: get =>
+    createApi(
+      createSend(get('serverUrl'), deviceHeader(get('device'))),
+      get('session'),
+    ),
   connection: get =>
     createConnection(get('serverUrl'), get('openSocket'), get('session')),
   queryClient: createQueryClient,

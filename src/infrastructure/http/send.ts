@@ -27,8 +27,15 @@ export type Send = <R extends Route>(
   config?: AxiosRequestConfig,
 ) => Promise<Reply<R>>;
 
-export function createSend(serverUrl: string): Send {
-  const http = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
+export function createSend(
+  serverUrl: string,
+  headers?: Record<string, string>,
+): Send {
+  const http = axios.create({
+    baseURL: serverUrl,
+    timeout: TIMEOUT_MS,
+    headers,
+  });
   return async (route, { params, query, body }, config) => {
     try {
       const { data } = await http.request({

@@ -23,7 +23,12 @@ export function launch(kept = newPhone(), otherPorts = {}) {
       dismiss: async () => {},
       dismissAll: async () => {},
     },
-    device: { locale: () => 'ko-KR', appVersion: () => '1.0.0', store: 'ios' },
+    device: {
+      locale: () => 'ko-KR',
+      appVersion: () => '1.0.0',
+      model: () => 'Jest',
+      store: 'ios',
+    },
     localFiles,
     network: { watch: () => () => {} },
     openSocket: url => new WebSocket(url),
