@@ -47,24 +47,31 @@ export async function verifySeal(pdf: Buffer) {
   };
 }
 
-/** The text of each page, as a reader would copy it, with every gap as one space. */
-export async function pagesOf(pdf: Uint8Array) {
+export async function openPdf(pdf: Uint8Array) {
   const document = await getDocument({
     data: new Uint8Array(pdf),
     verbosity: 0,
   }).promise;
-  const pages: string[] = [];
-  for (let number = 1; number <= document.numPages; number += 1) {
-    const { items } = await (
-      await document.getPage(number)
-    ).getTextContent({ disableNormalization: true });
-    pages.push(
-      items
+  const pages = await Promise.all(
+    Array.from({ length: document.numPages }, (_, place) =>
+      document.getPage(place + 1),
+    ),
+  );
+  return { document, pages };
+}
+
+/** The text of each page, as a reader would copy it, with every gap as one space. */
+export async function pagesOf(pdf: Uint8Array) {
+  const { pages } = await openPdf(pdf);
+  return Promise.all(
+    pages.map(async page => {
+      const { items } = await page.getTextContent({
+        disableNormalization: true,
+      });
+      return items
         .map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str))
         .join('')
-        .replace(/\s+/g, ' '),
-    );
-  }
-  await document.destroy();
-  return pages;
+        .replace(/\s+/g, ' ');
+    }),
+  );
 }

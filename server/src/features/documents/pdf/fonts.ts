@@ -22,6 +22,28 @@ export const faceFor = (character: string, bold = false) =>
     fontOf(faces[face]).hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
   );
 
+/** Each character is set by itself. In context, 3x4 would print as 3×4, and -> as an arrow. */
+export const featuresFor = (tabular: boolean) => ({
+  calt: false,
+  clig: false,
+  liga: false,
+  kern: false,
+  tnum: tabular,
+});
+
+const advances = new Map<string, number>();
+
+/** A character's width at size 1. */
+export function advanceOf(character: string, face: Face, tabular: boolean) {
+  const key = `${face} ${tabular} ${character}`;
+  const font = fontOf(faces[face]);
+  const advance =
+    advances.get(key) ??
+    font.layout(character, featuresFor(tabular)).advanceWidth / font.unitsPerEm;
+  advances.set(key, advance);
+  return advance;
+}
+
 /** Drops marks that draw nothing, and makes every kind of gap a space or a line break. */
 const visible = (text: string) =>
   text

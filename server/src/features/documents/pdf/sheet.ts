@@ -35,7 +35,7 @@ export function openSheet(pdf: PDFKit.PDFDocument) {
     const leading = Math.max(...cells.map(leadingOf));
     const wrapped = cells.map(cell => ({
       ...cell,
-      lines: wrap(pdf, cell.text, cell.width - 2 * margin, cell),
+      lines: wrap(cell.text, cell.width - 2 * margin, cell),
     }));
     const count = Math.max(...wrapped.map(({ lines }) => lines.length));
     const heightOf = (lines: number) => lines * leading + 2 * padding;

@@ -1,7 +1,5 @@
 import { LineBreaker } from 'linebreak';
-import { asPrinted, faceFor, type Face } from './fonts';
-
-type Pdf = PDFKit.PDFDocument;
+import { advanceOf, asPrinted, faceFor, featuresFor, type Face } from './fonts';
 
 export const inks = {
   text: '#0F172A',
@@ -19,19 +17,16 @@ export interface Style {
 
 export const leadingOf = ({ size }: Style) => size * 1.6;
 
-// Contextual forms stay off: they would print 3x4 as 3×4, and -> as an arrow.
-const shaping = ({ align }: Style) =>
-  ({
-    lineBreak: false,
-    baseline: 'alphabetic',
-    features: { calt: false, clig: false, tnum: align === 'right' },
-  }) as unknown as PDFKit.Mixins.TextOptions;
+const isTabular = ({ align }: Style) => align === 'right';
+
+const faceOf = (character: string, { bold }: Style) =>
+  faceFor(character, bold) ?? 'regular';
 
 /** Splits a line where its font changes. */
-function runsOf(line: string, { bold }: Style) {
+function runsOf(line: string, style: Style) {
   const runs: { face: Face; text: string }[] = [];
   for (const character of line) {
-    const face = faceFor(character, bold) ?? 'regular';
+    const face = faceOf(character, style);
     const last = runs.at(-1);
     if (last?.face === face) {
       last.text += character;
@@ -42,10 +37,11 @@ function runsOf(line: string, { bold }: Style) {
   return runs;
 }
 
-const widthOf = (pdf: Pdf, line: string, style: Style) =>
-  runsOf(line, style).reduce(
-    (width, { face, text }) =>
-      width + pdf.font(face, style.size).widthOfString(text, shaping(style)),
+const widthOf = (line: string, style: Style) =>
+  style.size *
+  Array.from(line).reduce(
+    (width, character) =>
+      width + advanceOf(character, faceOf(character, style), isTabular(style)),
     0,
   );
 
@@ -62,8 +58,8 @@ function wordsOf(paragraph: string) {
 }
 
 /** Breaks text into lines no wider than `width`. Only a word too long for a line is itself broken. */
-export function wrap(pdf: Pdf, text: string, width: number, style: Style) {
-  const measure = (piece: string) => widthOf(pdf, piece, style);
+export function wrap(text: string, width: number, style: Style) {
+  const measure = (piece: string) => widthOf(piece, style);
   const space = measure(' ');
   const lines: string[] = [];
   let [line, used] = ['', 0];
@@ -92,18 +88,21 @@ export function wrap(pdf: Pdf, text: string, width: number, style: Style) {
 
 /** Draws one line from `wrap`, in a box of one leading's height. */
 export function drawLine(
-  pdf: Pdf,
+  pdf: PDFKit.PDFDocument,
   line: string,
   { x, y, width }: { x: number; y: number; width: number },
   style: Style,
 ) {
-  const slack = style.align ? width - widthOf(pdf, line, style) : 0;
+  const slack = style.align ? width - widthOf(line, style) : 0;
   let left = x + (style.align === 'center' ? slack / 2 : slack);
   pdf.fillColor(style.color ?? inks.text);
   for (const { face, text } of runsOf(line, style)) {
-    pdf
-      .font(face, style.size)
-      .text(text, left, y + style.size * 1.15, shaping(style));
-    left += widthOf(pdf, text, style);
+    pdf.font(face, style.size).text(text, left, y + style.size * 1.15, {
+      lineBreak: false,
+      baseline: 'alphabetic',
+      // pdfkit hands these to fontkit as they are, though its types know only a list.
+      features: featuresFor(isTabular(style)) as never,
+    });
+    left += widthOf(text, style);
   }
 }

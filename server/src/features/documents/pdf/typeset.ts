@@ -12,7 +12,6 @@ const NUMBER_WIDTH = 60;
 function setFooters(pdf: PDFKit.PDFDocument, reference: string) {
   const { count } = pdf.bufferedPageRange();
   const lines = wrap(
-    pdf,
     reference.replace(/\s+/g, ' '),
     WIDTH - NUMBER_WIDTH,
     footer,
