@@ -123,7 +123,7 @@ export function DocumentCard({
           )}
         </View>
         {detail ? (
-          <Text variant="note" color="subtle" numberOfLines={2}>
+          <Text variant="note" color="subtle" numberOfLines={3}>
             {detail}
           </Text>
         ) : null}

@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../theme';
 import { Card } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -91,18 +91,25 @@ export const Meta = ({ icon, text }: { icon: IconName; text: string }) => (
   </View>
 );
 
-/** Facts as tiles, two to a line. */
-export const FactTiles = ({
+const LARGE_TEXT = 1.3;
+
+/** Facts as tiles, two to a line unless the text is large. */
+export function FactTiles({
   facts,
 }: {
   facts: { icon: IconName; label: string; value: string }[];
-}) => (
-  <View className="flex-row flex-wrap gap-3">
-    {facts.map(({ icon, label, value }) => (
-      <Card key={label} className="grow basis-2/5 gap-1.5 p-4">
-        <Meta icon={icon} text={label} />
-        <Text variant="strong">{value}</Text>
-      </Card>
-    ))}
-  </View>
-);
+}) {
+  const { fontScale } = useWindowDimensions();
+  const width =
+    fontScale > LARGE_TEXT ? 'basis-full' : 'min-w-[7rem] basis-2/5';
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {facts.map(({ icon, label, value }) => (
+        <Card key={label} className={`grow gap-1.5 p-4 ${width}`}>
+          <Meta icon={icon} text={label} />
+          <Text variant="strong">{value}</Text>
+        </Card>
+      ))}
+    </View>
+  );
+}

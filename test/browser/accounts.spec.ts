@@ -30,6 +30,11 @@ test('acceptance 1: a new sign-up reads the terms and lands on the empty Home', 
   await page.getByRole('checkbox').click();
   await tap(page, '가입하고 시작하기');
   await expect(shown(page, '아직 진행 중인 공사가 없습니다')).toBeVisible();
+  await tap(page, '견적 문의');
+  await expect(button(page, '문의 보내기')).toBeVisible();
+  await tap(page, '뒤로');
+  await tap(page, '포트폴리오');
+  await expect(button(page, '공간 유형: 전체')).toBeVisible();
 });
 
 test('a phone code signs a newcomer up, after a wrong code and a name', async ({

@@ -43,7 +43,7 @@ export const requests = {
     'What you want changed, the style you like, when you move in',
   ],
   photos: ['참고 사진', 'Reference photos'],
-  inspiration: ['참고한 시공 사례', 'Sent from the portfolio'],
+  inspiration: ['참고한 시공 사례', 'Reference from the portfolio'],
   send: ['문의 보내기', 'Send request'],
   sentTitle: ['문의를 보냈습니다', 'Your request was sent'],
   sentHint: [
@@ -78,7 +78,7 @@ export const requests = {
   message: ['답변 내용', 'Message'],
   messageExample: [
     '포함되는 공사, 부가세 포함 여부, 실측 일정 등',
-    'What is included, whether VAT is, when you can visit to measure',
+    'The work covered, VAT, and when you can visit to measure',
   ],
   sendAnswer: ['답변 보내기', 'Send answer'],
   answered: ['고객에게 답변을 보냈습니다', 'Your answer was sent'],

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Text } from '../../../components';
 import { useFormat } from '../../../i18n/format';
+import { useService } from '../../../infrastructure';
 import { useScreens } from '../../../routes';
+import { usePalette } from '../../../theme';
 import { CoverPhoto } from '../../media';
 
 /** One card of the portfolio's grid. */
@@ -12,27 +14,31 @@ export const WorkTile = memo(({ item }: { item: PortfolioItem }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const screens = useScreens();
+  const Gradient = useService('Gradient');
+  const { scrim } = usePalette();
   return (
     <Card
       className="grow"
       onPress={() => screens.navigate('PortfolioItem', { itemId: item.id })}
     >
-      <CoverPhoto
-        id={item.photoIds[0]}
-        size="thumb"
-        className="min-h-52 grow gap-0.5 p-3"
-      >
-        <View className="min-h-24 grow items-start">
+      <CoverPhoto id={item.photoIds[0]} size="thumb" className="min-h-52 grow">
+        <View className="min-h-20 grow items-start p-3">
           {!item.published && (
             <Badge tone="neutral" label={t('portfolio.hidden')} />
           )}
         </View>
-        <Text variant="strong" color="paper" numberOfLines={2}>
-          {item.title}
-        </Text>
-        <Text variant="caption" color="paper">
-          {`${t(`portfolio.space.${item.spaceType}`)} · ${format.m2(item.areaM2)}`}
-        </Text>
+        {/* Interiors are mostly white, so the words get a shade that grows with them. */}
+        <View className="h-10">
+          <Gradient colors={[`${scrim}00`, `${scrim}66`]} />
+        </View>
+        <View className="gap-0.5 bg-scrim/40 px-3 pb-3">
+          <Text variant="strong" color="paper" numberOfLines={2}>
+            {item.title}
+          </Text>
+          <Text variant="caption" color="paper">
+            {`${t(`portfolio.space.${item.spaceType}`)} · ${format.m2(item.areaM2)}`}
+          </Text>
+        </View>
       </CoverPhoto>
     </Card>
   );

@@ -7,9 +7,8 @@ import {
   DateField,
   Failure,
   FormScreen,
-  Loaded,
+  LoadedScreen,
   Notice,
-  PushedScreen,
   TextField,
 } from '../../../components';
 import { cacheKeys, useRouteQuery } from '../../../infrastructure';
@@ -88,13 +87,10 @@ function ProjectEditor({ project, request }: ProjectOrigin) {
 
 function FromRequest({ id }: { id: string }) {
   const { t } = useTranslation();
-  const request = useRequest(id);
-  return request.data ? (
-    <ProjectEditor request={request.data} />
-  ) : (
-    <PushedScreen title={t('projects.create')}>
-      <Loaded query={request}>{() => null}</Loaded>
-    </PushedScreen>
+  return (
+    <LoadedScreen title={t('projects.create')} query={useRequest(id)}>
+      {request => <ProjectEditor request={request} />}
+    </LoadedScreen>
   );
 }
 

@@ -33,7 +33,7 @@ function Particulars({ request }: { request: QuoteRequest }) {
     <Page>
       <View className="items-start gap-1">
         <Badge {...status} />
-        <Text role="heading" variant="title" className="max-w-full">
+        <Text role="heading" variant="sheetTitle" className="max-w-full">
           {space}
         </Text>
         <Text variant="note" color="subtle">
