@@ -1,7 +1,7 @@
 import { PDF_MIME } from './media';
 
-/** File systems take 255 bytes, and iOS stores a Hangul syllable as up to three letters. */
-const MAX_STEM_CHARACTERS = 60;
+/** File systems take 255, and the rest is for the ending and a copy's number. */
+const MAX_STEM_BYTES = 240;
 
 const EXTENSION = /\.(pdf|jpe?g|png)$/i;
 
@@ -16,16 +16,23 @@ export const extensionOf = (mime: string) =>
 export const stemOf = (fileName: string) =>
   fileName.normalize('NFC').replace(EXTENSION, '').trim();
 
+const bytesOf = (character: string) =>
+  encodeURIComponent(character).replace(/%../g, '_').length;
+
+function clip(stem: string) {
+  let left = MAX_STEM_BYTES;
+  return Array.from(stem)
+    .filter(character => (left -= bytesOf(character)) >= 0)
+    .join('');
+}
+
 /** The name to save and share a file under: its own where that is safe, ending as its bytes demand. */
 export function nameOnDisk(fileName: string, mime: string) {
-  const stem = Array.from(
+  const stem = clip(
     stemOf(fileName)
       .replace(RESERVED, '_')
       .replace(/^[.\s]+/, ''),
-  )
-    .slice(0, MAX_STEM_CHARACTERS)
-    .join('')
-    .trim();
+  );
   const own = EXTENSION.exec(fileName)?.[1];
   const fits = own?.toLowerCase().replace('jpeg', 'jpg') === extensionOf(mime);
   return `${stem || 'file'}.${fits ? own : extensionOf(mime)}`;

@@ -22,6 +22,7 @@ export const files = {
     '저장하지 못했습니다. 휴대전화의 남은 저장 공간을 확인해 주세요.',
     'Nothing was saved. Check that your phone has free space.',
   ],
+  failedAway: ['다운로드를 마치지 못했습니다', 'The download did not finish'],
   unshared: [
     '파일은 저장했지만 공유 창을 열지 못했습니다.',
     'The file was saved, but the share sheet did not open.',

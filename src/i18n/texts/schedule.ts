@@ -78,7 +78,7 @@ export const schedule = {
     'Overall progress is worked out again without it. The other stages keep their dates.',
   ],
   removed: ['공정을 삭제했습니다', 'Stage removed'],
-  reorder: ['공정 순서 바꾸기', 'Reorder stages'],
+  reorder: ['순서 바꾸기', 'Reorder stages'],
   reorderHint: [
     '순서만 바뀌고, 각 공정의 날짜는 그대로입니다.',
     'Only the order changes. Each stage keeps its dates.',

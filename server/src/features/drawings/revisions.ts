@@ -10,7 +10,6 @@ import type { Context, Transaction } from '../../infrastructure/context';
 import {
   ordinalBefore,
   sole,
-  takeTurn,
   toPage,
 } from '../../infrastructure/database/queries';
 import {
@@ -29,7 +28,6 @@ const isDrawing = inArray(mediaFiles.kind, kindsOfDrawing);
 async function publish(tx: Transaction, file: MediaRow) {
   const projectId = found(file.projectId);
   const title = drawingTitle(file.title, file.fileName);
-  await takeTurn(tx.db, `drawings of ${projectId}`);
   const { last } = sole(
     await tx.db
       .select({ last: max(mediaFiles.revision) })

@@ -30,7 +30,7 @@ export interface KindRule {
   folder?: string;
   /** Refuses bytes that are not usable as this kind. */
   prepare(context: Context, received: Received): Promise<Content>;
-  /** For a kind that its upload publishes. Runs in the upload's transaction. */
+  /** For a kind that its upload publishes. Runs in the upload's transaction, one at a time in a project and in the order that they are listed. */
   publish?(
     tx: Transaction,
     file: MediaRow,

@@ -9,6 +9,7 @@ import {
 } from '@meokjul/domain/media';
 import type { FastifyRequest } from 'fastify';
 import type { Actor, Context } from '../../infrastructure/context';
+import { takeTurn } from '../../infrastructure/database/queries';
 import { scratchKey } from '../../infrastructure/fileStore';
 import { once } from '../../infrastructure/http/once';
 import { validated } from '../../infrastructure/http/refusals';
@@ -112,6 +113,9 @@ export async function upload(
           tx,
           { userId: actor.id, path: mediaRoutes.upload.path, clientId },
           async () => {
+            if (rule.publish) {
+              await takeTurn(tx.db, `${kind} uploads of ${projectId}`);
+            }
             const file = await list({
               kind,
               projectId,

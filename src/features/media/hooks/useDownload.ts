@@ -1,6 +1,6 @@
 import { nameOnDisk } from '@meokjul/domain/fileNames';
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components';
 import { useFormat } from '../../../i18n/format';
@@ -16,6 +16,13 @@ export function useDownload(file: ServerFile) {
   const { store } = useService('device');
   const [pct, setPct] = useState(0);
   const stop = useRef(() => {});
+  const gone = useRef(false);
+  useEffect(() => {
+    gone.current = false;
+    return () => {
+      gone.current = true;
+    };
+  }, []);
 
   const sharing = useMutation({ mutationFn: downloads.share });
   const saving = useMutation({
@@ -27,11 +34,14 @@ export function useDownload(file: ServerFile) {
         name: nameOnDisk(file.fileName, file.mime),
         mime: file.mime,
       };
-      const outcome = await downloads.save(copy);
-      if (outcome === 'saved') {
+      return { copy, outcome: await downloads.save(copy) };
+    },
+    onSettled(result) {
+      if (result?.outcome === 'saved') {
         showToast(t(`files.saved.${store}`));
+      } else if (gone.current) {
+        showToast(t('files.failedAway'));
       }
-      return { copy, outcome };
     },
   });
 

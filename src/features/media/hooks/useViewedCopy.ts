@@ -20,6 +20,7 @@ export function useViewedCopy(file: ServerFile) {
       return done;
     },
     retry: false,
+    staleTime: 'static',
     // The system may clear cached files at any time, so the address is not remembered.
     gcTime: 0,
   });

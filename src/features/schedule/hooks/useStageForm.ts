@@ -40,6 +40,14 @@ function blankStage({ project, stages }: Schedule) {
   } as const;
 }
 
+/** Status and percent travel together, since either one alone would set the other. */
+function editOf(stage: Stage, values: Omit<z.output<typeof schema>, 'days'>) {
+  const change = changedFields(stage, values);
+  return 'status' in change || 'pct' in change
+    ? { ...change, status: values.status, pct: values.pct }
+    : change;
+}
+
 /** `stage` is as it was when the form opened. */
 export function useStageForm(schedule: Schedule, stage?: Stage) {
   const api = useService('api');
@@ -57,7 +65,7 @@ export function useStageForm(schedule: Schedule, stage?: Stage) {
         const params = { id: stage.id };
         await api(stageRoutes.edit, {
           params,
-          body: changedFields(stage, values),
+          body: editOf(stage, values),
         });
         if (days) {
           await api(stageRoutes.shiftLater, {

@@ -67,9 +67,9 @@ function StageOrder({ project, stages }: Schedule) {
         {ordered.map((stage, place) => (
           <View
             key={stage.id}
-            className={`-mt-px flex-row items-center border-t border-border py-2 pl-4 pr-1 ${stage.id === lastMoved ? 'bg-muted' : 'bg-card'}`}
+            className={`-mt-px flex-row flex-wrap items-center justify-end border-t border-border py-2 pl-4 pr-1 ${stage.id === lastMoved ? 'bg-muted' : 'bg-card'}`}
           >
-            <View className="flex-1">
+            <View className="shrink grow basis-[8rem]">
               <Text variant="strong">
                 {place + 1}. {stage.name}
               </Text>
