@@ -1,5 +1,6 @@
 import type { PortfolioItem } from '@meokjul/domain/portfolio';
 import type { Project } from '@meokjul/domain/projects';
+import type { ExtraQuote } from '@meokjul/domain/extraQuotes';
 import type { LegalPage } from '@meokjul/domain/firm';
 import type { QuoteRequest } from '@meokjul/domain/quoteRequests';
 import type { WorkLog } from '@meokjul/domain/workLogs';
@@ -55,7 +56,8 @@ export type ScreenParams = {
   Signing: { projectId: string; contractId: string };
   IdReview: { projectId: string; contractId: string };
   ExtraQuote: { projectId: string; quoteId: string };
-  ExtraQuoteForm: { projectId: string };
+  /** With `earlier`, the form starts from a quote that was rejected or withdrawn. */
+  ExtraQuoteForm: { projectId: string; earlier?: ExtraQuote };
   QuoteApproval: { projectId: string; quoteId: string };
   Profile: undefined;
   Address: { kind: 'email' | 'phone' };

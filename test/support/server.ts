@@ -154,6 +154,9 @@ export async function startTestServer({
         'the jobs to finish',
       ),
 
+    /** Stops the server, and leaves its ground for another. */
+    halt: server.stop,
+
     async stop() {
       await server.stop();
       await ground.clear();

@@ -1,1 +1,1 @@
-export const DocumentsTab = () => null;
+export { DocumentsTab } from './screens/DocumentsTab';

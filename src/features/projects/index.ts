@@ -3,6 +3,8 @@ import { CustomersScreen } from './screens/CustomersScreen';
 import { ProjectFormScreen } from './screens/ProjectFormScreen';
 
 export { ProgressSummary } from './components/ProgressSummary';
+export { useAgreedTotal } from './hooks/useAgreedTotal';
+export { useIssueActions } from './hooks/useIssueActions';
 export { useProject } from './hooks/useProject';
 export { HomeScreen } from './screens/HomeScreen';
 export { OverviewTab } from './screens/OverviewTab';

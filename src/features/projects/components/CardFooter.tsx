@@ -34,10 +34,14 @@ export function CardFooter({
             }
           />
         )}
-        {pendingActions.length > 0 && (
+        {pendingActions[0] && (
           <Badge
             tone="warning"
-            label={t('projects.waiting', { count: pendingActions.length })}
+            label={
+              pendingActions.length > 1
+                ? t('projects.waiting', { count: pendingActions.length })
+                : t(`documents.pendingBadge.${pendingActions[0].kind}`)
+            }
           />
         )}
       </View>

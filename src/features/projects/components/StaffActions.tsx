@@ -2,6 +2,7 @@ import type { Project } from '@meokjul/domain/projects';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, FloatingButton, useOpen } from '../../../components';
 import { useScreens } from '../../../routes';
+import { useIssueActions } from '../hooks/useIssueActions';
 
 /** The plus button on Overview, with all that staff can do to a project. */
 export function StaffActions({ project }: { project: Project }) {
@@ -9,6 +10,7 @@ export function StaffActions({ project }: { project: Project }) {
   const { navigate } = useScreens();
   const sheet = useOpen();
   const projectId = project.id;
+  const issueActions = useIssueActions(projectId);
   return (
     <>
       <FloatingButton label={t('projects.actions')} onPress={sheet.open} />
@@ -35,20 +37,7 @@ export function StaffActions({ project }: { project: Project }) {
             onPress: () =>
               navigate('Project', { projectId, screen: 'Schedule' }),
           },
-          {
-            icon: 'FilePenLine',
-            tone: 'warning',
-            title: t('projects.issueContract'),
-            subtitle: t('projects.issueContractHint'),
-            onPress: () => navigate('ContractForm', { projectId }),
-          },
-          {
-            icon: 'ReceiptText',
-            tone: 'warning',
-            title: t('projects.issueQuote'),
-            subtitle: t('projects.issueQuoteHint'),
-            onPress: () => navigate('ExtraQuoteForm', { projectId }),
-          },
+          ...issueActions,
           {
             icon: 'UserPlus',
             tone: 'success',

@@ -16,6 +16,7 @@ import { useFormat } from '../../../i18n/format';
 import { useIsStaff } from '../../../infrastructure';
 import { useScreens, type ProjectTabProps } from '../../../routes';
 import { ManagerRow } from '../components/ManagerRow';
+import { PendingRows } from '../components/PendingRows';
 import { ProgressSummary } from '../components/ProgressSummary';
 import { StaffActions } from '../components/StaffActions';
 import { StatusBadge } from '../components/StatusBadge';
@@ -31,6 +32,7 @@ export function OverviewTab({ projectId }: ProjectTabProps) {
       {project => (
         <>
           <Page underButton={isStaff}>
+            <PendingRows project={project} />
             <Card className="gap-4 p-5">
               <View className="items-start gap-2">
                 <StatusBadge status={project.status} />
