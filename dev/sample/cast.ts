@@ -54,7 +54,7 @@ export const logins = Object.entries(people).map(
 export const sampleFirm = {
   name: '온결 인테리어',
   representative: '강민석',
-  businessNumber: '123-45-67890',
+  businessNumber: '123-45-67891',
   licenceNumber: '마포-24-01-007',
   address: '서울특별시 마포구 먹줄로 12, 3층',
   phone: '02-555-0100',

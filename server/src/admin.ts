@@ -1,3 +1,4 @@
+import { deleteAccountCommand } from './features/account-deletion';
 import { accountCommands } from './features/accounts';
 import { appUpdateCommands } from './features/app-update';
 import { systemClock } from './infrastructure/clock';
@@ -11,7 +12,11 @@ import {
   readSettings,
 } from './infrastructure/settings';
 
-const commands: Command[] = [...accountCommands, ...appUpdateCommands];
+const commands: Command[] = [
+  ...accountCommands,
+  deleteAccountCommand,
+  ...appUpdateCommands,
+];
 
 const help = [
   'Usage: npm run admin -- COMMAND',

@@ -17,7 +17,7 @@ export const defineJob = <Payload = void>(job: Job<Payload>) => job;
 
 /** Inside a transaction, the job exists exactly if that commits. A waiting job with the same key is replaced. */
 export async function enqueue<Payload>(
-  { db }: Context,
+  { db }: Pick<Context, 'db'>,
   job: Job<Payload>,
   payload: Payload,
   { delayMs = 0, key }: { delayMs?: number; key?: string } = {},

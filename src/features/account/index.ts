@@ -1,5 +1,6 @@
 import type { Screens } from '../../routes';
 import { AddressScreen } from './screens/AddressScreen';
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 import { EditProfileScreen } from './screens/EditProfileScreen';
 import { LegalScreen } from './screens/LegalScreen';
 import { PasswordScreen } from './screens/PasswordScreen';
@@ -15,6 +16,7 @@ export const accountScreens: Screens = {
   Profile: EditProfileScreen,
   Address: AddressScreen,
   Password: PasswordScreen,
+  DeleteAccount: DeleteAccountScreen,
   Legal: LegalScreen,
 };
 

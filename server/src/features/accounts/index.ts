@@ -4,8 +4,10 @@ import { pruneSignIns } from './prune';
 import { routes } from './routes';
 
 export { identify } from './accessTokens';
-export { accountCommands } from './commands';
-export { holderOf, isActiveStaff, readUser } from './users';
+export { accountCommands, disableAccount } from './commands';
+export { addressesOf, eraseIdentity } from './eraseIdentity';
+export { withProof } from './proof';
+export { holderOf, isActiveStaff, isLastAdmin, readUser } from './users';
 
 export const accounts: Feature = {
   routes(router) {

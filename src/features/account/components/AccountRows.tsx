@@ -36,6 +36,12 @@ export function AccountRows() {
             onPress={() => screens.navigate('Password')}
           />
         )}
+        <Row
+          icon="UserX"
+          tone="neutral"
+          title={t('deletion.title')}
+          onPress={() => screens.navigate('DeleteAccount')}
+        />
       </RowGroup>
     </Section>
   );
