@@ -10,8 +10,10 @@ import {
   serverSettings,
 } from '../server/src/infrastructure/settings';
 import { startServer } from '../server/src/server';
+import { verifierOfTestCards } from './id-cards/verifier';
 import { fillSampleFirm } from './sample';
 import { logins } from './sample/cast';
+import { CARDS_PATH, cardTray } from './server/cardTray';
 import { movableClock } from './server/clock';
 import {
   createDatabase,
@@ -80,9 +82,11 @@ const settings = readSettings(serverSettings, {
   LOG_LEVEL: 'warn',
 });
 const clock = movableClock();
+const adapters = await releaseAdapters(settings);
 const server = await startServer(settings, {
-  ...(await releaseAdapters(settings)),
+  ...adapters,
   clock,
+  idVerifier: verifierOfTestCards(adapters.log),
 });
 
 const build = browserBuild('development');
@@ -94,6 +98,7 @@ const preview = await createServer({
       name: 'desk',
       configureServer({ middlewares }) {
         middlewares.use(DESK_PATH, desk(postbox.letters));
+        middlewares.use(CARDS_PATH, cardTray());
       },
     },
   ],
@@ -117,7 +122,7 @@ if (!keptSecret) {
 const address = `http://127.0.0.1:${PREVIEW_PORT}`;
 console.log(`
   App           ${address}  (each tab is its own phone)
-  Mail and SMS  ${address}${DESK_PATH}
+  Mail and SMS  ${address}${DESK_PATH}  (also test ID cards)
   API           ${server.url}
 
   Test logins, all with the password ${PASSWORD}

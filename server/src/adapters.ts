@@ -1,22 +1,23 @@
 import { systemClock } from './infrastructure/clock';
 import type { Adapters } from './infrastructure/context';
 import { openDiskStore } from './infrastructure/fileStore';
-import { createIdVerifier } from './infrastructure/id-verifier';
+import { createIdVerifier, everySignal } from './infrastructure/id-verifier';
 import { createLog } from './infrastructure/log';
 import { createSmtpMailer } from './infrastructure/messages/mail';
 import { createSmsSender } from './infrastructure/messages/sms';
 import { blameSetting, type Settings } from './infrastructure/settings';
 
 /** The adapters of the release server. */
-export const releaseAdapters = async (
-  settings: Settings,
-): Promise<Adapters> => ({
-  clock: systemClock,
-  files: await openDiskStore(settings.MEDIA_DIR).catch(
-    blameSetting('MEDIA_DIR'),
-  ),
-  idVerifier: createIdVerifier(),
-  log: createLog(settings.LOG_LEVEL),
-  mailer: createSmtpMailer(settings),
-  sms: createSmsSender(settings),
-});
+export async function releaseAdapters(settings: Settings): Promise<Adapters> {
+  const log = createLog(settings.LOG_LEVEL);
+  return {
+    clock: systemClock,
+    files: await openDiskStore(settings.MEDIA_DIR).catch(
+      blameSetting('MEDIA_DIR'),
+    ),
+    idVerifier: createIdVerifier(log, everySignal),
+    log,
+    mailer: createSmtpMailer(settings),
+    sms: createSmsSender(settings),
+  };
+}

@@ -1,6 +1,41 @@
-import { unjudged, type IdVerifier } from './idVerifier';
+import type { Logger } from 'pino';
+import { createThreads, type Threads } from '../threads/threads';
+import { unjudged, type IdSubmission, type IdVerifier } from './idVerifier';
+import type screenPhoto from './screenPhoto';
+import type { SignalName } from './signals';
 
-export const createIdVerifier = (): IdVerifier => ({
-  check: async () => unjudged('checker_failed'),
-  stop: async () => {},
-});
+export { everySignal } from './signals';
+
+const SCREEN_PHOTO = new URL('./screenPhoto.ts', import.meta.url);
+/** The one being checked and those that wait. The time limit includes the wait. */
+const MOST_IN_HAND = 6;
+const THREAD = { count: 1, timeLimitMs: 45_000, idleMs: 180_000 };
+
+/** The offline verifier. Its models load on a thread of their own at the first check, and go when it is idle. */
+export function createIdVerifier(
+  log: Logger,
+  signals: SignalName[],
+  threads: Threads = createThreads(THREAD),
+) {
+  let inHand = 0;
+  return {
+    async check(submission: IdSubmission) {
+      if (inHand === MOST_IN_HAND) {
+        return unjudged('checker_busy');
+      }
+      inHand++;
+      try {
+        return await threads.run<typeof screenPhoto>(SCREEN_PHOTO, {
+          ...submission,
+          signals,
+        });
+      } catch (error) {
+        log.error({ err: error }, 'identity check failed');
+        return unjudged('checker_failed');
+      } finally {
+        inHand--;
+      }
+    },
+    stop: threads.stop,
+  } satisfies IdVerifier;
+}

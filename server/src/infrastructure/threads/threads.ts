@@ -10,21 +10,23 @@ export interface Threads {
   stop(): Promise<void>;
 }
 
-const TIME_LIMIT_MS = 120_000;
-
-export function createThreads(): Threads {
+export function createThreads({
+  count = 2,
+  timeLimitMs = 120_000,
+  idleMs = 60_000,
+} = {}): Threads {
   const pool = new Piscina({
     filename: new URL('./thread.mjs', import.meta.url).href,
     execArgv: [],
     minThreads: 0,
-    maxThreads: 2,
-    idleTimeout: 60_000,
+    maxThreads: count,
+    idleTimeout: idleMs,
   });
   return {
     run: (module, input) =>
       pool.run(
         { module: module.href, input },
-        { signal: AbortSignal.timeout(TIME_LIMIT_MS) },
+        { signal: AbortSignal.timeout(timeLimitMs) },
       ),
     stop: () => pool.destroy(),
   };
