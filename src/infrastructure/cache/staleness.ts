@@ -7,11 +7,7 @@ export type Change =
   | ServerFrame
   | { type: 'unread.changed'; projectId: string }
   | {
-      type:
-        | 'notifications.read'
-        | 'firm.changed'
-        | 'portfolio.changed'
-        | 'requests.changed';
+      type: 'notifications.read' | 'firm.changed';
     };
 
 type StaleKeys = {
@@ -19,8 +15,6 @@ type StaleKeys = {
     change: Extract<Change, { type: Type }>,
   ) => QueryKey[];
 };
-
-const requestKeys = [cacheKeys.requests(), cacheKeys.inbox()];
 
 const staleKeys: StaleKeys = {
   // A project's card sums up every subject.
@@ -30,10 +24,7 @@ const staleKeys: StaleKeys = {
     cacheKeys.projectLists,
     cacheKeys.inbox(),
   ],
-  'notification.new': ({ notification }) => [
-    cacheKeys.notifications,
-    ...(notification.type === 'request' ? requestKeys : []),
-  ],
+  'notification.new': () => [cacheKeys.notifications],
   'unread.changed': ({ projectId }) => [
     cacheKeys.project(projectId),
     cacheKeys.projectLists,
@@ -43,7 +34,7 @@ const staleKeys: StaleKeys = {
   'room.unread': ({ count }) => (count === 0 ? [cacheKeys.notifications] : []),
   'firm.changed': () => [cacheKeys.firm],
   'portfolio.changed': () => [cacheKeys.portfolio()],
-  'requests.changed': () => requestKeys,
+  'requests.changed': () => [cacheKeys.requests(), cacheKeys.inbox()],
   'notifications.read': () => [cacheKeys.notifications],
 };
 
