@@ -63,7 +63,7 @@ const weathers = [
   'cloudy',
   'clear',
 ];
-const workingDays = trades.flatMap(trade =>
+const daysOnSite = trades.flatMap(trade =>
   trade.days.map(summary => ({ summary, scene: trade.scene })),
 );
 const today = seoulDay(Date.now());
@@ -120,7 +120,7 @@ async function addLogs(
   side: number,
   customer,
 ) {
-  const logged = workingDays.slice(0, Math.max(worked, 0));
+  const logged = daysOnSite.slice(0, Math.max(worked, 0));
   for (const [index, { summary, scene }] of logged.entries()) {
     const date = weekday(index - worked);
     const fromLast = logged.length - index;
@@ -166,9 +166,9 @@ export async function addSites(story: Pick<Story, 'cast' | 'at'>) {
       body: {
         ...facts,
         startDate,
-        endDate: weekday(workingDays.length - 1 - worked),
+        endDate: weekday(daysOnSite.length - 1 - worked),
         status:
-          worked >= workingDays.length
+          worked >= daysOnSite.length
             ? 'completed'
             : worked > 0
               ? 'in_progress'

@@ -33,7 +33,7 @@ export const stageTemplate = (language: Language) =>
 const isWeekday = (day: string) => dayParts(day).weekday % 6 !== 0;
 
 /** Counts Monday to Friday, backwards if negative. Whole weeks keep the weekday, even a Saturday. */
-export function addWorkingDays(from: string, count: number) {
+export function stepWeekdays(from: string, count: number) {
   let day = addDays(from, Math.trunc(count / WORKING_WEEK) * 7);
   for (let left = Math.abs(count % WORKING_WEEK); left > 0;) {
     day = addDays(day, Math.sign(count));
@@ -43,9 +43,9 @@ export function addWorkingDays(from: string, count: number) {
 }
 
 /** The weekdays after the earlier day, up to the later one. Negative if `to` is the earlier. */
-export function workingDaysBetween(from: string, to: string): number {
+export function weekdaysBetween(from: string, to: string): number {
   if (to < from) {
-    return 0 - workingDaysBetween(to, from);
+    return 0 - weekdaysBetween(to, from);
   }
   const days = daysBetween(from, to);
   const rest = Array.from({ length: days % 7 }, (_, back) =>
@@ -61,8 +61,8 @@ export function layOut(
 ) {
   let plannedEnd = addDays(startDate, -1);
   return stages.map(({ name, days }) => {
-    const plannedStart = addWorkingDays(plannedEnd, 1);
-    plannedEnd = addWorkingDays(plannedStart, days - 1);
+    const plannedStart = stepWeekdays(plannedEnd, 1);
+    plannedEnd = stepWeekdays(plannedStart, days - 1);
     return { name, plannedStart, plannedEnd };
   });
 }
@@ -78,8 +78,8 @@ export const shiftedAfter = (
     .filter(stage => stage.status !== 'done')
     .map(stage => ({
       ...stage,
-      plannedStart: addWorkingDays(stage.plannedStart, days),
-      plannedEnd: addWorkingDays(stage.plannedEnd, days),
+      plannedStart: stepWeekdays(stage.plannedStart, days),
+      plannedEnd: stepWeekdays(stage.plannedEnd, days),
     }));
 
 export const lastPlannedDay = (plans: Plan[]) =>

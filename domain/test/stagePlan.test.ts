@@ -3,10 +3,10 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../src/seoul';
 import {
-  addWorkingDays,
+  stepWeekdays,
   daysOverdue,
   layOut,
-  workingDaysBetween,
+  weekdaysBetween,
 } from '../src/stagePlan';
 import { actualSpan, timeAxis } from '../src/timeAxis';
 
@@ -47,11 +47,11 @@ test('a shift never puts an end before its start, and from a weekday it can be u
       fc.nat(9),
       fc.integer({ min: -40, max: 40 }),
       (start, length, days) => {
-        const moved = addWorkingDays(start, days);
-        assert(moved <= addWorkingDays(addDays(start, length), days));
+        const moved = stepWeekdays(start, days);
+        assert(moved <= stepWeekdays(addDays(start, length), days));
         if (!isWeekend(start)) {
-          assert.equal(addWorkingDays(moved, -days), start);
-          assert.equal(workingDaysBetween(start, moved), days);
+          assert.equal(stepWeekdays(moved, -days), start);
+          assert.equal(weekdaysBetween(start, moved), days);
         }
       },
     ),

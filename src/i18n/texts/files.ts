@@ -4,10 +4,7 @@ export const files = {
   cancel: ['다운로드 취소', 'Cancel download'],
   retryDownload: ['다시 다운로드', 'Download again'],
   saved: {
-    ios: [
-      '파일 앱의 먹줄 폴더에 저장했습니다',
-      'Saved to the Meokjul folder in Files',
-    ],
+    ios: ['파일 앱에 저장했습니다', 'Saved to the Files app'],
     android: ['다운로드 폴더에 저장했습니다', 'Saved to your Downloads folder'],
   },
   notFetched: [

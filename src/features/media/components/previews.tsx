@@ -7,8 +7,8 @@ import { Text } from '../../../components';
 import { useService } from '../../../infrastructure';
 import { useZoomPager } from '../hooks/useZoomPager';
 
-/** Enough to read the dimensions on an A1 sheet. */
-const MAX_ZOOM = 12;
+/** Enough to read the dimensions on an A1 sheet. On a phone, a double tap on a PDF goes half way there. */
+const MAX_ZOOM = 8;
 
 interface Props {
   uri: string;

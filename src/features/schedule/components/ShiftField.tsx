@@ -2,7 +2,7 @@ import { seoulDay } from '@meokjul/domain/seoul';
 import {
   lastPlannedDay,
   shiftedAfter,
-  workingDaysBetween,
+  weekdaysBetween,
 } from '@meokjul/domain/stagePlan';
 import { MAX_WORKING_DAYS, type Stage } from '@meokjul/domain/stages';
 import { useFormContext } from 'react-hook-form';
@@ -35,7 +35,7 @@ export function ShiftField({
   const endsOn = actualEnd || (plannedEnd > today ? plannedEnd : today);
   const overlap =
     next.plannedStart <= endsOn
-      ? workingDaysBetween(next.plannedStart, endsOn) + 1
+      ? weekdaysBetween(next.plannedStart, endsOn) + 1
       : 0;
   return (
     <FieldFrame

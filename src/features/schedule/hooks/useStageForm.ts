@@ -1,6 +1,6 @@
 import { day, fieldIssue } from '@meokjul/domain/fields';
 import { seoulDay } from '@meokjul/domain/seoul';
-import { addWorkingDays, lastPlannedDay } from '@meokjul/domain/stagePlan';
+import { stepWeekdays, lastPlannedDay } from '@meokjul/domain/stagePlan';
 import {
   stage as stageSchema,
   stagePlan,
@@ -30,7 +30,7 @@ export type StageFields = z.input<typeof schema>;
 /** A new stage begins on the working day after the others end. */
 function blankStage({ project, stages }: Schedule) {
   const last = lastPlannedDay(stages);
-  const next = last ? addWorkingDays(last, 1) : project.startDate;
+  const next = last ? stepWeekdays(last, 1) : project.startDate;
   return {
     name: '',
     plannedStart: next,
