@@ -1,38 +1,231 @@
+import { notificationRoutes } from '@meokjul/domain/notifications';
+import { DAY } from '@meokjul/domain/seoul';
+import { stageRoutes } from '@meokjul/domain/stages';
+import { logRoutes } from '@meokjul/domain/workLogs';
+import { projectRoutes } from '@meokjul/domain/projects';
 import { postLog } from '../../server/src/features/work-logs/test/fixtures';
+import { photo } from '../support/photos';
 import {
+  answer,
   button,
   expect,
+  fill,
   goOffline,
   goOnline,
+  pickFiles,
   restart,
+  shown,
+  signInAs,
   tab,
   tap,
   test,
 } from './support';
 
-async function openLogs(page) {
-  await tap(page, /망원동/);
+async function openLogs(page, { project }) {
+  await tap(page, new RegExp(project.name));
   await tab(page, '일지').click();
 }
 
-test('projects and logs stay readable after a cold start with no network', async ({
+/** Leaves a log in the outbox of a phone that is offline. */
+async function writeOffline(page, site, photos: Buffer[]) {
+  await openLogs(page, site);
+  await expect(shown(page, '아직 일지가 없습니다')).toBeVisible();
+  await goOffline(page);
+  await tap(page, '일지 쓰기');
+  await fill(page, {
+    '작업 내용': '지하 방수를 마쳤습니다.',
+    '작업 인원': '3',
+  });
+  await pickFiles(
+    page,
+    '앨범에서 선택',
+    Object.fromEntries(photos.map((bytes, place) => [`${place}.jpg`, bytes])),
+  );
+  await expect(
+    page.getByRole('img', { name: /연결되면 올립니다/ }),
+  ).toHaveCount(photos.length);
+  await tap(page, '일지 올리기');
+  await expect(shown(page, '연결되면 자동으로 올립니다')).toBeVisible();
+}
+
+const logsOf = async ({ customer, params }) =>
+  (await customer.call(logRoutes.list, { params })).items;
+
+/** The texts on the phone's disk, and how many files it keeps. */
+const diskOf = page =>
+  page.evaluate(async () => {
+    const result = request =>
+      new Promise(
+        resolve => (request.onsuccess = () => resolve(request.result)),
+      );
+    const disk = await result(indexedDB.open(sessionStorage.disk));
+    return {
+      texts: JSON.stringify(sessionStorage),
+      files: await result(disk.transaction('kept').objectStore('kept').count()),
+    };
+  });
+
+test('projects, logs and the schedule stay readable after a cold start with no network, until access ends', async ({
   server,
   phone,
 }) => {
-  const site = await server.site();
+  const site = await server.site({ name: '합정동 현장' });
   await postLog(site);
+  await site.staff.call(stageRoutes.add, {
+    params: site.params,
+    body: {
+      name: '타일 시공',
+      plannedStart: '2026-03-02',
+      plannedEnd: '2026-03-05',
+    },
+  });
   const page = await phone(site.customer);
-  await openLogs(page);
+  await page.clock.setSystemTime('2026-03-10T15:20+09:00');
+  await openLogs(page, site);
   await expect(button(page, /철거를/)).toBeVisible();
+  await tab(page, '일정').click();
+  await expect(shown(page, '타일 시공').first()).toBeVisible();
 
   await goOffline(page);
+  await page.clock.setSystemTime('2026-03-11T09:00+09:00');
   await restart(page);
   await postLog(site, { summary: '방수를 시작했습니다.' });
-  await openLogs(page);
+  await tap(page, /합정동/);
+  await tab(page, '일정').click();
+  await expect(shown(page, '타일 시공').first()).toBeVisible();
+  await tab(page, '일지').click();
   await expect(button(page, /철거를/)).toBeVisible();
+  await expect(
+    shown(page, /^오프라인 · 어제 오후 3:2\d에 받은 내용$/),
+  ).toBeVisible();
   await expect(button(page, /방수를/)).toBeHidden();
-  expect(await page.evaluate(() => navigator.onLine)).toBe(false);
 
   await goOnline(page);
   await expect(button(page, /방수를/)).toBeVisible();
+  await expect(shown(page, /^오프라인/)).toBeHidden();
+
+  await site.staff.call(projectRoutes.edit, {
+    params: site.params,
+    body: { customerIds: [] },
+  });
+  await expect
+    .poll(async () => (await diskOf(page)).texts)
+    .not.toMatch(/철거를|타일 시공/);
+});
+
+test('a log with five photos, written offline, survives a restart and reaches the customer once', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site({ name: '성산동 지하' });
+  const page = await phone(site.staff);
+  await writeOffline(page, site, Array(5).fill(photo));
+
+  await restart(page);
+  await tap(page, '새 현장');
+  await expect(button(page, '현장 만들기')).toBeDisabled();
+  await expect(shown(page, '오프라인에서는 할 수 없습니다')).toBeVisible();
+  await tap(page, '전송 대기 1건');
+  await expect(shown(page, /^성산동 지하 · /)).toBeVisible();
+  await expect(shown(page, '사진 5장 중 0장 올림')).toBeVisible();
+  expect(await logsOf(site)).toEqual([]);
+
+  await goOnline(page);
+  await expect(shown(page, '모두 보냈습니다')).toBeVisible();
+  const customer = await phone(site.customer);
+  await openLogs(customer, site);
+  await expect(button(customer, /지하 방수를/)).toHaveCount(1);
+  expect((await logsOf(site))[0].photoIds).toHaveLength(5);
+  expect(
+    (await site.customer.call(notificationRoutes.list)).items,
+  ).toMatchObject([{ event: 'log_posted' }]);
+  expect((await diskOf(page)).files).toBe(0);
+});
+
+test('a log that the server refuses says why, and is put right with nothing retyped', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site({ name: '연희동 현장' });
+  const page = await phone(site.staff);
+  await writeOffline(page, site, [photo, photo.subarray(0, 400), photo]);
+  await goOnline(page);
+  await expect(page.getByRole('alert')).toContainText('파일이 손상되어');
+  await expect(button(page, '보내지 못한 항목 1건')).toBeVisible();
+
+  await tap(page, '수정');
+  await expect(page.getByRole('alert')).toContainText(
+    '사진 2: 파일이 손상되어',
+  );
+  await tap(page, '사진 2 빼기');
+  await tap(page, '일지 올리기');
+  await expect(button(page, /^사진 \d\/2$/)).toHaveCount(2);
+  await expect(shown(page, /보내지 못/)).toHaveCount(0);
+  expect(await logsOf(site)).toMatchObject([
+    { summary: '지하 방수를 마쳤습니다.', workerCount: 3 },
+  ]);
+});
+
+test('an expired sign-in keeps unsent work for its author, and the next user sees and sends nothing of it', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site({ name: '창전동 현장' });
+  const colleague = await server.person('staff');
+  const page = await phone(site.staff);
+  await writeOffline(page, site, [photo]);
+  server.clock.advance(91 * DAY);
+  await goOnline(page);
+  await expect(shown(page, '로그인이 만료되었습니다')).toBeVisible();
+  await expect
+    .poll(async () => (await diskOf(page)).texts)
+    .not.toContain('창전동');
+
+  await signInAs(page, colleague);
+  await openLogs(page, site);
+  await tap(page, '일지 쓰기');
+  await fill(page, { '작업 내용': '동료의 일지', '작업 인원': '1' });
+  await tap(page, '일지 올리기');
+  await expect(button(page, /동료의 일지/)).toBeVisible();
+  await expect(shown(page, /지하 방수를/)).toBeHidden();
+  expect(await logsOf(site)).toHaveLength(1);
+  await tap(page, '뒤로');
+  await tab(page, '마이페이지').click();
+  await tap(page, '로그아웃');
+  await answer(page, '로그아웃');
+
+  await signInAs(page, site.staff);
+  await expect
+    .poll(() => logsOf(site))
+    .toMatchObject([
+      { authorId: site.staff.id, photoIds: [expect.any(String)] },
+      { authorId: colleague.id },
+    ]);
+});
+
+test('signing out warns of unsent work, and leaves nothing of the user on the phone', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site({ name: '대흥동 현장' });
+  const page = await phone(site.staff);
+  await writeOffline(page, site, [photo]);
+  expect(await diskOf(page)).toEqual({
+    files: 1,
+    texts: expect.stringContaining('지하 방수를'),
+  });
+  await tap(page, '뒤로');
+  await tab(page, '마이페이지').click();
+  await tap(page, '로그아웃');
+  await expect(page.getByRole('dialog')).toContainText(
+    '보내지 않은 항목이 1건',
+  );
+  await answer(page, '삭제하고 로그아웃');
+  await expect(button(page, '로그인')).toBeVisible();
+  await expect
+    .poll(() => diskOf(page))
+    .toEqual({
+      files: 0,
+      texts: expect.not.stringMatching(`지하 방수를|대흥동|${site.staff.id}`),
+    });
 });

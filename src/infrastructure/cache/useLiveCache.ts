@@ -6,7 +6,6 @@ import { applyChange } from './staleness';
 /** Keeps the signed-in user's cache in step with the server, and wipes it when they leave. */
 export function useLiveCache() {
   const connection = useService('connection');
-  const localFiles = useService('localFiles');
   const queryClient = useService('queryClient');
   useEffect(() => {
     const catchUp = () => queryClient.invalidateQueries();
@@ -23,7 +22,6 @@ export function useLiveCache() {
       disconnect();
       stopListening();
       queryClient.clear();
-      localFiles.wipeCache();
     };
-  }, [connection, localFiles, queryClient]);
+  }, [connection, queryClient]);
 }

@@ -1,14 +1,16 @@
 import { errorStatus, Refusal } from '@meokjul/domain/errors';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { backoffMs } from '../backoff';
 import { carry } from './carry';
 import type { Courier, NewParcel, Parcel } from './parcel';
 import { shelfOf, type Disk } from './shelf';
 
 const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
 /** So many failures in a row are a hiccup, and not worth the user's attention. */
 const QUIET_FAILURES = 2;
+/** A phone does not notice a link that dies under a request, so one with no progress for this long is begun again. */
+const SILENCE_MS = 90_000;
 
 /** The phone could not store a parcel, most likely for lack of space. */
 export class NotSaved extends Error {}
@@ -24,7 +26,9 @@ interface BusyLane {
   id: string;
   kind: Parcel['kind'];
   stop: AbortController;
-  rest?: ReturnType<typeof setTimeout>;
+  resting?: boolean;
+  /** Ends its rest, or an attempt that has gone silent. */
+  timer?: ReturnType<typeof setTimeout>;
 }
 
 /** One user's unsent work. It is on disk before it is sent, and stays until the server acknowledges it. */
@@ -69,7 +73,7 @@ export async function openOutbox(userId: string, disk: Disk) {
     for (const [name, lane] of [...busyLanes]) {
       if (matches(lane)) {
         busyLanes.delete(name);
-        clearTimeout(lane.rest);
+        clearTimeout(lane.timer);
         lane.stop.abort();
         show(lane.id, { pct: undefined });
       }
@@ -90,11 +94,22 @@ export async function openOutbox(userId: string, disk: Disk) {
   async function attempt(lane: BusyLane, courier: Courier, failures = 0) {
     const { id } = lane;
     const { signal } = lane.stop;
-    lane.rest = undefined;
+    function after(milliseconds: number, then: () => void) {
+      clearTimeout(lane.timer);
+      lane.timer = setTimeout(then, milliseconds);
+    }
+    function onProgress(pct: number) {
+      show(id, { pct });
+      after(SILENCE_MS, () => {
+        show(id, { stalled: true });
+        freeLanes(other => other === lane);
+      });
+    }
+    lane.resting = false;
     try {
       await carry(find(id)!, courier, {
         signal,
-        onProgress: pct => signal.aborted || show(id, { pct }),
+        onProgress: pct => signal.aborted || onProgress(pct),
         onPhotos: photos => signal.aborted || amend(id, { photos }),
       });
       await remove(id);
@@ -106,13 +121,9 @@ export async function openOutbox(userId: string, disk: Disk) {
         amend(id, { refusal: error });
         return freeLanes(other => other === lane);
       }
-      const ceiling = Math.min(
-        LONGEST_RETRY_MS,
-        FIRST_RETRY_MS * 2 ** failures,
-      );
-      lane.rest = setTimeout(
-        () => attempt(lane, courier, failures + 1),
-        ceiling * (0.5 + Math.random() / 2),
+      lane.resting = true;
+      after(backoffMs(FIRST_RETRY_MS, failures), () =>
+        attempt(lane, courier, failures + 1),
       );
       const stalled = failures >= QUIET_FAILURES || find(id)?.stalled;
       show(id, { pct: undefined, stalled });
@@ -185,7 +196,7 @@ export async function openOutbox(userId: string, disk: Disk) {
     },
 
     /** Cuts short the rest after a failure, when there is reason to think that the server is back. */
-    wake: () => freeLanes(lane => lane.rest !== undefined),
+    wake: () => freeLanes(lane => Boolean(lane.resting)),
 
     /** Stops sending at once, and resolves when the last write is done. */
     close() {

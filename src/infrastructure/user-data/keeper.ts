@@ -32,17 +32,18 @@ export function dataKeeper(get: Resolve) {
       return {
         outbox: loading.then(({ outbox }) => outbox),
 
-        /** Once the sign-in has ended the cache goes, and unsent work too unless it merely expired. */
+        /** Once the sign-in has ended all that is cached goes, and unsent work too unless it merely expired. */
         close() {
           const { signIn, expired } = get('session').store.getState();
           return inOrder(async () => {
             const { outbox, stopSaving } = await loading;
             await Promise.all([outbox.close(), stopSaving()]);
             if (!signIn) {
-              await removeAll(caches);
-            }
-            if (!signIn && !expired) {
-              await shelfOf(user.id, disk).wipe();
+              await Promise.allSettled([
+                removeAll(caches),
+                disk.localFiles.wipeCache(),
+                expired || shelfOf(user.id, disk).wipe(),
+              ]);
             }
           });
         },

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { PASSWORD, type Person } from '../../../dev/server/people';
 
 const named = (name: string | RegExp) => ({ name, exact: true });
 
@@ -53,4 +54,10 @@ export async function pickFiles(
       mimeType: 'application/octet-stream',
     })),
   );
+}
+
+/** Signs in through the form. */
+export async function signInAs(page: Page, { email }: Person) {
+  await fill(page, { 이메일: email, 비밀번호: PASSWORD });
+  await tap(page, '로그인');
 }

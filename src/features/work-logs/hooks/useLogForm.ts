@@ -16,7 +16,7 @@ import {
 } from '../../../infrastructure';
 import type { ScreenParams } from '../../../routes';
 import { usePhotoUploads } from '../../media';
-import type { UnsentLog } from './useLogOutbox';
+import type { UnsentLog } from '../delivery';
 
 const schema = logFields.extend({ workerCount: typedWorkerCount });
 

@@ -1,21 +1,15 @@
-import { logRoutes, type logFields } from '@meokjul/domain/workLogs';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 import { showToast } from '../../../components';
 import {
   useChanged,
   useOnline,
   useOutbox,
   useService,
+  type Parcel,
 } from '../../../infrastructure';
 import { uploader } from '../../media';
-
-export type UnsentLog = z.output<typeof logFields>;
-
-export interface UnsentPhotos {
-  logId: string;
-}
+import { deliverLogs } from '../delivery';
 
 /** What a form says once its work is in the outbox. Online, the word comes when it has been posted. */
 export function useQueuedMessage() {
@@ -30,39 +24,13 @@ export function useLogDelivery() {
   const upload = useService(uploader);
   const outbox = useOutbox();
   const changed = useChanged();
-  const announce = useEffectEvent(
-    (projectId: string, news: 'posted' | 'photosAdded') => {
-      changed({ type: 'project.changed', projectId, subject: 'logs' });
-      showToast(t(`logs.${news}`));
-    },
+  const announce = useEffectEvent(({ kind, projectId }: Parcel) => {
+    changed({ type: 'project.changed', projectId, subject: 'logs' });
+    showToast(t(kind === 'log' ? 'logs.posted' : 'logs.photosAdded'));
+  });
+  useEffect(
+    () =>
+      deliverLogs(outbox, { api, upload, onSent: parcel => announce(parcel) }),
+    [api, outbox, upload],
   );
-  useEffect(() => {
-    const photos = { photoKind: 'site_photo', upload } as const;
-    const stopLogs = outbox.deliver<UnsentLog>('log', {
-      ...photos,
-      async send({ id: clientId, projectId, body }, photoIds, signal) {
-        await api(
-          logRoutes.post,
-          { params: { id: projectId }, body: { ...body, photoIds, clientId } },
-          { signal },
-        );
-        announce(projectId, 'posted');
-      },
-    });
-    const stopPhotos = outbox.deliver<UnsentPhotos>('log-photos', {
-      ...photos,
-      async send({ id: clientId, projectId, body }, photoIds, signal) {
-        await api(
-          logRoutes.addPhotos,
-          { params: { id: body.logId }, body: { photoIds, clientId } },
-          { signal },
-        );
-        announce(projectId, 'photosAdded');
-      },
-    });
-    return () => {
-      stopLogs();
-      stopPhotos();
-    };
-  }, [api, outbox, upload]);
 }

@@ -6,7 +6,8 @@ import { useFormat } from '../../../i18n/format';
 import { useOutbox } from '../../../infrastructure';
 import type { ScreenProps } from '../../../routes';
 import { PhotosField, usePhotoUploads } from '../../media';
-import { useQueuedMessage, type UnsentPhotos } from '../hooks/useLogOutbox';
+import type { UnsentPhotos } from '../delivery';
+import { useQueuedMessage } from '../hooks/useLogOutbox';
 
 export function AddPhotosScreen({ route }: ScreenProps<'AddPhotos'>) {
   const { id, projectId, date, summary, photoIds } = route.params.log;

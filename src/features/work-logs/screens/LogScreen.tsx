@@ -22,7 +22,7 @@ import { PhotoGrid } from '../../media';
 import { LogFacts } from '../components/LogFacts';
 import { LogMenu } from '../components/LogMenu';
 import { Unsent } from '../components/Unsent';
-import type { UnsentPhotos } from '../hooks/useLogOutbox';
+import type { UnsentPhotos } from '../delivery';
 
 export function LogScreen({ route }: ScreenProps<'Log'>) {
   const { projectId, logId: id } = route.params;
