@@ -1,6 +1,4 @@
 import { quoteRoutes as routes } from '@meokjul/domain/extraQuotes';
-import { firmRoutes } from '@meokjul/domain/firm';
-import { sampleFirm } from '../../../../../dev/sample/cast';
 import {
   members,
   ofProject,
@@ -8,10 +6,11 @@ import {
   staffOnly,
   type AccessRow,
 } from '../../../../../test/support/access';
+import { fillFirm } from '../../contracts/test/fixtures';
 import { issueQuote, quoteBody, rejection } from './fixtures';
 
-async function toIssue({ admin, params }) {
-  await admin.call(firmRoutes.save, { body: sampleFirm });
+async function toIssue({ server, params }) {
+  await fillFirm(server);
   return { params, body: quoteBody };
 }
 
