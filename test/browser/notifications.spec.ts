@@ -1,9 +1,19 @@
 import { DAY } from '@meokjul/domain/seoul';
+import { requestRoutes } from '@meokjul/domain/quoteRequests';
+import { enter } from '../../server/src/features/chat/test/fixtures';
+import {
+  contractAt,
+  issue,
+} from '../../server/src/features/contracts/test/fixtures';
+import { uploadPlan } from '../../server/src/features/drawings/test/fixtures';
+import { issueQuote } from '../../server/src/features/extra-quotes/test/fixtures';
+import { sendRequest } from '../../server/src/features/quote-requests/test/fixtures';
+import { photo } from '../support/photos';
 import { postLog } from '../../server/src/features/work-logs/test/fixtures';
 import {
   button,
   expect,
-  restart,
+  field,
   shown,
   signInAs,
   tab,
@@ -19,16 +29,14 @@ const alertsOf = page =>
 
 /** Launches the app afresh, and waits until its socket is ready for news. */
 async function listening(page) {
-  const ready = new Promise(resolve =>
-    page.on('websocket', socket =>
-      socket.on(
-        'framereceived',
-        ({ payload }) => payload.includes('"ready"') && resolve(page),
-      ),
-    ),
+  await expect(tab(page, '알림')).toBeVisible();
+  const frames = [];
+  page.on('websocket', socket =>
+    socket.on('framereceived', ({ payload }) => frames.push(payload)),
   );
-  await restart(page);
-  return ready;
+  await page.reload();
+  await expect.poll(() => frames).toContain('{"type":"ready"}');
+  return page;
 }
 
 test('a tap on a system alert opens its target, after sign-in if that has ended', async ({
@@ -76,4 +84,76 @@ test('with alerts denied the list still works, and says how to turn them on', as
   await expect(shown(page, '새 알림이 없습니다')).toBeVisible();
   await tap(page, '설정에서 알림 켜기');
   await expect(shown(page, '기기 알림이 꺼져')).toBeHidden();
+});
+
+test('chat raises one alert for a room, and none while that room is on screen', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site();
+  const office = await enter(server.url, site.staff, site.project.roomId);
+  const page = await listening(await phone(site.customer, withTray));
+  await office.say('내일 뵙겠습니다');
+  await expect(alertsOf(page)).toHaveText([/내일 뵙겠습니다/]);
+  await alertsOf(page).click();
+  await expect(field(page, '메시지')).toBeVisible();
+  await expect
+    .poll(() =>
+      office.frames.some(
+        ({ type, userId }) =>
+          type === 'message.read' && userId === site.customer.id,
+      ),
+    )
+    .toBe(true);
+
+  // Reading the room would dismiss a wrong alert at once, so watch for every change of the tray.
+  const seen = await page
+    .getByLabel('System notifications')
+    .evaluateHandle(tray => {
+      const texts = [];
+      new MutationObserver(() => texts.push(tray.textContent)).observe(tray, {
+        childList: true,
+      });
+      return texts;
+    });
+  await office.say('두 시입니다');
+  await postLog(site);
+  await expect(alertsOf(page)).toHaveText([/새 작업 일지/]);
+  expect((await seen.jsonValue()).join()).not.toContain('두 시입니다');
+
+  await tab(page, '개요').click();
+  await office.say('주차는 지하입니다');
+  await expect(alertsOf(page)).toHaveText([/주차는/, /새 작업 일지/]);
+  await tab(page, '채팅').click();
+  await expect(alertsOf(page)).toHaveText([/새 작업 일지/]);
+});
+
+test('each notification in the list opens its target, and a superseded contract its successor', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site();
+  await contractAt(server, site, 'sent');
+  await issue(site, { items: [{ label: '고친 항목', amount: 5_000_000 }] });
+  await issueQuote(site);
+  await uploadPlan(site, photo, '안방.jpg', { title: '안방 평면도' });
+  await site.staff.call(requestRoutes.answer, {
+    params: await sendRequest(site.customer),
+    body: { status: 'reviewing', staffReply: '곧 연락드리겠습니다.' },
+  });
+  const page = await phone(site.customer, {
+    viewport: { width: 390, height: 1200 },
+  });
+  await tab(page, '알림').click();
+  for (const [row, target] of [
+    [/^서명할 계약서/, shown(page, '고친 항목')],
+    [/^확인할 추가 견적/, shown(page, '방수 보강')],
+    [/^새 도면/, page.getByRole('tab', { name: '도면', selected: true })],
+    [/^견적 문의에 답변/, shown(page, '서울 은평구')],
+  ]) {
+    await button(page, row).last().click();
+    await expect(target.first()).toBeVisible();
+    await tap(page, '뒤로');
+  }
+  await expect(tab(page, '알림, 새 항목 1개')).toBeVisible();
 });

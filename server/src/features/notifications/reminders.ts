@@ -7,6 +7,7 @@ import { defineJob, enqueue } from '../../infrastructure/jobs';
 import { sendLetter } from '../../infrastructure/messages/deliver';
 import { users } from '../accounts/tables';
 import { contracts } from '../contracts/tables';
+import { extraQuotes } from '../extra-quotes/tables';
 import { notificationColumns } from './columns';
 import { reminderLetter, type RemindedEvent } from './letters';
 import { notifications } from './tables';
@@ -31,7 +32,12 @@ const rules: Partial<Record<NotificationEvent, Rule>> = {
         and ${contracts.signerId} = ${notifications.userId}
         and ${contracts.status} in ('sent', 'consented', 'id_verified'))`,
   },
-  quote_issued: { afterMs: 0, stillOpen: unread },
+  quote_issued: {
+    afterMs: 0,
+    stillOpen: sql`exists (
+      select from ${extraQuotes}
+      where ${extraQuotes.id} = ${notifications.targetId} and ${extraQuotes.status} = 'sent')`,
+  },
   request_answered: { afterMs: 0, stillOpen: unread },
   chat_message: { afterMs: 30 * MINUTE, stillOpen: unread },
 } satisfies Record<RemindedEvent, Rule>;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
 import { FieldFrame, Icon, ProgressBar } from '../../../components';
 import { useFormat } from '../../../i18n/format';
+import { useOnline } from '../../../infrastructure';
 import type { Photo, PhotoUploads } from '../hooks/usePhotoUploads';
 import { MediaImage } from './MediaImage';
 import { PhotoButtons } from './PhotoButtons';
@@ -16,6 +17,7 @@ function Tile({
   uploads: PhotoUploads;
 }) {
   const { t } = useTranslation();
+  const online = useOnline();
   return (
     <View className="pr-3 pt-3">
       <View
@@ -29,7 +31,7 @@ function Tile({
           />
         )}
         {photo.id && <MediaImage id={photo.id} />}
-        {photo.error ? (
+        {photo.error || (photo.waiting && online) ? (
           <Pressable
             role="button"
             aria-label={t('media.retry', { place })}

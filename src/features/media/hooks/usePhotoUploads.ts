@@ -79,6 +79,7 @@ function createUploads(
       .then(
         stored => set({ id: stored.id }),
         error =>
+          stop.signal.aborted ||
           set(canWait && !isFinal(error) ? { waiting: true } : { error }),
       )
       .finally(() => running.delete(key));

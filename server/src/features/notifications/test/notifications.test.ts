@@ -7,6 +7,12 @@ import { eq } from 'drizzle-orm';
 import { newPhone, serverForFile } from '../../../../../test/support';
 import { transact } from '../../../infrastructure/database/transact';
 import { users } from '../../accounts/tables';
+import { contractAt } from '../../contracts/test/fixtures';
+import {
+  decide,
+  issueQuote,
+  rejection,
+} from '../../extra-quotes/test/fixtures';
 import { postLog } from '../../work-logs/test/fixtures';
 import { notify, readNotificationsOf } from '../notify';
 
@@ -155,4 +161,19 @@ test('what falls due from 21:00 in Seoul goes out as one letter at 08:00', async
     ['[먹줄] 확인할 소식이 2건 있습니다'],
   );
   assert.match(letters[0].text, /채팅 메시지.*견적 문의.*마이페이지/s);
+});
+
+test('in the morning, only a contract that can still be signed and a quote still undecided are mailed', async () => {
+  setSeoulTime('23:00');
+  const [idle, quick] = await Promise.all([remindedSite(), remindedSite()]);
+  await contractAt(server, idle, 'consented');
+  await issueQuote(idle);
+  await idle.customer.call(notificationRoutes.markAllRead);
+  await contractAt(server, quick, 'rewrite_requested');
+  await decide(quick.customer, await issueQuote(quick), rejection);
+
+  setSeoulTime('08:00', '2030-03-05');
+  const [letter, ...others] = await lettersTo(idle.customer);
+  assert.match(letter.text, /서명할 계약서.*추가 견적/s);
+  assert.deepEqual([others, await lettersTo(quick.customer)], [[], []]);
 });
