@@ -121,6 +121,7 @@ export async function openChatPhone(
     written,
     suffered,
     glitches,
+    isLoading: () => queryClient.isFetching() > 0,
     unsent: () => outbox.store.getState(),
     write(text: string) {
       return outbox.add(

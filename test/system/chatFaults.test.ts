@@ -168,6 +168,10 @@ test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled
     );
     assert.deepEqual(glitches, []);
   }
+  await until(
+    () => phones.every(phone => !phone.isLoading()),
+    'the phones to fall quiet',
+  );
   assert(phones.some(({ suffered }) => suffered.droppedAcknowledgements > 0));
   assert(phones.some(({ suffered }) => suffered.closeCodes.includes(4401)));
 });

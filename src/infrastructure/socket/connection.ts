@@ -100,10 +100,10 @@ export function createConnection(
 
     /** For when the link may have changed: tests the socket, or connects without waiting out the backoff. */
     wake() {
+      failures = 0;
       if (line) {
         line.probe();
       } else if (running) {
-        failures = 0;
         connect();
       }
     },

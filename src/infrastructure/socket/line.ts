@@ -7,6 +7,7 @@ import {
 const HEARTBEAT_MS = 15_000;
 const ANSWER_WITHIN_MS = 6000;
 const CONNECT_WITHIN_MS = 15_000;
+const OPEN_AFTER_CHANGE_MS = 3000;
 
 interface Caller {
   token(): Promise<string>;
@@ -20,7 +21,10 @@ export function dial(socket: WebSocket, { token, onFrame, onLost }: Caller) {
   let state: 'connecting' | 'open' | 'signed in' | 'ended' = 'connecting';
   let sentToken: string | undefined;
   let deadline: ReturnType<typeof setTimeout> | undefined;
-  const heartbeat = setInterval(probe, HEARTBEAT_MS);
+  const heartbeat = setInterval(
+    () => state === 'signed in' && probe(),
+    HEARTBEAT_MS,
+  );
   const send = (frame: ClientFrame) => socket.send(JSON.stringify(frame));
   const canSend = () => state === 'open' || state === 'signed in';
 
@@ -63,6 +67,10 @@ export function dial(socket: WebSocket, { token, onFrame, onLost }: Caller) {
       send({ type: 'ping' });
       expectAnswer(ANSWER_WITHIN_MS);
       signIn();
+    } else if (state === 'connecting') {
+      // It may have set out over a network that is gone.
+      clearTimeout(deadline);
+      deadline = setTimeout(() => lose(), OPEN_AFTER_CHANGE_MS);
     }
   }
 

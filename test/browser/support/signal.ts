@@ -30,6 +30,8 @@ const isInstalled = ({ pathname }: URL) => !pathname.startsWith('/api/');
 
 /** Ends the app and launches it again. Like an installed app, it needs no network for that. */
 export async function restart(page: Page) {
+  // Chromium takes a page that it did not fetch for a public one, which must ask before opening a socket to loopback.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(isInstalled, async route => {
     const reply = await fetch(route.request().url());
     await route.fulfill({

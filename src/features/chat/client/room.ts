@@ -41,6 +41,7 @@ export function visitRoom(
   /** Until the first load, what the cache holds is from another visit, and names in it may be old. */
   let loaded = false;
   let behind = false;
+  let catchingUp = false;
   let following = false;
   let seenSeq = 0;
   let reportedSeq = 0;
@@ -95,7 +96,8 @@ export function visitRoom(
     async queryFn(): Promise<Timeline> {
       behind = false;
       const timeline = withEarly(await fetchNews());
-      if (behind && following) {
+      // Where the cache itself asked for this load, nobody would ask for the pages after it.
+      if (behind && following && !catchingUp) {
         setTimeout(catchUp, 0);
       }
       return timeline;
@@ -112,6 +114,10 @@ export function visitRoom(
 
   async function catchUp() {
     behind = true;
+    if (catchingUp) {
+      return;
+    }
+    catchingUp = true;
     try {
       // A load that is already under way may have been answered too early.
       while (behind) {
@@ -123,6 +129,7 @@ export function visitRoom(
         tryAgainSoon();
       }
     }
+    catchingUp = false;
   }
 
   function reportRead() {
