@@ -8,7 +8,6 @@ import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 
-export { useHasSms } from './hooks/useHasSms';
 export { useLanguageSync } from './hooks/useLanguageSync';
 export { MyPageScreen } from './screens/MyPageScreen';
 

@@ -3,6 +3,7 @@ import { FirmFormScreen } from './screens/FirmFormScreen';
 import { FirmScreen } from './screens/FirmScreen';
 
 export { useFirm } from './hooks/useFirm';
+export { useHasSms } from './hooks/useHasSms';
 
 export const firmScreens: Screens = {
   Firm: FirmScreen,

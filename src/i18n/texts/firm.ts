@@ -5,7 +5,7 @@ export const firm = {
     '사업자 정보와 기본 계약 조건',
     'Details and default contract terms',
   ],
-  fillIn: ['회사 정보 입력', 'Fill in the profile'],
+  fillIn: ['회사 정보 입력', "Fill in the firm's profile"],
   emptyTitle: ['아직 회사 정보가 없습니다', 'No details yet'],
   emptyHint: [
     '관리자가 입력하면 연락처와 면허 정보가 여기에 나타납니다.',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, Section } from '../../../components';
 import { useUser } from '../../../infrastructure';
 import { useScreens } from '../../../routes';
-import { useHasSms } from '../hooks/useHasSms';
+import { useHasSms } from '../../firm';
 
 export function AccountRows() {
   const { t } = useTranslation();

@@ -22,7 +22,7 @@ import { CodeField, CodeSteps } from '../components/CodeSteps';
 import { NewPasswordField } from '../components/fields';
 import { ProofForm } from '../components/ProofForm';
 import { useAccountSaved } from '../hooks/useAccountSaved';
-import { useHasSms } from '../hooks/useHasSms';
+import { useHasSms } from '../../firm';
 import { useProof } from '../hooks/useProof';
 
 function VerifyForm({ kind, address }: { kind: AddressKind; address: string }) {

@@ -6,7 +6,7 @@ import { Chip, Logo, Notice, Page, Screen, Text } from '../../../components';
 import { useService } from '../../../infrastructure';
 import { PasswordSignIn } from '../components/PasswordSignIn';
 import { PhoneSignIn } from '../components/PhoneSignIn';
-import { useHasSms } from '../hooks/useHasSms';
+import { useHasSms } from '../../firm';
 
 export function SignInScreen() {
   const { t } = useTranslation();

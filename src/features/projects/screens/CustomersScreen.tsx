@@ -11,7 +11,7 @@ import {
   TextField,
 } from '../../../components';
 import type { ScreenProps } from '../../../routes';
-import { useHasSms } from '../../account';
+import { useHasSms } from '../../firm';
 import { CustomerRow } from '../components/CustomerRow';
 import { InvitationCard } from '../components/InvitationCard';
 import { useCustomers } from '../hooks/useCustomers';
