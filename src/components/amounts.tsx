@@ -43,7 +43,7 @@ function AmountLine({
       </View>
       <Text
         tabular
-        variant={strong ? 'heading' : quiet ? 'note' : 'strong'}
+        variant={quiet ? 'note' : 'strong'}
         className="max-w-full text-right"
       >
         {typeof amount === 'number' ? format.won(amount) : amount}

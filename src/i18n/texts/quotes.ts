@@ -50,10 +50,11 @@ export const quotes = {
     title: ['서명하고 승인', 'Sign and approve'],
     after: ['승인 후 총 공사비', 'New project total'],
     changesAfter: ['승인 후 추가 공사비', 'New total of changes'],
-    final: [
-      '아래 버튼을 누르면 이 서명을 전자서명으로 쓰는 데 동의하게 되며, 승인은 되돌릴 수 없습니다.',
-      'By pressing the button below you agree to use this as your electronic signature. An approval cannot be undone.',
+    consent: [
+      '승인하면 아래 서명을 이 견적의 전자서명으로 쓰는 데 동의하게 됩니다.',
+      'By approving, you agree to use what you draw below as your electronic signature on this quote.',
     ],
+    final: ['승인한 뒤에는 되돌릴 수 없습니다.', 'This cannot be undone.'],
     signFirst: ['서명하면 승인할 수 있습니다.', 'Sign above to approve.'],
     confirm: ['{{amount}} 승인', 'Approve {{amount}}'],
     done: ['추가 견적을 승인했습니다', 'Quote approved'],

@@ -20,13 +20,18 @@ import { RunningTotal } from '../components/RunningTotal';
 function IssueButton({ projectId }: ProjectTabProps) {
   const { t } = useTranslation();
   const sheet = useOpen();
+  const actions = useIssueActions(projectId);
+  const [first, second] = actions;
+  if (first && !second) {
+    return <FloatingButton label={first.title} onPress={first.onPress} />;
+  }
   return (
     <>
       <FloatingButton label={t('documents.issue')} onPress={sheet.open} />
       <ActionSheet
         {...sheet.props}
         title={t('documents.issue')}
-        actions={useIssueActions(projectId)}
+        actions={actions}
       />
     </>
   );

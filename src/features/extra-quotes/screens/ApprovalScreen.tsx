@@ -5,6 +5,7 @@ import {
   type ExtraQuote,
 } from '@meokjul/domain/extraQuotes';
 import type { Signature } from '@meokjul/domain/signature';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -82,12 +83,13 @@ function Approval({ quote, agreed }: Props) {
             ]}
           />
         </RowGroup>
-        <SignaturePad onChange={setDrawn} />
         <Text variant="note" color="subtle">
-          {t('quotes.approve.final')}
+          {t('quotes.approve.consent')}
         </Text>
+        <SignaturePad onChange={setDrawn} />
       </Page>
-      <ActionBar note={blocked}>
+      {/* Always a note, or the pad would move under the finger when it went. */}
+      <ActionBar note={blocked ?? t('quotes.approve.final')}>
         <Failure error={approval.error} />
         <Button
           label={t('quotes.approve.confirm', { amount: format.won(total) })}
@@ -110,7 +112,7 @@ export function ApprovalScreen({
   const agreedQuery = useAgreedTotal(params.projectId, params.quoteId);
 
   // However the news comes that the quote is closed, there is nothing left to sign.
-  const isClosed = query.data && !isUndecided(query.data);
+  const isClosed = useIsFocused() && query.data && !isUndecided(query.data);
   const leave = useEffectEvent(() => {
     if (query.data?.deciderId !== user.id) {
       showToast(t('quotes.closedMeanwhile'));
