@@ -2,6 +2,7 @@ import { invitationRoutes } from '@meokjul/domain/invitations';
 import { portfolioRoutes } from '@meokjul/domain/portfolio';
 import { monthFrom, requestRoutes } from '@meokjul/domain/quoteRequests';
 import type { Page } from '@playwright/test';
+import { contractInReview } from '../../server/src/features/inbox/test/fixtures';
 import { addItem } from '../../server/src/features/portfolio/test/fixtures';
 import { sendRequest } from '../../server/src/features/quote-requests/test/fixtures';
 import { photo } from '../support/photos';
@@ -151,6 +152,25 @@ test('staff work through the Inbox: an answer, a project and an invitation', asy
   await expect(button(office, /경기 파주시/)).toBeHidden();
   await tap(office, /오세린.*초대한 고객/);
   await expect(button(office, '초대 취소')).toBeVisible();
+});
+
+test('a waiting ID review opens the review for an admin, and the contract for other staff', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site({ name: '부암동 주택' });
+  await contractInReview(server, site);
+  for (const [person, name] of [
+    [await server.person('admin'), '본인 확인 검토'],
+    [site.staff, '계약서'],
+  ]) {
+    const page = await phone(person);
+    await tab(page, '업무함').click();
+    await tap(page, /부암동 주택.*신분증 검토/);
+    await expect(
+      page.getByRole('heading', { name, exact: true }),
+    ).toBeVisible();
+  }
 });
 
 test('staff publish their work, and a prospect filters it and asks for the like', async ({

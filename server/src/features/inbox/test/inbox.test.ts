@@ -4,9 +4,7 @@ import { inboxRoutes as routes } from '@meokjul/domain/inbox';
 import { invitationRoutes } from '@meokjul/domain/invitations';
 import { requestRoutes } from '@meokjul/domain/quoteRequests';
 import { DAY } from '@meokjul/domain/seoul';
-import { eq } from 'drizzle-orm';
 import { newEmail, refused, serverForFile } from '../../../../../test/support';
-import { contracts } from '../../contracts/tables';
 import {
   contractAt,
   deciding,
@@ -16,6 +14,7 @@ import {
 } from '../../contracts/test/fixtures';
 import { quoteRequests } from '../../quote-requests/tables';
 import { sendRequest } from '../../quote-requests/test/fixtures';
+import { contractInReview } from './fixtures';
 
 const server = await serverForFile();
 const admin = await server.person('admin');
@@ -36,14 +35,7 @@ test('each kind of matter is listed and counted until it is settled', async () =
     body: { address: invitee.email },
   });
   const disputed = await contractAt(server, site, 'rewrite_requested');
-  const unverified = await contractAt(server, other, 'consented');
-  await server.context.db
-    .update(contracts)
-    .set({
-      reviewCause: 'attempts_used',
-      reviewSince: server.clock.now().toISOString(),
-    })
-    .where(eq(contracts.id, unverified.id));
+  const unverified = await contractInReview(server, other);
 
   assert.deepEqual(await counts(), {
     request: 1,
