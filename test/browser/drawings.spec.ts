@@ -73,6 +73,14 @@ test('staff revise a drawing and withdraw the revision, and the customer sees ea
   await tab(staff, '도면').click();
   await tap(staff, '주방 도면 1차 관리');
   await answer(staff, /^수정본 올리기/);
+  await staff.route('**/media', () => {}, { times: 1 });
+  await pickFiles(staff, '파일 선택', { 'wrong.jpg': photo });
+  await Promise.all([
+    staff.waitForRequest('**/media'),
+    tap(staff, '올리고 고객에게 알리기'),
+  ]);
+  await tap(staff, '파일 빼기');
+  await expect(shown(staff, '올릴 파일을 먼저 골라 주세요')).toBeVisible();
   await pickFiles(staff, '파일 선택', {
     'locked.pdf': await planPdf({ userPassword: 'secret' }),
   });

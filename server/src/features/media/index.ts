@@ -8,8 +8,8 @@ import { sweepScratch } from './sweepScratch';
 import { upload } from './upload';
 
 export { attachFiles } from './attach';
-export { readableImage, toJpeg } from './images';
-export type { Content, KindRule, KindRules } from './kinds';
+export { toJpeg } from './images';
+export type { KindRule, KindRules } from './kinds';
 export { documentKinds, originalRule, pdfContent } from './originals';
 export { photoKinds, photoRule } from './photos';
 export { discardFiles, keyOf, toMediaFile, withNewFile } from './store';

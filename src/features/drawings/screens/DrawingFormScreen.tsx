@@ -4,6 +4,7 @@ import {
   kindsOfDrawing,
   revisionsOf,
 } from '@meokjul/domain/drawings';
+import { invalidField } from '@meokjul/domain/errors';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
@@ -26,7 +27,10 @@ export function DrawingFormScreen({ route }: ScreenProps<'DrawingForm'>) {
     schema: drawingFields,
     initial: { kind, title },
     async send(fields) {
-      await upload.finish(fields);
+      // Taking the file out while it is on its way cancels the upload.
+      if (!(await upload.finish(fields))) {
+        throw invalidField('file', 'required');
+      }
       changed({ type: 'project.changed', projectId, subject: 'drawings' });
     },
   });

@@ -13,7 +13,7 @@ const { not_started: plannedColor, ...actualColors } = stageColors;
 
 const Key = ({ label, colors }: { label: string; colors: string[] }) => (
   <View className="flex-row items-center gap-1.5">
-    <View className="h-1.5 w-6 flex-row gap-0.5">
+    <View className="h-1.5 w-9 flex-row gap-0.5">
       {colors.map(color => (
         <View key={color} className={`flex-1 rounded-full bg-${color}`} />
       ))}
