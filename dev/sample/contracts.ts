@@ -4,7 +4,7 @@ import { notificationRoutes } from '@meokjul/domain/notifications';
 import type { Project } from '@meokjul/domain/projects';
 import { daysBetween, seoulDay } from '@meokjul/domain/seoul';
 import type { Story } from '.';
-import { handwriting } from '../server/handwriting';
+import { handwritingOf } from '../server/handwriting';
 import type { Person } from '../server/people';
 
 /** Invented prices, in won for each square metre of floor. */
@@ -64,7 +64,10 @@ async function addSigned(story: Story, site: Project, signer: Person) {
   at(issued - 1, '14:18');
   await signer.call(contractRoutes.sign, {
     params,
-    body: { documentSha256: contract.documentSha256, signature: handwriting },
+    body: {
+      documentSha256: contract.documentSha256,
+      signature: handwritingOf[signer.displayName],
+    },
   });
   await readNewsOf(contract, [signer, cast.staff, cast.designer]);
 }

@@ -15,7 +15,6 @@ export function witnessOf({ clock }: Context, { ip, headers }: FastifyRequest) {
     device: device ? String(device).slice(0, MAX_DEVICE_CHARACTERS) : null,
   };
 }
-export type Witness = ReturnType<typeof witnessOf>;
 
 export interface TrailEntry {
   /** In Korean. */
@@ -34,7 +33,7 @@ export interface Evidence extends Pick<Paper, 'title' | 'reference'> {
 }
 
 const EXPLANATION = [
-  '서명자는 본인의 계정으로 로그인한 상태에서 위 문서에 자필로 전자서명했습니다.',
+  '서명자는 본인의 계정으로 로그인한 상태에서 앞의 문서에 자필로 전자서명했습니다.',
   '시각은 서버의 시계에 따른 한국 표준시이고, 기기는 접속한 기기가 스스로 알린 내용입니다.',
   '이 증명서와 앞의 모든 쪽은 시공자의 인증서로 함께 봉인(PAdES)되어 있어, 봉인 뒤에 내용이 바뀌면 PDF 뷰어의 서명 검증에서 드러납니다.',
   '종이에 인쇄한 사본으로는 검증할 수 없으니 이 파일을 그대로 보관해 주세요.',
@@ -49,6 +48,7 @@ export const evidencePaper = (
   title: '전자서명 증명서',
   reference: `전자서명 증명서 · ${reference}`,
   blocks: [
+    { type: 'footnote', text: EXPLANATION },
     { type: 'facts', rows: [['문서', `${title}\n${reference}`], ...facts] },
     ...(originalSha256
       ? [
@@ -82,6 +82,5 @@ export const evidencePaper = (
         [ip, device].filter(Boolean).join('\n'),
       ]),
     },
-    { type: 'footnote', text: EXPLANATION },
   ],
 });

@@ -1,7 +1,7 @@
 import type { Feature } from '../../infrastructure/feature';
 import { boughtCertificate } from './certificate';
 
-export { witnessOf, type TrailEntry, type Witness } from './evidence';
+export { witnessOf, type TrailEntry } from './evidence';
 export { freezeDocument, refuseUnprintable } from './freeze';
 export {
   firmParty,
@@ -9,10 +9,9 @@ export {
   type Block,
   type Fact,
   type Paper,
-  type Party,
 } from './paper';
-export { printDay, printMoment, printWon } from './print';
-export { defineSeal, storedBytes, type SealOrder } from './seal';
+export { printDay, printWon } from './print';
+export { defineSeal, storedBytes } from './seal';
 export { withSignatureFile } from './signatureFile';
 
 export const documents: Feature = { checkSettings: boughtCertificate };

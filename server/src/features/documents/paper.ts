@@ -5,7 +5,7 @@ import { readFirm } from '../firm';
 
 export type Fact = [label: string, value: string];
 
-export interface Party {
+interface Party {
   role: string;
   rows: Fact[];
 }

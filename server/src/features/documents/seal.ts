@@ -13,7 +13,7 @@ import { mailCopy } from './mailCopy';
 import type { Paper } from './paper';
 import type applySeal from './pdf/applySeal';
 
-export interface SealOrder extends Evidence {
+interface SealOrder extends Evidence {
   projectId: string;
   fileName: string;
   /** The frozen file that was signed, or a paper that is set now. */

@@ -1,7 +1,7 @@
 import type { Block } from '../paper';
 import { printWon, printWonInWords } from '../print';
 import { LEFT, WIDTH, type Sheet } from './sheet';
-import { inks } from './type';
+import { inks, widthOf } from './type';
 
 const body = { size: 9.5 };
 const label = { size: 9, color: inks.subtle };
@@ -15,6 +15,8 @@ const SIGNATURE = { width: 240, height: 84 };
 
 const ARTICLE_TITLE =
   /^제\s?\d+\s?조(의\s?\d+)?(\s*[([【].{1,40}[)\]】]|\s[^.]{1,20})?$/;
+/** The lines of a clause hang beside its number. */
+const CLAUSE_MARK = /^ {0,8}([①-⑳㉠-㉭•·-]|\d{1,2}[.)]) /;
 
 function heading(sheet: Sheet, text: string, room = HEADING_ROOM) {
   sheet.skip(8);
@@ -57,7 +59,16 @@ const setters: {
       if (bold) {
         sheet.need(HEADING_ROOM * 0.75);
       }
-      if (line) {
+      const [mark] = CLAUSE_MARK.exec(line) ?? [];
+      if (mark) {
+        const width = widthOf(mark, body);
+        const clause = {
+          ...body,
+          text: line.slice(mark.length),
+          width: WIDTH - width,
+        };
+        sheet.row([{ ...body, text: mark, width }, clause], 0, 0).draw();
+      } else if (line) {
         sheet.text(line, { ...body, bold });
       }
       sheet.skip(line ? 1.5 : 6);
@@ -81,16 +92,13 @@ const setters: {
   },
 
   amount(sheet, { label: name, won }) {
-    const look = { bold: true, shaded: true };
+    const look = { ...body, bold: true, shaded: true };
+    const width = Math.max(LABEL_WIDTH, widthOf(name, look) + 2 * GAP);
+    const sum = `${printWonInWords(won)} (${printWon(won)})`;
     const row = sheet.row(
       [
-        { ...body, ...look, text: name, width: LABEL_WIDTH },
-        {
-          size: 13,
-          ...look,
-          text: `${printWonInWords(won)} (${printWon(won)})`,
-          width: WIDTH - LABEL_WIDTH,
-        },
+        { ...look, text: name, width },
+        { ...look, size: 13, text: sum, width: WIDTH - width },
       ],
       9,
     );

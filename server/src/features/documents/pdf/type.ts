@@ -37,7 +37,7 @@ function runsOf(line: string, style: Style) {
   return runs;
 }
 
-const widthOf = (line: string, style: Style) =>
+export const widthOf = (line: string, style: Style) =>
   style.size *
   Array.from(line).reduce(
     (width, character) =>
