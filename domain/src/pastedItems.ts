@@ -1,3 +1,4 @@
+import { lineAmount } from './amounts';
 import type { ItemFields } from './contracts';
 import { readDecimal } from './fields';
 import { amountIfManMeant, readMoney } from './money';
@@ -12,16 +13,17 @@ export interface LeftOutRow {
 const oneOf = (words: string) =>
   new RegExp(`^(${words.replace(/\s+/g, '|')})$`);
 
-const AMOUNT_HEADING =
-  oneOf(`.{0,4}금액 합계 총액 소계 계 견적가 공사비 비용 가격
-  공급가액? amount total linetotal totalprice price cost`);
+const AMOUNT_HEADING = oneOf(`.{0,4}금액 합계 총액 소계 계 견적가 공사비 비용
+  공급가액? amount total linetotal totalprice cost`);
+const PRICE_HEADING = oneOf('단가 가격 price unitprice rate');
+const QUANTITY_HEADING = oneOf('수량 물량 qty quantity');
 const ASIDE_HEADING =
   oneOf(`no 번호 순번 연번 단위 수량 물량 단가 세액 부가세 비고 메모
   qty quantity unit unitprice rate vat tax notes? remarks?`);
 const TOTAL =
   oneOf(`.*[합소총누]계(금?액)? 계 총합 총액 총?(공사|견적|계약)?금액
   [총순]공사비 공급가액? 부가세(별도|포함)? 부가가치세 세액 (sub|grand)?total sum vat tax`);
-const DISCOUNT = /(할인|네고|절사|절삭|에누리|discount)(금?액)?$|^dc$/;
+const DISCOUNT = /(할인|네고|절사|에누리|discount)(금?액)?$|^dc$/;
 const UNIT =
   oneOf(`식 개 개소 조 세트 평 자 장 롤 통 인 품 일 회 대 짝 틀 톤 박스
   m ea set lot box`);
@@ -32,11 +34,11 @@ const wordOf = (cell: string) =>
   cell
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/(.)[([][^([]*$/, '$1')
+    .replace(/(.)[([][^([]*[)\]]$/, '$1')
     .replace(/[^a-z가-힣]/g, '');
 
-// A spreadsheet quotes a cell that holds a line break or a quotation mark.
-const CELL = /(?:"((?:[^"\t]|"")*)"|([^\t\n]*))([\t\n])/g;
+// A spreadsheet quotes a cell that holds a tab, a line break or a quotation mark.
+const CELL = /(?:"((?:[^"]|"")*)"|([^\t\n]*))([\t\n])/g;
 
 function splitTable(pasted: string) {
   const rows: string[][] = [];
@@ -68,11 +70,13 @@ function amountIn(cell: string, unit = '') {
 
 /** A line from a message or a note, such as `도배: 300만원`. A bare small number may be a year or a count. */
 function splitLine(line: string) {
-  const words = line.split(/ [-–] |[ :;|]+/);
+  const words = line.split(/ [-–] |[ :]+/);
+  const isPrice = (part: string) =>
+    amountIn(part) !== null && !/^\d{1,4}$/.test(part);
   for (let at = Math.max(1, words.length - 5); at < words.length; at++) {
-    const tail = words.slice(at).join(' ');
-    if (amountIn(tail) !== null && !/^\d{1,4}$/.test(tail)) {
-      return [words.slice(0, at).join(' '), tail];
+    const [head, tail] = [words.slice(0, at), words.slice(at).join(' ')];
+    if (isPrice(tail) && !head.some(isPrice)) {
+      return [head.join(' '), tail];
     }
   }
   return [line];
@@ -94,36 +98,72 @@ const placesOf = (cells: string[], heading: RegExp) =>
 
 const isHeader = (cells: string[]) =>
   cells.filter(Boolean).length > 1 &&
-  placesOf(cells, AMOUNT_HEADING).length > 0 &&
+  [AMOUNT_HEADING, PRICE_HEADING].some(
+    heading => placesOf(cells, heading).length > 0,
+  ) &&
   !cells.some(cell => /\d{3}/.test(cell) || amountIn(cell) !== null);
 
 interface Layout {
   amountAt: number;
+  /** Set where the sheet gives unit prices and no line totals. */
+  quantityAt?: number;
   /** Columns that are no part of an item's name. */
   aside: number[];
   unit?: string;
 }
 
+const unitNotedIn = (text = '') =>
+  /(?:단위\s*:?|[([])\s*(천|만|백만)\s*원/.exec(text.normalize('NFKC'))?.[1];
+
+function layoutUnder(header: string[], above: Layout): Layout {
+  const totals = placesOf(header, AMOUNT_HEADING);
+  // A header of two rows names 금액 under each of materials, labour and, last, their sum.
+  const amountAt = Math.max(
+    ...(totals.length > 0 ? totals : placesOf(header, PRICE_HEADING)),
+  );
+  return {
+    amountAt,
+    quantityAt:
+      totals.length > 0 ? undefined : placesOf(header, QUANTITY_HEADING)[0],
+    aside: [
+      ...above.aside.filter(at => !header[at]),
+      ...placesOf(header, ASIDE_HEADING),
+    ],
+    unit: unitNotedIn(header[amountAt]) ?? above.unit,
+  };
+}
+
+function amountOfRow(cells: string[], { amountAt, quantityAt, unit }: Layout) {
+  const price = amountIn(cells[amountAt] ?? '', unit);
+  const quantity =
+    quantityAt === undefined ? 1 : readDecimal(cells[quantityAt] ?? '');
+  return price === null || quantity === null
+    ? null
+    : lineAmount(quantity, price);
+}
+
 function readRow(
   cells: string[],
-  { amountAt, aside, unit }: Layout,
+  layout: Layout,
 ): ItemFields | LeftOutRow['why'] {
+  const { amountAt, aside } = layout;
   const isText = (cell: string, at: number) =>
     at !== amountAt && /\p{L}/u.test(cell) && amountIn(cell) === null;
   const isName = (cell: string, at: number) =>
-    isText(cell, at) && !aside.includes(at) && !UNIT.test(wordOf(cell));
+    isText(cell, at) &&
+    !aside.includes(at) &&
+    (at === cells.findIndex(isText) || !UNIT.test(wordOf(cell)));
   const left = cells.slice(0, amountAt);
   const side = left.some(isText) ? left : cells;
   const words = side.filter(isText).map(wordOf);
   const label = side.filter(isName).join(' ');
-  const amountCell = cells[amountAt] ?? '';
-  const amount = amountIn(amountCell, unit);
+  const amount = amountOfRow(cells, layout);
 
   if (words.some(word => TOTAL.test(word))) {
     return 'total';
   }
   if (amount === null) {
-    return label && amountCell ? 'unclear' : 'no_amount';
+    return label && cells[amountAt] ? 'unclear' : 'no_amount';
   }
   if (amount < 0 || words.some(word => DISCOUNT.test(word))) {
     return 'discount';
@@ -131,16 +171,13 @@ function readRow(
   return label ? { label, amount } : 'no_label';
 }
 
-const unitNotedIn = (text = '') =>
-  /(?:단위\s*:?|[([])\s*(천|만|백만)\s*원/.exec(text.normalize('NFKC'))?.[1];
-
 /** The items in rows copied from a spreadsheet, and every other row that was not blank, with why it was left out. */
 export function readPastedItems(pasted: string) {
   const table = splitTable(pasted);
   const rows = table.some(cells => cells.filter(Boolean).length > 1)
     ? table
     : table.map(cells => splitLine(cells.join('')));
-  const layout: Layout = { amountAt: largestColumn(rows), aside: [] };
+  let layout: Layout = { amountAt: largestColumn(rows), aside: [] };
   const firstHeader = rows.findIndex(isHeader);
   const items: ItemFields[] = [];
   const leftOut: LeftOutRow[] = [];
@@ -149,13 +186,7 @@ export function readPastedItems(pasted: string) {
     const text = cells.filter(Boolean).join(' ');
     const read = isHeader(cells) ? 'header' : readRow(cells, layout);
     if (read === 'header') {
-      // A header of two rows names 금액 under each of materials, labour and, last, their sum.
-      layout.amountAt = Math.max(...placesOf(cells, AMOUNT_HEADING));
-      layout.aside = [
-        ...layout.aside.filter(column => !cells[column]),
-        ...placesOf(cells, ASIDE_HEADING),
-      ];
-      layout.unit = unitNotedIn(cells[layout.amountAt]) ?? layout.unit;
+      layout = layoutUnder(cells, layout);
     } else if (
       read === 'no_amount' &&
       (at < firstHeader || /단위/.test(text))

@@ -284,6 +284,10 @@ export const contracts = {
       '항목과 금액이 있는 행을 복사해 붙여 넣으세요. 제목과 합계 행은 알아서 뺍니다.',
       'Copy the rows with items and amounts. Titles and totals are left out for you.',
     ],
+    nothing: [
+      '항목을 찾지 못했습니다. CSV나 PDF의 글자가 아니라, 엑셀에서 항목 칸과 금액 칸을 함께 복사해 주세요.',
+      'No items found. Copy the item and amount cells from a spreadsheet, not the text of a CSV or a PDF.',
+    ],
     found: ['읽은 항목', 'Items found'],
     leftOut: ['뺀 행', 'Rows left out'],
     row: ['{{row}}행 · {{why}}', 'Row {{row}} · {{why}}'],

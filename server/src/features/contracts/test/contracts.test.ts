@@ -7,7 +7,11 @@ import { DEFAULT_TERMS } from '@meokjul/domain/contractTerms';
 import { mediaRoutes } from '@meokjul/domain/media';
 import { projectRoutes } from '@meokjul/domain/projects';
 import { sql } from 'drizzle-orm';
+import pg from 'pg';
+import { createClient } from '../../../../../dev/server/client';
 import { refused, serverForFile } from '../../../../../test/support';
+import { spawnServer } from '../../../../../test/support/processes';
+import { startTestServer } from '../../../../../test/support/server';
 import { pagesOf, verifySeal } from '../../../../../test/support/seals';
 import {
   askingRewrite,
@@ -362,4 +366,39 @@ test('the database refuses to change what a signed contract says, or its trail',
       /cannot be changed|append-only/.test(cause.message),
     );
   }
+});
+
+test('a server killed between signing and sealing seals once after its restart', async t => {
+  const first = await startTestServer();
+  const database = new pg.Client(first.environment.DATABASE_URL);
+  let running;
+  t.after(async () => {
+    await Promise.all([database.end(), running?.stop('SIGKILL')]);
+    await first.clear();
+  });
+  const site = await first.site();
+  const contract = await contractAt(first, site, 'id_verified');
+  const token = await site.customer.token();
+  const signer = createClient(
+    () => running.url,
+    async () => token,
+  );
+  await first.halt();
+
+  // No seal can get its certificate until this is rolled back.
+  await database.connect();
+  await database.query('begin; lock table seal_certificates');
+  running = await spawnServer(first.environment);
+  await signer.call(...signing(contract));
+  await running.stop('SIGKILL');
+  await database.query('rollback');
+
+  running = await spawnServer(first.environment);
+  const { attachments } = await first.letterTo(site.customer.email);
+  await verifySeal(attachments[0].content);
+  const { documentFileId, signedFileId } = await reread(signer, contract);
+  const { rows } = await database.query(
+    `select id from media_files where kind = 'document' order by ordinal`,
+  );
+  assert.deepEqual(rows, [{ id: documentFileId }, { id: signedFileId }]);
 });

@@ -86,6 +86,9 @@ export function PasteSheet({ room, onAdd, ...dialog }: Props) {
           message={t('limits.too_many', { limit: MAX_CONTRACT_ITEMS })}
         />
       )}
+      {items.length === 0 && leftOut.length > 0 && (
+        <Notice tone="warning" message={t('contracts.paste.nothing')} />
+      )}
       {leftOut.length > 0 && <LeftOut rows={leftOut} />}
       <Button
         label={t('contracts.paste.add', { count: items.length })}
