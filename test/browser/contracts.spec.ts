@@ -39,7 +39,7 @@ async function openOldestContract(page: Page) {
 }
 
 async function sendIdPhoto(page: Page) {
-  await pickFiles(page, '카메라', { 'card.jpg': photo });
+  await pickFiles(page, '사진 찍기', { 'card.jpg': photo });
   const copy = await page.getByAltText('보낼 신분증 사진').getAttribute('src');
   await tap(page, '이 사진으로 확인받기');
   return copy;
@@ -53,7 +53,7 @@ async function drawAndAgree(page: Page) {
   await checkbox(page, '전자서명').click();
 }
 
-test('an unticked item blocks signing; with consent, an ID and a signature the contract is signed and read-only', async ({
+test('acceptance 5 and 7: an unticked item blocks signing; with consent, an ID and a signature the contract is signed and read-only', async ({
   server,
   phone,
 }) => {
@@ -110,7 +110,7 @@ test('an unticked item blocks signing; with consent, an ID and a signature the c
   });
 });
 
-test('a suspect ID keeps the signature locked, a fourth attempt is refused, and an admin decides', async ({
+test('acceptance 6: a suspect ID keeps the signature locked, a fourth attempt is refused, and an admin decides', async ({
   server,
   phone,
 }) => {
@@ -130,7 +130,7 @@ test('a suspect ID keeps the signature locked, a fourth attempt is refused, and 
   }
   await sendIdPhoto(page);
   await expect(shown(page, '담당자가 확인하고 있습니다')).toBeVisible();
-  await expect(button(page, '카메라')).toHaveCount(0);
+  await expect(button(page, '사진 찍기')).toHaveCount(0);
   const fourth = await site.customer.request(
     ...(await showingId(site.customer, contract)),
   );
@@ -189,7 +189,7 @@ test('offline nothing can be signed, and a lost reply to Confirm ends on the sig
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
-test('a rewrite request reaches the inbox, is declined, then accepted, and the old notification opens what changed', async ({
+test('acceptance 8: a rewrite request reaches the inbox, is declined, then accepted, and the old notification opens what changed', async ({
   server,
   phone,
 }) => {

@@ -235,12 +235,25 @@ export const contracts = {
 
   form: {
     title: ['계약서 작성', 'Write a contract'],
-    noCustomerTitle: ['서명할 고객이 없습니다', 'Nobody to sign it yet'],
-    noCustomerHint: [
-      '먼저 이 현장에 고객을 초대해 주세요.',
-      'Invite a customer to this project first.',
-    ],
-    invite: ['고객 초대', 'Invite a customer'],
+    noCustomer: {
+      title: ['서명할 고객이 없습니다', 'Nobody to sign it yet'],
+      hint: [
+        '먼저 이 현장에 고객을 초대해 주세요.',
+        'Invite a customer to this project first.',
+      ],
+      remedy: ['고객 초대', 'Invite a customer'],
+    },
+    signed: {
+      title: [
+        '이미 서명한 계약서가 있습니다',
+        'The contract is already signed',
+      ],
+      hint: [
+        '바뀌는 내용은 추가 견적으로 보내 주세요.',
+        'Send any change as an extra quote.',
+      ],
+      remedy: ['추가 견적 작성', 'Write an extra quote'],
+    },
     replaces: [
       '발행하면 제{{version}}판을 대신합니다. 고객은 동의와 본인 확인을 처음부터 다시 합니다.',
       'Issuing this replaces version {{version}}. The customer starts consent and the ID check again.',

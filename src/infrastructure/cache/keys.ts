@@ -18,6 +18,8 @@ export const cacheKeys = {
   portfolio: (...part: string[]) => ['portfolio', ...part],
   requests: (...part: string[]) => ['requests', ...part],
   staff: ['staff'],
+  /** Outside its project, since each load of it is recorded as a view. */
+  idImage: (fileId: string) => ['id-image', fileId],
   viewedCopy: (fileId: string) => ['viewed-copy', fileId],
   alertsAllowed: ['alerts-allowed'],
   notifications: ['notifications'],

@@ -16,6 +16,17 @@ import { useScreens, type ScreenProps } from '../../../routes';
 import { ContractForm } from '../components/form/ContractForm';
 import { useContract, useContracts } from '../hooks/useContract';
 
+const ALREADY_SIGNED = {
+  why: 'signed',
+  icon: 'FileCheck',
+  remedy: 'ExtraQuoteForm',
+} as const;
+const NO_CUSTOMER = {
+  why: 'noCustomer',
+  icon: 'UserPlus',
+  remedy: 'Customers',
+} as const;
+
 function FirmUnfilled() {
   const { t } = useTranslation();
   const { navigate } = useScreens();
@@ -34,10 +45,12 @@ function FirmUnfilled() {
   );
 }
 
-export function ContractFormScreen({ route }: ScreenProps<'ContractForm'>) {
+export function ContractFormScreen({
+  route,
+  navigation,
+}: ScreenProps<'ContractForm'>) {
   const { projectId, contractId } = route.params;
   const { t } = useTranslation();
-  const { navigate } = useScreens();
   const firm = useRouteQuery(cacheKeys.firm, firmRoutes.read, {});
   const people = useRouteQuery(
     cacheKeys.customers(projectId),
@@ -57,19 +70,24 @@ export function ContractFormScreen({ route }: ScreenProps<'ContractForm'>) {
   const awaited = needed.find(query => query.data === undefined);
   const customers = people.data?.customers ?? [];
 
-  if (awaited || customers.length === 0) {
+  const isSigned = versions.data?.items.some(
+    ({ status }) => status === 'signed',
+  );
+
+  if (awaited || isSigned || customers.length === 0) {
+    const { why, icon, remedy } = isSigned ? ALREADY_SIGNED : NO_CUSTOMER;
     return (
       <PushedScreen title={t('contracts.form.title')}>
         <Loaded query={awaited ?? people}>
           {() => (
             <EmptyState
-              icon="UserPlus"
-              title={t('contracts.form.noCustomerTitle')}
-              hint={t('contracts.form.noCustomerHint')}
+              icon={icon}
+              title={t(`contracts.form.${why}.title`)}
+              hint={t(`contracts.form.${why}.hint`)}
             >
               <Button
-                label={t('contracts.form.invite')}
-                onPress={() => navigate('Customers', { projectId })}
+                label={t(`contracts.form.${why}.remedy`)}
+                onPress={() => navigation.replace(remedy, { projectId })}
               />
             </EmptyState>
           )}

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../../../components';
-import { useService } from '../../../../infrastructure';
+import { cacheKeys, useService } from '../../../../infrastructure';
 import { Pending } from '../Pending';
 
 declare const btoa: (bytes: string) => string;
@@ -23,7 +23,7 @@ function readBody(body: ArrayBuffer, _headers: unknown, status?: number) {
 function useIdImage(id: string) {
   const api = useService('api');
   return useQuery({
-    queryKey: ['id-image', id],
+    queryKey: cacheKeys.idImage(id),
     queryFn: async ({ signal }) =>
       (await api(
         mediaRoutes.fetch,
