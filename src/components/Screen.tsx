@@ -43,7 +43,7 @@ export const RootScreen = ({
   <Screen aboveTabBar>
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-6 pb-2 pt-4">
       <View className="max-w-full">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         {subtitle ? (

@@ -10,7 +10,7 @@ import { scheduleScreens } from '../features/schedule';
 import { useChatDelivery } from '../features/chat';
 import { mediaScreens } from '../features/media';
 import { useAlerts } from '../features/notifications';
-import { offlineScreens } from '../features/offline';
+import { DiskFailure, offlineScreens } from '../features/offline';
 import { projectScreens } from '../features/projects';
 import { logScreens, useLogDelivery } from '../features/work-logs';
 import { useLiveCache } from '../infrastructure/cache/useLiveCache';
@@ -51,9 +51,13 @@ function Running() {
   return <ScreenStack screens={screens} />;
 }
 
+const renderDiskFailure = (retry: () => void) => (
+  <DiskFailure onRetry={retry} />
+);
+
 /** Every screen behind sign-in, and what runs as long as one user is signed in. */
 export const SignedIn = () => (
-  <UserData>
+  <UserData failed={renderDiskFailure}>
     <Running />
   </UserData>
 );

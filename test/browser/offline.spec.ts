@@ -164,6 +164,29 @@ test('a log that the server refuses says why, and is put right with nothing rety
   expect(await logsOf(site)).toMatchObject([
     { summary: '지하 방수를 마쳤습니다.', workerCount: 3 },
   ]);
+
+  await test.step('photos for a log that is deleted meanwhile go into a new one', async () => {
+    await tap(page, /지하 방수를/);
+    await goOffline(page);
+    await tap(page, '일지 관리');
+    await answer(page, /^사진 추가/);
+    await pickFiles(page, '앨범에서 선택', { 'late.jpg': photo });
+    await tap(page, '일지에 추가');
+    await expect(shown(page, '일지에 추가할 사진')).toBeVisible();
+    await site.staff.call(logRoutes.remove, {
+      params: (await logsOf(site))[0],
+    });
+    await goOnline(page);
+    await tap(page, '보내지 못한 항목 1건');
+    await tap(page, '새 일지에 넣기');
+    await fill(page, { '작업 내용': '남은 사진', '작업 인원': '1' });
+    await tap(page, '일지 올리기');
+    await expect
+      .poll(() => logsOf(site))
+      .toMatchObject([
+        { summary: '남은 사진', photoIds: [expect.any(String)] },
+      ]);
+  });
 });
 
 test('an expired sign-in keeps unsent work for its author, and the next user sees and sends nothing of it', async ({

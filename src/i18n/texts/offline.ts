@@ -4,8 +4,8 @@ export const offline = {
     '오프라인 · {{moment}}에 받은 내용',
     'Offline · Updated: {{moment}}',
   ],
-  waitingCount: ['전송 대기 {{count}}건', '{{count}} waiting to be sent'],
-  refusedCount: ['보내지 못한 항목 {{count}}건', '{{count}} could not be sent'],
+  waitingCount: ['전송 대기 {{count}}건', '{{count}} in the outbox'],
+  refusedCount: ['보내지 못한 항목 {{count}}건', '{{count}} not sent'],
   title: ['보낼 항목', 'Outbox'],
   explanation: [
     '이 기기에 보관되어 있어 앱을 닫아도 사라지지 않습니다. 앱이 열려 있을 때 연결되면 차례대로 보냅니다.',
@@ -28,7 +28,7 @@ export const offline = {
   },
   photosSent: [
     '사진 {{total}}장 중 {{sent}}장 올림',
-    'Photos uploaded: {{sent}} of {{total}}',
+    '{{sent}} of {{total}} uploaded',
   ],
   photoWaits: [
     '사진 {{place}}: 연결되면 올립니다',
@@ -42,8 +42,15 @@ export const offline = {
     '이 기기에 저장하지 못했습니다. 저장 공간을 비우고 다시 시도해 주세요.',
     'Could not save it on this phone. Free some space and try again.',
   ],
+  diskFailed: [
+    '이 기기에 저장된 내용을 열지 못했습니다. 저장 공간을 비우고 다시 시도해 주세요.',
+    'Could not open what is saved on this phone. Free some space and try again.',
+  ],
   retry: ['다시 보내기', 'Send again'],
-  edit: ['수정', 'Edit'],
+  rework: {
+    log: ['수정', 'Edit'],
+    'log-photos': ['새 일지에 넣기', 'Use in a new log'],
+  },
   discard: ['삭제', 'Discard'],
   discardTitle: ['보내지 않고 삭제할까요?', 'Discard without sending?'],
   discardBody: [

@@ -57,33 +57,35 @@ export async function saveQueries(
 ) {
   const cache = queryClient.getQueryCache();
   const storage = await openBounded(section, limits);
-  const { persistQuery, retrieveQuery, removeQueries } = createQueryPersister({
-    buster: edition,
-    maxAge: MAX_AGE_MS,
-    prefix: 'query',
-    storage: {
-      getItem: storage.get,
-      setItem: storage.set,
-      removeItem: storage.remove,
-      entries: async () =>
-        Promise.all(
-          (await storage.keys()).map(
-            async key => [key, await storage.get(key)] as [string, string],
+  const { persistQuery, persisterGc, retrieveQuery, removeQueries } =
+    createQueryPersister({
+      buster: edition,
+      maxAge: MAX_AGE_MS,
+      prefix: 'query',
+      storage: {
+        getItem: storage.get,
+        setItem: storage.set,
+        removeItem: storage.remove,
+        entries: async () =>
+          Promise.all(
+            (await storage.keys()).map(
+              async key => [key, await storage.get(key)] as [string, string],
+            ),
           ),
-        ),
-    },
-    serialize({ state: { data, dataUpdatedAt }, ...query }: PersistedQuery) {
-      const { trim = firstPages } = (cache.get(query.queryHash)?.meta ??
-        {}) as { trim?: typeof firstPages };
-      return JSON.stringify({
-        ...query,
-        state: { data: trim(data), dataUpdatedAt },
-      });
-    },
-  });
+      },
+      serialize({ state: { data, dataUpdatedAt }, ...query }: PersistedQuery) {
+        const { trim = firstPages } = (cache.get(query.queryHash)?.meta ??
+          {}) as { trim?: typeof firstPages };
+        return JSON.stringify({
+          ...query,
+          state: { data: trim(data), dataUpdatedAt },
+        });
+      },
+    });
   const inOrder = pLimit(1);
   // A full disk costs only the copy.
   const write = (work: () => Promise<void>) => inOrder(work).catch(() => {});
+  write(persisterGc);
   const justRestored = new WeakSet<object>();
   const awaitingSave = new Set<Query>();
 

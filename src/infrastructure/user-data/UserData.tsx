@@ -27,18 +27,31 @@ function useWaking(outbox?: Outbox) {
   }, [connection, network, outbox]);
 }
 
+interface Props {
+  children: ReactNode;
+  /** Shown if the phone's storage cannot be read. */
+  failed(retry: () => void): ReactNode;
+}
+
 /** Opens what the signed-in user has on this phone, and then shows its children. */
-export function UserData({ children }: { children: ReactNode }) {
+export function UserData({ children, failed }: Props) {
   const { id, role } = useUser();
   const keeper = useService(dataKeeper);
   const [outbox, setOutbox] = useState<Outbox>();
+  const [broken, setBroken] = useState(false);
   useEffect(() => {
+    if (broken) {
+      return;
+    }
     const data = keeper.open({ id, role });
-    data.outbox.then(setOutbox);
+    data.outbox.then(setOutbox, () => setBroken(true));
     return () => {
       data.close();
     };
-  }, [keeper, id, role]);
+  }, [keeper, id, role, broken]);
   useWaking(outbox);
+  if (broken) {
+    return failed(() => setBroken(false));
+  }
   return outbox && <OutboxContext value={outbox}>{children}</OutboxContext>;
 }

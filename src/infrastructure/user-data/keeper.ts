@@ -36,8 +36,8 @@ export function dataKeeper(get: Resolve) {
         close() {
           const { signIn, expired } = get('session').store.getState();
           return inOrder(async () => {
-            const { outbox, stopSaving } = await loading;
-            await Promise.all([outbox.close(), stopSaving()]);
+            const data = await loading.catch(() => null);
+            await Promise.all([data?.outbox.close(), data?.stopSaving()]);
             if (!signIn) {
               await Promise.allSettled([
                 removeAll(caches),

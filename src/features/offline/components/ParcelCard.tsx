@@ -58,11 +58,11 @@ export function ParcelCard({
           label={t('offline.discard')}
           onPress={discarding.open}
         />
-        {refusal && kind === 'log' && (
+        {refusal && kind !== 'chat' && (
           <Button
             compact
             variant="plain"
-            label={t('offline.edit')}
+            label={t(`offline.rework.${kind}`)}
             onPress={() =>
               screens.navigate('LogForm', { projectId, unsentId: id })
             }

@@ -29,10 +29,11 @@ export function useLogForm({
   const api = useService('api');
   const changed = useChanged();
   const outbox = useOutbox();
+  // A refused log, or just the photos that were meant for a log that is now gone or full.
   const [unsent] = useState(
     () =>
       outbox.store.getState().find(({ id }) => id === unsentId) as
-        Parcel<UnsentLog> | undefined,
+        Parcel<Partial<UnsentLog>> | undefined,
   );
   const uploads = usePhotoUploads({
     kind: 'site_photo',
