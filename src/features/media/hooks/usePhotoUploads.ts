@@ -51,7 +51,7 @@ function createUploads(
   const store = createStore<Photo[]>(() => initial);
   const running = new Map<
     string,
-    { done: Promise<void>; stop: AbortController }
+    { done: Promise<unknown>; stop: AbortController }
   >();
   const update = (change: (photos: Photo[]) => Photo[]) =>
     store.setState(change, true);
