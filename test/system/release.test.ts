@@ -11,6 +11,7 @@ import {
   newEmail,
   openSocket,
   PASSWORD,
+  photo,
   refused,
   serverForFile,
 } from '../support';
@@ -56,6 +57,34 @@ test('events cross between processes, also those committed while a listener was 
     (await socket.next('notification.new')).notification.targetId,
     during.id,
   );
+});
+
+test('blank query values and form fields are left out, and so is an empty JSON body', async () => {
+  const customer = await server.person();
+  const authorization = `Bearer ${await customer.token()}`;
+  const statusOf = async (method: string, path: string, body?: string) => {
+    const response = await fetch(second.url + path, {
+      method,
+      body,
+      headers: { authorization, 'content-type': 'application/json' },
+    });
+    await response.json();
+    return response.status;
+  };
+  assert.deepEqual(
+    [
+      await statusOf('GET', '/projects?before=&limit='),
+      await statusOf('POST', '/notifications/read'),
+      await statusOf('POST', '/notifications/read', '{'),
+    ],
+    [200, 200, 400],
+  );
+  const file = await customer.upload(photo, {
+    kind: 'reference',
+    projectId: '',
+    clientId: '',
+  });
+  assert.equal(file.projectId, null);
 });
 
 test('without an SMS driver, phone sign-in is off', async () => {

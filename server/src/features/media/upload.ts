@@ -12,7 +12,7 @@ import type { Actor, Context } from '../../infrastructure/context';
 import { takeTurn } from '../../infrastructure/database/queries';
 import { scratchKey } from '../../infrastructure/fileStore';
 import { once } from '../../infrastructure/http/once';
-import { validated } from '../../infrastructure/http/refusals';
+import { validatedPairs } from '../../infrastructure/http/refusals';
 import { requireProject } from '../projects';
 import { cleanFileName } from './fileNames';
 import type { KindRule, KindRules } from './kinds';
@@ -30,12 +30,10 @@ const brokenOff = (): never => {
 };
 
 const fieldsBefore = (part: MultipartFile) =>
-  validated(
+  validatedPairs(
     uploadFields,
-    Object.fromEntries(
-      Object.entries(part.fields).flatMap(([name, field]) =>
-        field && 'value' in field ? [[name, field.value]] : [],
-      ),
+    Object.entries(part.fields).flatMap(([name, field]) =>
+      field && 'value' in field ? [[name, field.value]] : [],
     ),
   );
 

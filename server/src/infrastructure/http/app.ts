@@ -45,6 +45,14 @@ export async function createApp({ settings, log }: Context) {
     next();
   });
 
+  // Many clients declare JSON on every request, also on one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parseJson(request, body || '{}', done),
+  );
+
   await app.register(helmet);
   await app.register(multipart);
   await app.register(rateLimit, {

@@ -15,6 +15,16 @@ export function validated<Schema extends z.ZodType>(
   return result.data;
 }
 
+/** For a query or a multipart form, where a blank value is one that was left out: `?before=`. */
+export const validatedPairs = <Schema extends z.ZodType>(
+  schema: Schema,
+  pairs: [name: string, value: unknown][],
+) =>
+  validated(
+    schema,
+    Object.fromEntries(pairs.filter(([, value]) => value !== '')),
+  );
+
 // Socket errors, SQLSTATEs for connections, shutdown and a closed database, and the driver's own words, which have no code.
 const DATABASE_AWAY =
   /^(ECONN|EPIPE|ETIMEDOUT|08|57P|53300|55000|Connection terminated|timeout exceeded|Client has encountered)/;

@@ -13,7 +13,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Actor, Context, Identify, Transaction } from '../context';
 import { transact } from '../database/transact';
 import { once } from './once';
-import { validated } from './refusals';
+import { validated, validatedPairs } from './refusals';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -64,7 +64,12 @@ export function createRouter(
         const call = {
           actor: request.actor,
           params: checkedParams(request.params as Record<string, string>),
-          query: route.query && validated(route.query, request.query),
+          query:
+            route.query &&
+            validatedPairs(
+              route.query,
+              Object.entries(request.query as object),
+            ),
           body: route.body && validated(route.body, request.body ?? {}),
           request,
           response,
