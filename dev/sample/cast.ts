@@ -22,6 +22,7 @@ const people = {
   },
   past: { displayName: '한지우', about: 'customer, project completed' },
   prospect: { displayName: '정하린', about: 'no project yet' },
+  invited: { displayName: '오세린', about: 'invited, for staff to confirm' },
   staff: {
     displayName: '박준호',
     role: 'staff',

@@ -20,10 +20,11 @@ export interface Story {
   at(daysAgo: number, time?: string): void;
 }
 
-/** Plays some weeks of a small firm's life through the real API. */
+/** Plays some weeks of a small firm's life through the real API. `onUsable` runs once its people, sites and logs exist. */
 export async function fillSampleFirm(
   server: RunningServer,
   clock: ReturnType<typeof movableClock>,
+  onUsable = () => {},
 ) {
   function at(daysAgo: number, time = '10:00') {
     const moment = Date.parse(
@@ -34,6 +35,7 @@ export async function fillSampleFirm(
   at(120);
   const cast = await addCast(server);
   const sites = await addSites({ cast, at });
+  onUsable();
   for (const add of [
     addDrawings,
     addPortfolio,

@@ -2,14 +2,13 @@ import { invitationRoutes } from '@meokjul/domain/invitations';
 import { portfolioRoutes } from '@meokjul/domain/portfolio';
 import { monthFrom, requestRoutes } from '@meokjul/domain/quoteRequests';
 import type { Story } from '.';
-import { addPerson } from '../server/people';
 import { drawRoom } from './rooms';
 
 const inMonths = (ahead: number) => monthFrom(new Date(), ahead);
 
 /** Three quote requests at different points, and an invitation for staff to confirm. */
-export async function addRequests({ server, cast, sites, at }: Story) {
-  const { prospect, past, designer, staff } = cast;
+export async function addRequests({ cast, sites, at }: Story) {
+  const { prospect, invited, past, designer, staff } = cast;
 
   at(9, '20:40');
   const quoted = await prospect.call(requestRoutes.send, {
@@ -58,13 +57,9 @@ export async function addRequests({ server, cast, sites, at }: Story) {
   });
 
   at(2, '16:10');
-  const { email } = await addPerson(server, {
-    displayName: '오세린',
-    email: 'invited@meokjul.example',
-  });
   await staff.call(invitationRoutes.invite, {
     params: sites.planned,
-    body: { address: email },
+    body: { address: invited.email },
   });
 
   at(1, '21:15');
