@@ -74,7 +74,6 @@ async function addSigned(story: Story, site: Project, signer: Person) {
 
 export async function addContracts(story: Story) {
   const { cast, sites, at } = story;
-  await addSigned(story, sites.finished, cast.past);
   await addSigned(story, sites.running, cast.customer);
 
   at(3, '11:30');

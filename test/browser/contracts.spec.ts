@@ -7,6 +7,7 @@ import {
   REASON,
   reread,
   showingId,
+  withSpouse,
 } from '../../server/src/features/contracts/test/fixtures';
 import { photo } from '../support/photos';
 import {
@@ -123,7 +124,7 @@ test('acceptance 6: a suspect ID keeps the signature locked, a fourth attempt is
   for (const left of [2, 1]) {
     await sendIdPhoto(page);
     await expect(shown(page, `오늘 남은 횟수 ${left}번`)).toBeVisible();
-    await expect(shown(page, '다시 찍거나 담당자에게 문의')).toBeVisible();
+    await expect(shown(page, '다시 찍어 주세요')).toBeVisible();
     await expect(
       signaturePad(page).or(shown(page, /위조|의심|덧붙/)),
     ).toHaveCount(0);
@@ -240,14 +241,15 @@ test('staff paste rows, attach a PDF, preview, save a draft and issue it', async
   phone,
 }) => {
   await fillFirm(server);
-  const site = await server.site({ name: '계약할 현장' });
+  const site = await withSpouse(server);
   const listed = async person =>
     (await person.call(contractRoutes.list, { params: site.params })).items;
   const page = await phone(site.staff);
-  await tap(page, /계약할 현장/);
+  await tap(page, /이배우/);
   await tab(page, '문서').click();
   await tap(page, /아직 계약서가 없습니다/);
 
+  await page.getByRole('radio', { name: '이배우' }).click();
   await tap(page, '엑셀에서 붙여넣기');
   await fill(page, {
     '복사한 행':
@@ -281,7 +283,8 @@ test('staff paste rows, attach a PDF, preview, save a draft and issue it', async
   expect(await listed(site.staff)).toMatchObject([
     {
       status: 'sent',
-      signerName: site.customer.displayName,
+      signerId: site.spouse.id,
+      signerName: '이배우',
       total: 4_620_000,
       items: [{ label: '철거' }, { label: '도배' }],
       instalments: [

@@ -38,7 +38,7 @@ export const contracts = {
   items: ['공사 항목', 'Items'],
   instalments: ['대금 지급 일정', 'Payment schedule'],
   terms: ['계약 조건', 'Terms'],
-  firm: ['시공사', 'Contractor'],
+  firm: ['시공자', 'Contractor'],
   firmFacts: [
     '대표 {{representative}}\n사업자등록번호 {{businessNumber}}\n실내건축공사업 등록번호 {{licenceNumber}}\n{{address}}\n{{phone}} · {{email}}',
     'Representative: {{representative}}\nBusiness number: {{businessNumber}}\nLicence number: {{licenceNumber}}\n{{address}}\n{{phone}} · {{email}}',

@@ -43,8 +43,8 @@ export const idCheck = {
     'This did not use an attempt.',
   ],
   tryAgain: [
-    '신분증을 다시 찍거나 담당자에게 문의해 주세요.',
-    'Please photograph your ID again, or contact us.',
+    '다시 찍어도 안 되면 담당자에게 문의해 주세요.',
+    'If a new photo does not work either, contact us.',
   ],
   passEnded: [
     '본인 확인 뒤 {{days}}일이 지났거나 동의 내용이 바뀌어, 신분증을 한 번 더 확인합니다.',

@@ -41,7 +41,7 @@ export function paperOf(wording: Wording, attachmentName?: string): Paper {
     reference: referenceOf(wording),
     blocks: [
       { type: 'facts', rows: facts },
-      { type: 'amount', label: `계약 금액 (${VAT_NOTE})`, won: total },
+      { type: 'amount', label: `계약 금액\n(${VAT_NOTE})`, won: total },
       {
         type: 'parties',
         parties: [
@@ -49,7 +49,7 @@ export function paperOf(wording: Wording, attachmentName?: string): Paper {
             role: '고객',
             rows: [
               ['성명', wording.signerName],
-              ['서명', '서명본 끝의 전자서명 증명에 표시'],
+              ['서명', '서명본 끝의 전자서명 증명서에 표시'],
             ],
           },
           firmParty(firm),

@@ -29,7 +29,8 @@ function ContractPage({ contract }: OfContract) {
   const mayConsent = isSigner && allows(status, 'consent_to_some');
   return (
     <>
-      <Page>
+      {/* Back at the top once signed or paused, where the notice says so. */}
+      <Page key={String(mayConsent)}>
         <StatusNotice contract={contract} />
         {rewriteRequest && status !== 'signed' && (
           <RewriteCard request={rewriteRequest} />

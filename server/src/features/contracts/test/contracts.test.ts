@@ -359,6 +359,7 @@ test('the database refuses to change what a signed contract says, or its trail',
     sql`update contract_items set consented_at = null where contract_id = ${id}`,
     sql`insert into contract_items (contract_id, place, label, amount) values (${id}, 9, '덤', 1)`,
     sql`delete from contract_items where contract_id = ${id}`,
+    sql`truncate contract_items`,
     sql`update contract_events set ip = null where contract_id = ${id}`,
     sql`delete from contract_events where contract_id = ${id}`,
   ]) {

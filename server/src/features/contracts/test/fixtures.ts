@@ -116,7 +116,10 @@ export async function contractAt(
 
 /** A site with a second customer, who does not sign. */
 export async function withSpouse(server: TestServer) {
-  const [site, spouse] = await Promise.all([server.site(), server.person()]);
+  const [site, spouse] = await Promise.all([
+    server.site(),
+    server.person('customer', { displayName: '이배우' }),
+  ]);
   await site.staff.call(projectRoutes.edit, {
     params: site.params,
     body: { customerIds: [site.customer.id, spouse.id] },

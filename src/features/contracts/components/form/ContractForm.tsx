@@ -1,7 +1,7 @@
 import { isWhole } from '@meokjul/domain/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   ChoiceField,
@@ -15,6 +15,8 @@ import { useContractForm, type FormStart } from '../../hooks/useContractForm';
 import { RewriteCard } from '../RewriteCard';
 import { ItemRows } from './ItemRows';
 import { Payments, useShares } from './Payments';
+
+const styles = StyleSheet.create({ terms: { maxHeight: 288 } });
 
 export function ContractForm({
   warning,
@@ -74,7 +76,7 @@ export function ContractForm({
       <Payments />
       <TextField
         multiline
-        numberOfLines={10}
+        style={styles.terms}
         name="terms"
         label={t('contracts.terms')}
         hint={t('contracts.form.termsHint')}

@@ -4,7 +4,7 @@ import { readPastedItems, type LeftOutRow } from '@meokjul/domain/pastedItems';
 import { useMemo } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AmountRow,
   Button,
@@ -16,6 +16,8 @@ import {
   TextField,
 } from '../../../../components';
 import { useContractWords } from '../../hooks/useContractWords';
+
+const styles = StyleSheet.create({ rows: { maxHeight: 144 } });
 
 function LeftOut({ rows }: { rows: LeftOutRow[] }) {
   const { t } = useTranslation();
@@ -73,7 +75,7 @@ export function PasteSheet({ room, onAdd, ...dialog }: Props) {
       <FormProvider {...fields}>
         <TextField
           multiline
-          numberOfLines={5}
+          style={styles.rows}
           autoCorrect={false}
           name="pasted"
           label={t('contracts.paste.field')}
