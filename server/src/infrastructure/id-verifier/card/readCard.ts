@@ -63,21 +63,39 @@ const findNumber = (read: RowReader, face: Raster, rows: Bar[]) =>
     },
   );
 
-/** The lowest date on the card. A licence's is on its last line, under the dates of its renewal. */
-function findIssueDate(
+/**
+ * The lowest date on the card. A licence also has dates of renewal, indented and rightly in the
+ * future, so there an indented date counts only beside the issuer's name.
+ */
+const findIssueDate = (
   read: RowReader,
   kind: CardKind,
-  number: Bar,
+  birth: Bar,
   rows: Bar[],
-) {
-  const lowest = kind === 'licence' ? 0.66 : 0.3;
-  return firstFound(
+) =>
+  firstFound(
     rows
-      .filter(row => row.y - number.y > lowest * (CARD_SIZE.height - number.y))
-      .reverse(),
-    row => read.sureField(row, PRINTED_DATE, Infinity),
+      .filter(row => dropFrom(birth, row) > 2)
+      .reverse()
+      .slice(0, 4),
+    async row => {
+      const date = await read.sureField(row, PRINTED_DATE, Infinity);
+      if (
+        !date ||
+        kind === 'resident' ||
+        boxOfBar(barOf(date)).left < birth.x
+      ) {
+        return date;
+      }
+      return firstFound(
+        rows.filter(other => Math.abs(dropFrom(row, other)) < 1.3),
+        async other =>
+          kindByIssuer(await read.hangul(other)) === 'licence'
+            ? date
+            : undefined,
+      );
+    },
   );
-}
 
 const findTitle = (read: RowReader, rows: Bar[]) =>
   firstFound(
@@ -118,11 +136,11 @@ async function readAt(
     return whyNot(rows.length < 4 ? 'no_card' : 'unsupported_document');
   }
 
+  const birth = partOf(number.field, 0, 6);
+  const birthBar = barOf(birth);
   const above = rows.filter(row => dropFrom(number.row, row) < -0.5);
   const nameRow = above.findLast(
-    row =>
-      Math.abs(boxOfBar(row).left - boxOfBar(number.row).left) <
-      2 * number.row.height,
+    row => Math.abs(row.x - birthBar.x) < row.length / 2 + birthBar.length / 4,
   );
   if (!nameRow) {
     return whyNot('name_unreadable');
@@ -151,17 +169,15 @@ async function readAt(
   ) {
     return whyNot('name_unreadable');
   }
-  const issue = await findIssueDate(read, kind, number.row, rows);
+  const issue = await findIssueDate(read, kind, birthBar, rows);
   if (!issue) {
     return whyNot('issue_date_unreadable');
   }
-  const birth = partOf(number.field, 0, 6);
-  if (framing || isBlurred(face, barOf(birth))) {
+
+  if (framing || isBlurred(face, birthBar)) {
     return framing ?? 'blurred';
   }
-  if (
-    [name.bar, barOf(birth), barOf(issue)].some(field => isGlared(face, field))
-  ) {
+  if ([name.bar, birthBar, barOf(issue)].some(field => isGlared(face, field))) {
     return 'glare';
   }
 
@@ -185,7 +201,7 @@ async function readAt(
       ),
     },
     birth: {
-      box: boxOfBar(barOf(birth)),
+      box: boxOfBar(birthBar),
       digits: birth.text,
       centuryDigit: text[7] ? Number(text[7]) : undefined,
     },

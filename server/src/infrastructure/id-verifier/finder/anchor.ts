@@ -4,9 +4,37 @@ import { mean, ranked, sum } from '../pixels/statistics';
 import { readLine, type Line, type TextReader } from '../reader/textReader';
 import { numberLikeness } from './likeness';
 
-// Reading is the slow step, and a card may lie on a page of print.
-const MOST_READINGS = 16;
+// Reading is the slow step, so only the start of a few lines is read.
 const HEIGHTS_READ = 5.5;
+
+const couldBeNumber = ({ length, height }: Bar) =>
+  length > 2.2 * height && length < 13 * height;
+
+const turnedOver = (bar: Bar) => ({ ...bar, angle: bar.angle + Math.PI });
+
+const offCentre = ({ width, height }: Raster, bar: Bar) =>
+  (2 * distance(bar, { x: width / 2, y: height / 2 })) /
+  Math.hypot(width, height);
+
+/** Each line, either way up, starting with those that look most like a resident number. */
+export const byLikeness = (photo: Raster, bars: Bar[]) =>
+  ranked(
+    bars.filter(couldBeNumber).flatMap(bar => {
+      const { asItLies, turned } = numberLikeness(photo, bar);
+      return [
+        { bar, likeness: asItLies },
+        { bar: turnedOver(bar), likeness: turned },
+      ];
+    }),
+    ({ bar, likeness }) => likeness - 0.8 * offCentre(photo, bar),
+  ).map(({ bar }) => bar);
+
+/** Each line, either way up, starting with large print near the middle. */
+export const byProminence = (photo: Raster, bars: Bar[]) =>
+  ranked(
+    bars.filter(couldBeNumber),
+    bar => bar.height / (offCentre(photo, bar) + 0.35),
+  ).flatMap(bar => [bar, turnedOver(bar)]);
 
 const startsNumber = ({ text, letters }: Line) =>
   /^\d{6}(-|$)/.test(text) &&
@@ -20,47 +48,28 @@ const sureDigits = ({ letters }: Line) =>
   );
 
 /**
- * A line that lies on the card and shows which way is up: the resident number or, failing that,
- * the clearest run of digits near the middle.
+ * A line that lies on the card and shows which way is up: the resident number, whose merit is
+ * infinite, or else the clearest run of digits near the middle.
  */
 export async function findAnchor(
   reader: TextReader,
   photo: Raster,
   bars: Bar[],
 ) {
-  const centre = { x: photo.width / 2, y: photo.height / 2 };
-  const offCentre = (bar: Bar) =>
-    distance(bar, centre) / Math.hypot(centre.x, centre.y);
-  const candidates = bars
-    .filter(
-      ({ length, height }) => length > 2.2 * height && length < 13 * height,
-    )
-    .flatMap(bar => {
-      const { asItLies, turned } = numberLikeness(photo, bar);
-      return [
-        { bar, likeness: asItLies },
-        { bar: { ...bar, angle: bar.angle + Math.PI }, likeness: turned },
-      ];
-    });
-
   const others = [];
-  for (const { bar } of ranked(
-    candidates,
-    one => one.likeness - 0.8 * offCentre(one.bar),
-  ).slice(0, MOST_READINGS)) {
+  for (const bar of bars) {
     const line = await readLine(
       reader,
       photo,
       startOf(bar, HEIGHTS_READ * bar.height),
     );
     if (startsNumber(line)) {
-      return { bar, isNumber: true };
+      return { bar, merit: Infinity };
     }
-    others.push({ bar, digits: sureDigits(line) });
+    others.push({
+      bar,
+      merit: (sureDigits(line) - 3.5) * (1 - offCentre(photo, bar)) ** 2,
+    });
   }
-  const [clearest] = ranked(
-    others.filter(({ digits }) => digits >= 4),
-    ({ bar, digits }) => digits - 10 * offCentre(bar),
-  );
-  return clearest && { bar: clearest.bar, isNumber: false };
+  return ranked(others, ({ merit }) => merit)[0];
 }

@@ -97,18 +97,26 @@ export function findEdges(view: EdgeView, direction: Direction, reach: number) {
     };
   };
 
+  const nearCentre = (offset: number, slope: number) => {
+    let total = 0;
+    for (let along = -reach; along < reach; along += 2) {
+      total += stepAt(offset, slope, along);
+    }
+    return total;
+  };
+
   const clearestAmong = (rows: number[]) => {
-    const tried = rows.flatMap(row =>
-      SLOPES.map(slope => ({ offset: row + 0.5, slope })),
-    );
+    const tried = rows.map(row => {
+      const totals = SLOPES.map(slope => nearCentre(row + 0.5, slope));
+      const total = Math.max(...totals);
+      return {
+        offset: row + 0.5,
+        slope: SLOPES[totals.indexOf(total)]!,
+        total,
+      };
+    });
     const edges: Edge[] = [];
-    for (const { offset, slope } of ranked(tried, line => {
-      let total = 0;
-      for (let along = -reach; along < reach; along += 2) {
-        total += stepAt(line.offset, line.slope, along);
-      }
-      return total;
-    })) {
+    for (const { offset, slope } of ranked(tried, ({ total }) => total)) {
       const isNew = edges.every(
         edge =>
           Math.abs(edge.offset - offset) +

@@ -13,7 +13,7 @@ import {
   type Quad,
 } from '../pixels/geometry';
 import { warp, type Raster } from '../pixels/raster';
-import { clamp, mean, range, ranked } from '../pixels/statistics';
+import { mean, range, ranked } from '../pixels/statistics';
 import { crossing, findEdges, type Edge } from './edges';
 
 // The search runs in a small view, centred on the anchor and level with it.
@@ -24,7 +24,7 @@ const CARD_WIDTHS = {
 };
 const LEAST_MERIT = 0.22;
 // A side may run out of the photo, or the photo may be cropped to the card.
-const CLARITY = { beyondPhoto: 0.2, atPhotoEdge: 0.4 };
+const CLARITY = { beyondPhoto: 0.2, atPhotoEdge: 0.5 };
 const OVERRUN = 11;
 
 type Sides = [top: Edge, right: Edge, bottom: Edge, left: Edge];
@@ -69,7 +69,7 @@ function meritOf(sides: Sides) {
   return (
     0.7 * mean(clarities) +
     0.3 * Math.min(...clarities) -
-    0.4 * mean(overruns) -
+    0.55 * mean(overruns) -
     3 * misshape ** 2 -
     taper ** 2 -
     4 * (shear ** 2 + offLevel ** 2)
@@ -99,8 +99,8 @@ export function findOutline(
     mapQuad(
       quadOfBar({
         ...bar,
-        length: bar.length - 0.3 * bar.height,
-        height: 0.85 * bar.height,
+        length: bar.length - 0.8 * bar.height,
+        height: 0.75 * bar.height,
       }),
       inView,
     );
@@ -151,7 +151,7 @@ export function findOutline(
       ),
   );
 
-  // A card holds several whole lines, all level with its number.
+  // A card holds several whole lines, all level with its number, and is larger than any box drawn on it.
   const printMerit = (quad: Quad) => {
     const touched = bars
       .map(bar => ({
@@ -164,8 +164,11 @@ export function findOutline(
     const fitting = touched.filter(
       ({ bar, corners }) => corners === 4 && isLevelWith(anchor, bar),
     ).length;
+    const size = Math.log(distance(quad[0], quad[2]));
     return (
-      0.03 * (clamp(fitting, 0, 7) - clamp(touched.length - fitting, 0, 7))
+      0.03 * Math.min(fitting, 12) -
+      0.02 * (touched.length - fitting) +
+      0.1 * size
     );
   };
   let [best] = ranked(

@@ -94,16 +94,26 @@ export const encloses = (quad: Quad, { x, y }: Point) =>
     return (to.x - from.x) * (y - from.y) >= (to.y - from.y) * (x - from.x);
   });
 
-/** The perspective that takes the unit square to a quad. */
-export function perspectiveOnto([a, b, c, d]: Quad) {
+/** The matrix of the perspective that takes the unit square to a quad. */
+export function perspectiveMatrix([a, b, c, d]: Quad) {
   const skewX = a.x - b.x + c.x - d.x;
   const skewY = a.y - b.y + c.y - d.y;
   const area = (b.x - c.x) * (d.y - c.y) - (d.x - c.x) * (b.y - c.y);
   const depthU = (skewX * (d.y - c.y) - skewY * (d.x - c.x)) / area;
   const depthV = (skewY * (b.x - c.x) - skewX * (b.y - c.y)) / area;
-  const [xu, xv] = [b.x * (1 + depthU) - a.x, d.x * (1 + depthV) - a.x];
-  const [yu, yv] = [b.y * (1 + depthU) - a.y, d.y * (1 + depthV) - a.y];
-  const { x, y } = a;
+  return {
+    depthU,
+    depthV,
+    xu: b.x * (1 + depthU) - a.x,
+    xv: d.x * (1 + depthV) - a.x,
+    yu: b.y * (1 + depthU) - a.y,
+    yv: d.y * (1 + depthV) - a.y,
+  };
+}
+
+export function perspectiveOnto(quad: Quad) {
+  const { xu, xv, yu, yv, depthU, depthV } = perspectiveMatrix(quad);
+  const { x, y } = quad[0];
   return (u: number, v: number): Point => {
     const depth = depthU * u + depthV * v + 1;
     return {

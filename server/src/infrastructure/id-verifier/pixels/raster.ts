@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import {
   distance,
-  perspectiveOnto,
+  perspectiveMatrix,
   quadOfBar,
   quadOfBox,
   type Bar,
@@ -67,38 +67,63 @@ export function warp(
   width: number,
   height: number,
 ): Raster {
-  const project = perspectiveOnto(quad);
-  // Several samples to a pixel when shrinking, or fine print would alias.
+  // The hottest loop of a check, so the projection is written out and nothing is allocated in it.
+  const { xu, xv, yu, yv, depthU, depthV } = perspectiveMatrix(quad);
+  const { x: startX, y: startY } = quad[0];
+  // Two samples to a pixel when shrinking, or fine print would alias.
   const samples = distance(quad[0], quad[1]) > 1.9 * width ? 2 : 1;
-  const { data: from, width: across, height: down } = source;
-  const row = across * 3;
+  const from = source.data;
+  const row = source.width * 3;
+  const [lastX, lastY] = [source.width - 1.001, source.height - 1.001];
   const data = new Uint8Array(width * height * 3);
-  const total = new Float32Array(3);
   for (let y = 0, to = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
-      for (let v = 0.5; v < samples; v++) {
-        for (let u = 0.5; u < samples; u++) {
-          const point = project(
-            (x + u / samples) / width,
-            (y + v / samples) / height,
-          );
-          const exactX = clamp(point.x - 0.5, 0, across - 1.001);
-          const exactY = clamp(point.y - 0.5, 0, down - 1.001);
-          const left = Math.floor(exactX);
-          const top = Math.floor(exactY);
-          const dx = exactX - left;
-          for (let channel = 0; channel < 3; channel++) {
-            const at = top * row + left * 3 + channel;
-            const upper = from[at]! * (1 - dx) + from[at + 3]! * dx;
-            const lower = from[at + row]! * (1 - dx) + from[at + row + 3]! * dx;
-            total[channel]! += upper + (lower - upper) * (exactY - top);
-          }
-        }
+      let red = 0.5;
+      let green = 0.5;
+      let blue = 0.5;
+      for (let part = 0.5 / samples; part < 1; part += 1 / samples) {
+        const u = (x + part) / width;
+        const v = (y + part) / height;
+        const nearness = 1 / (depthU * u + depthV * v + 1);
+        const exactX = clamp(
+          (xu * u + xv * v + startX) * nearness - 0.5,
+          0,
+          lastX,
+        );
+        const exactY = clamp(
+          (yu * u + yv * v + startY) * nearness - 0.5,
+          0,
+          lastY,
+        );
+        const left = Math.trunc(exactX);
+        const top = Math.trunc(exactY);
+        const upper = top * row + left * 3;
+        const lower = upper + row;
+        const down = (exactY - top) / samples;
+        const up = 1 / samples - down;
+        const b = up * (exactX - left);
+        const d = down * (exactX - left);
+        const a = up - b;
+        const c = down - d;
+        red +=
+          a * from[upper]! +
+          b * from[upper + 3]! +
+          c * from[lower]! +
+          d * from[lower + 3]!;
+        green +=
+          a * from[upper + 1]! +
+          b * from[upper + 4]! +
+          c * from[lower + 1]! +
+          d * from[lower + 4]!;
+        blue +=
+          a * from[upper + 2]! +
+          b * from[upper + 5]! +
+          c * from[lower + 2]! +
+          d * from[lower + 5]!;
       }
-      for (let channel = 0; channel < 3; channel++) {
-        data[to++] = total[channel]! / (samples * samples) + 0.5;
-        total[channel] = 0;
-      }
+      data[to++] = red;
+      data[to++] = green;
+      data[to++] = blue;
     }
   }
   return { data, width, height };

@@ -14,11 +14,13 @@ export const clamp = (value: number, low: number, high: number) =>
   Math.min(high, Math.max(low, value));
 
 /** The whole numbers from `from` up to, but not including, `to`, both rounded. */
-export const range = (from: number, to: number) =>
-  Array.from(
-    { length: Math.round(to) - Math.round(from) },
-    (_, step) => Math.round(from) + step,
-  );
+export function range(from: number, to: number) {
+  const numbers: number[] = [];
+  for (let next = Math.round(from); next < Math.round(to); next++) {
+    numbers.push(next);
+  }
+  return numbers;
+}
 
 /** Highest merit first. */
 export const ranked = <Item>(

@@ -3,7 +3,7 @@ import { median, trendOf } from '../pixels/statistics';
 import type { Signal } from './signal';
 
 /** As a share of the ground's brightness. */
-const PATCH_STEP = 0.05;
+const PATCH_STEP = 0.08;
 /** As a share of the digits' height. */
 const OFF_LINE = 0.085;
 

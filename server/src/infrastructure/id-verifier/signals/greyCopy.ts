@@ -6,7 +6,7 @@ import type { Signal } from './signal';
 const GRID = { width: 72, height: 44 };
 // The outline is never exact, and the desk has colours of its own.
 const INSET = 0.07;
-const LEAST_COLOUR = 0.055;
+const LEAST_COLOUR = 0.11;
 
 /** The colour that remains once the light's tint is taken out, as a share of the card's brightness. */
 export function colourLeft(face: Raster, ignored: Box[]) {

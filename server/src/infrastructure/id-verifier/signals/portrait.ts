@@ -1,6 +1,6 @@
 import { quadOfBox, type Box } from '../pixels/geometry';
-import { brightnesses, warp, type Raster } from '../pixels/raster';
-import { mean, quantile, range } from '../pixels/statistics';
+import { brightnesses, frameOf, warp, type Raster } from '../pixels/raster';
+import { mean, quantile, range, sum } from '../pixels/statistics';
 import type { Signal } from './signal';
 
 /** The side of the card on which each document has its portrait, in shares of its width and height. */
@@ -10,40 +10,44 @@ const SIDES = {
 };
 const GRID = { width: 50, height: 60 };
 /** Steps between neighbouring cells, as shares of the card's brightness. */
-const SHADING = { faintest: 0.012, steepest: 0.09 };
+const SHADING = { faintest: 0.012, steepest: 0.12 };
 const LEAST_SHADED = 0.01;
 
-/** The share of an area that darkens gradually, as skin and cloth do. Print and flat drawings change in steps. */
+/** The share of an area whose tone changes gently, as skin and cloth do. Print and flat drawings change all at once. */
 export function shadedShare(face: Raster, area: Box) {
   const { width, height } = GRID;
-  const fine = warp(face, quadOfBox(area), width * 2, height * 2);
+  // Halved twice, which averages the sensor's noise away.
   const greys = brightnesses(
-    warp(
-      fine,
-      quadOfBox({ left: 0, top: 0, right: width * 2, bottom: height * 2 }),
-      width,
-      height,
+    [2, 1].reduce(
+      (larger, times) =>
+        warp(larger, frameOf(larger), width * times, height * times),
+      warp(face, quadOfBox(area), width * 4, height * 4),
     ),
   );
   const ground = quantile(greys, 0.85);
-  const slopes = (at: number, stride: number) => {
-    const steps = range(-2, 2).map(
-      place =>
-        (greys[at + (place + 1) * stride]! - greys[at + place * stride]!) /
-        ground,
+  const stepsThrough = (at: number, stride: number) =>
+    range(-2, 2)
+      .map(
+        place =>
+          (greys[at + (place + 1) * stride]! - greys[at + place * stride]!) /
+          ground,
+      )
+      .filter(
+        step =>
+          Math.abs(step) > SHADING.faintest &&
+          Math.abs(step) < SHADING.steepest,
+      );
+  const isShaded = (at: number) => {
+    const ways = [stepsThrough(at, 1), stepsThrough(at, width)];
+    const slopes = ways.some(
+      steps => Math.abs(sum(steps.map(Math.sign))) === 4,
     );
-    return [1, -1].some(way =>
-      steps.every(
-        step => way * step > SHADING.faintest && way * step < SHADING.steepest,
-      ),
-    );
+    return slopes || (greys[at]! < 0.88 * ground && ways.flat().length >= 7);
   };
   return mean(
-    range(2, height - 2).flatMap(y =>
-      range(2, width - 2).map(x =>
-        Number(slopes(y * width + x, 1) || slopes(y * width + x, width)),
-      ),
-    ),
+    range(2, height - 2)
+      .flatMap(y => range(y * width + 2, (y + 1) * width - 2))
+      .map(at => Number(isShaded(at))),
   );
 }
 

@@ -16,5 +16,9 @@ export const otherName: Signal<'name' | 'signerName'> = ({
 
 export const specimenMark: Signal<'print'> = ({ print }) =>
   print
-    .filter(({ words }) => /견본|SPECIMEN|SAMPLE/i.test(words))
+    .filter(
+      ({ words }) =>
+        /견본|SPECIMEN|SAMPLE/i.test(words) ||
+        jamoApart('견본', words.replace(/[^가-힣]/g, '')) <= 1,
+    )
     .map(({ box }) => ({ reason: 'specimen_mark', box }));
