@@ -19,10 +19,18 @@ export const isMember = sql`(users.disabled_at is null and (
   users.role <> 'customer'
   or users.id = any(array(select user_id from project_customers where project_id = ${projectId}))))`;
 
-/** True where a sign-in still stands and is a member's. What a socket was allowed earlier counts for nothing. */
-export const mayEnter = (sessionId: SQLWrapper) => sql<boolean>`coalesce((
-  select ${isMember} from sessions join users on users.id = sessions.user_id
-  where sessions.id = ${sessionId}), false)`;
+/**
+ * A table of those of some sign-ins, given by `signInsOf`, that have ended or are not a member's.
+ * What a socket was allowed earlier counts for nothing.
+ */
+export const barredAmong = (signIns: SQLWrapper | string) => sql`(
+  with asked as (select value::uuid as id from json_array_elements_text(${signIns}::json))
+  select id from asked except
+  select sessions.id from sessions join users on users.id = sessions.user_id
+  where sessions.id = any(array(select id from asked)) and ${isMember})`;
+
+export const signInsOf = (callers: { sessionId: string }[]) =>
+  JSON.stringify([...new Set(callers.map(caller => caller.sessionId))]);
 
 /** A table of the `id` of each member whom the room notifies. */
 export const followers = sql`(

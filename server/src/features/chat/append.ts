@@ -6,7 +6,7 @@ import { prepared, sole } from '../../infrastructure/database/queries';
 import { transact } from '../../infrastructure/database/transact';
 import { sendHint } from '../../infrastructure/events/event';
 import { attachFiles } from '../media';
-import { mayEnter } from './access';
+import { barredAmong, signInsOf } from './access';
 import { roomHint } from './hints';
 import { chatRooms } from './tables';
 import { notYetTold, tellFollowers } from './tellFollowers';
@@ -62,10 +62,13 @@ async function insert(
   roomId: string,
   drafts: Draft[],
 ): Promise<Stored[]> {
+  const senders = [...new Set(drafts.map(draft => draft.senderId))];
   const rooms = await statement.execute({
     roomId,
     count: drafts.length,
     drafts: JSON.stringify(drafts),
+    signIns: signInsOf(drafts),
+    onlySender: senders.length === 1 ? senders[0] : null,
     now: context.clock.now().toISOString(),
     hint: roomHint(context, roomId),
   });
@@ -82,11 +85,14 @@ async function insert(
 const plainInsertion = prepared(db =>
   insertion(
     db,
-    sql`not exists (
+    sql`not exists ${barredAmong(sql.placeholder('signIns'))}
+    and not exists (
       select from ${draftRows(sql.placeholder('drafts'))}
-      where not ${mayEnter(sql`"sessionId"`)} or (
+      where (
         select true from chat_messages where sender_id = "senderId" and client_id = "clientId" limit 1))
-    and not exists ${notYetTold(sql.placeholder('now'))}
+    and not exists (
+      select from ${notYetTold(sql.placeholder('now'))} due
+      where due.id is distinct from ${sql.placeholder('onlySender')})
     and last_read_turn = (select last_read_turn from chat_rooms earlier where earlier.id = chat_rooms.id)`,
   ).prepare('plain_messages'),
 );
@@ -99,7 +105,7 @@ async function examine({ db }: Transaction, roomId: string, drafts: Draft[]) {
     allowed: boolean;
     earlier: Stored | null;
   }>(sql`
-    select ${mayEnter(sql`"sessionId"`)} as allowed, (
+    select "sessionId" not in ${barredAmong(signInsOf(drafts))} as allowed, (
       select json_build_object('id', message.id, 'seq', seq) from chat_messages message
       where sender_id = "senderId" and client_id = "clientId" and room_id = chat_rooms.id) as earlier
     from chat_rooms, ${draftRows(JSON.stringify(drafts))}

@@ -5,7 +5,7 @@ import type { Context } from '../../infrastructure/context';
 import { prepared, sole } from '../../infrastructure/database/queries';
 import type { Peer } from '../../infrastructure/sockets/hub';
 import { encode } from '../../infrastructure/sockets/link';
-import { mayEnter } from './access';
+import { barredAmong, signInsOf } from './access';
 import { messagesOn } from './history';
 import { chatRooms } from './tables';
 
@@ -41,9 +41,7 @@ const news = prepared(db =>
       reads: sql<{ userId: string; seq: number }[]>`to_json(array(
         select json_build_object('userId', user_id, 'seq', seq) from chat_reads
         where room_id = chat_rooms.id and turn > ${sql.placeholder('readTurn')}))`,
-      barred: sql<string[]>`array(
-        select sign_in from json_array_elements_text(${sql.placeholder('sessionIds')}::json) sign_in
-        where not ${mayEnter(sql`sign_in::uuid`)})`,
+      barred: sql<string[]>`array${barredAmong(sql.placeholder('signIns'))}`,
     })
     .from(chatRooms)
     .where(eq(chatRooms.id, sql.placeholder('roomId')))
@@ -73,9 +71,7 @@ export function createFeeds({ db, log }: Context) {
         seq,
         readTurn: least('readTurn'),
         limit: MOST_PER_FETCH,
-        sessionIds: JSON.stringify([
-          ...new Set(served.map(([peer]) => peer.actor.sessionId)),
-        ]),
+        signIns: signInsOf(served.map(([peer]) => peer.actor)),
       }),
     );
 
