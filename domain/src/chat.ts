@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { fieldIssue, id, instant } from './fields';
+import { fieldIssue, id, instant, text } from './fields';
 import { pageOf, pageQuery, route } from './route';
 
 export const MAX_MESSAGE_CHARACTERS = 4000;
+export const messageText = text(MAX_MESSAGE_CHARACTERS);
 
 /** A room's unread messages are counted no further than this, which shows as 99+. */
 export const MOST_UNREAD = 100;

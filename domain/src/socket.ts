@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_MESSAGE_CHARACTERS, type Message } from './chat';
+import { MAX_MESSAGE_CHARACTERS, messageText, type Message } from './chat';
 import type { ErrorBody } from './errors';
 import { fieldIssue, id, optionalText } from './fields';
 import type { Notification } from './notifications';
@@ -26,10 +26,13 @@ export const clientFrame = z.discriminatedUnion('type', [
       text: optionalText(MAX_MESSAGE_CHARACTERS),
       imageId: id.nullish(),
     })
-    .refine(({ text, imageId }) => text || imageId, {
-      path: ['text'],
-      error: fieldIssue('required'),
-    }),
+    .refine(
+      frame => frame.imageId || messageText.safeParse(frame.text).success,
+      {
+        path: ['text'],
+        error: fieldIssue('required'),
+      },
+    ),
   z.object({
     type: z.literal('message.read'),
     roomId: id,

@@ -2,11 +2,12 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip, Loaded, PushedScreen } from '../components';
-import { ChatTab } from '../features/chat';
+import { ChatTab, UnreadButton } from '../features/chat';
 import { DocumentsTab } from '../features/documents';
 import { DrawingsTab } from '../features/drawings';
 import { OverviewTab, useProject } from '../features/projects';
@@ -76,7 +77,14 @@ export function ProjectTabs({ route }: ScreenProps<'Project'>) {
     [projectId],
   );
   return (
-    <PushedScreen title={project.data?.name ?? t('projects.title')}>
+    <PushedScreen
+      title={project.data?.name ?? t('projects.title')}
+      actions={
+        getFocusedRouteNameFromRoute(route) !== 'Chat' && (
+          <UnreadButton projectId={projectId} />
+        )
+      }
+    >
       <Loaded query={project}>
         {() => (
           <Tabs.Navigator

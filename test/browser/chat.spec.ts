@@ -101,12 +101,20 @@ test('unread counts lead to the room, reading clears them, and photos and refusa
   await expect(tab(customer, '알림, 새 항목 1개')).toBeVisible();
   await tap(customer, /새 메시지 2개/);
   await expect(tab(customer, '채팅')).toContainText('2');
-  await tab(customer, '채팅').click();
+  await tap(customer, '새 메시지 2개');
   await expect(row(customer, '안녕하세요')).toContainText('박소장');
   await expect(
     button(customer, '박소장 님이 보낸 사진').locator('img'),
   ).toBeVisible();
   await expect(rows(staff).first()).toContainText('읽음');
+
+  await tab(customer, '개요').click();
+  await write(staff, '하나 더');
+  await expect(button(customer, '새 메시지 1개')).toBeVisible();
+  await expect(row(staff, '하나 더')).toContainText('전송됨');
+  await tap(customer, '새 메시지 1개');
+  await expect(row(customer, '하나 더')).toContainText('여기부터 새 메시지');
+  await expect(row(staff, '하나 더')).toContainText('읽음');
 
   await write(customer, '가'.repeat(4001));
   await expect(shown(customer, '4,000자까지')).toBeVisible();

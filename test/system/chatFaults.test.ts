@@ -7,6 +7,7 @@ import { onPostgres } from '../../dev/server/databases';
 import { chatMessages } from '../../server/src/features/chat/tables';
 import {
   enter,
+  fillRoom,
   seqsOf,
   upTo,
 } from '../../server/src/features/chat/test/fixtures';
@@ -66,6 +67,31 @@ test('while the database is away sockets stay open and are told so, and afterwar
     ['하나'],
   );
 });
+
+for (const [missed, held] of [
+  [350, 350],
+  [5000, 50],
+]) {
+  test(`a phone that missed ${missed} messages catches up with the newest ${held}, and can page on`, async t => {
+    const { customer, staff, project } = await ground.site();
+    const phone = await openChatPhone(customer, project, () => servers[0].url);
+    t.after(phone.quit);
+    await until(
+      () => phone.connection.ready.getState(),
+      'the phone to connect',
+    );
+    await phone.quit();
+    await until(() => !phone.isLoading(), 'the phone to fall quiet');
+    await phone.visit.catchUp();
+    await fillRoom(ground, project.roomId, staff.id, missed);
+    await phone.restart();
+    const seqs = () => seqsOf(phone.timeline().messages).reverse();
+    await until(() => seqs().at(-1) === missed, 'the phone to catch up');
+    assert.deepEqual(seqs(), upTo(missed, missed - held + 1));
+    await phone.visit.loadOlder();
+    assert.deepEqual(seqs(), upTo(missed, Math.max(1, missed - held - 99)));
+  });
+}
 
 test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled or out of order (SEED=${SEED})`, async t => {
   const { customer, staff, project } = await ground.site();

@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useService } from '../di/container';
+import { useReconnection } from '../socket/useReconnection';
 import { applyChange } from './staleness';
 
 /** Keeps the signed-in user's cache in step with the server, and wipes it when they leave. */
 export function useLiveCache() {
   const connection = useService('connection');
   const queryClient = useService('queryClient');
+  useReconnection();
   useEffect(() => {
     const catchUp = () => queryClient.invalidateQueries();
     const stopListening = connection.listen(frame =>

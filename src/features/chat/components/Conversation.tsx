@@ -157,6 +157,8 @@ export function Conversation({ project, visit, timeline, list }: Props) {
         className="flex-1"
         contentContainerClassName="px-4 py-3"
         keyboardShouldPersistTaps="handled"
+        // Android cannot select text in a list that clips its rows.
+        removeClippedSubviews={false}
         initialNumToRender={16}
         windowSize={7}
         maintainVisibleContentPosition={holdStill}

@@ -29,6 +29,9 @@ export const UnsentRow = memo(({ parcel }: { parcel: Parcel<Unsent> }) => {
       <BubbleRow own aside={aside}>
         {photos.map(({ file }, place) => (
           <PhotoFrame key={place}>
+            <View className="flex-1 items-center justify-center">
+              <Icon name="Image" size={24} />
+            </View>
             <Image
               accessible
               aria-label={t('chat.unsentPhoto')}

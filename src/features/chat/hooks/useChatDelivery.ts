@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useOutbox, useService, useUser } from '../../../infrastructure';
-import { useReconnection } from '../../../infrastructure/socket/useReconnection';
 import { uploader } from '../../media';
 import { watchRooms } from '../client/background';
 import { messageCourier } from '../client/courier';
@@ -12,7 +11,6 @@ export function useChatDelivery() {
   const upload = useService(uploader);
   const outbox = useOutbox();
   const { id } = useUser();
-  useReconnection();
   useEffect(() => watchRooms(services), [services]);
   useEffect(
     () =>

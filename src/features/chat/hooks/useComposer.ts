@@ -1,5 +1,4 @@
-import { MAX_MESSAGE_CHARACTERS } from '@meokjul/domain/chat';
-import { text } from '@meokjul/domain/fields';
+import { messageText } from '@meokjul/domain/chat';
 import type { Project } from '@meokjul/domain/projects';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
@@ -10,8 +9,6 @@ import {
   type LocalFile,
 } from '../../../infrastructure';
 import { messageParcel } from '../client/courier';
-
-const messageText = text(MAX_MESSAGE_CHARACTERS);
 
 /** Half-written messages by room. They are held by their user's outbox, so they end with the sign-in. */
 const draftsByOutbox = new WeakMap<object, Record<string, string>>();

@@ -48,7 +48,7 @@ function Room({ project }: { project: Project }) {
   const data = timeline.data ?? (hasUnsent ? nothingYet : undefined);
   const { error, isFetching, refetch, dataUpdatedAt } = timeline;
   return (
-    <View className="flex-1 bg-background">
+    <View className="mt-2 flex-1 border-t border-border bg-background">
       {data === nothingYet && error instanceof Unreachable && (
         <View className="px-4 pt-2">
           <Notice tone="neutral" message={t('chat.historyLater')} />
