@@ -20,10 +20,12 @@ const fonts = {
   heavy: font('Bold'),
 };
 
-// Dragging in a viewer must not be taken for the system's swipe back.
-const viewerOptions: Record<string, NativeStackNavigationOptions> = {
+// A drag in a viewer, or a stroke on the signature pad, must not be taken for the system's swipe back.
+const optionsOf: Record<string, NativeStackNavigationOptions> = {
   PhotoViewer: { animation: 'fade', gestureEnabled: false },
   FileViewer: { gestureEnabled: false },
+  Signing: { gestureEnabled: false },
+  QuoteApproval: { gestureEnabled: false },
 };
 
 function useNavigationTheme(): Theme {
@@ -55,7 +57,7 @@ export const ScreenStack = ({ screens }: { screens: Screens }) => (
           key={name}
           name={name}
           component={component as ComponentType}
-          options={viewerOptions[name]}
+          options={optionsOf[name]}
         />
       ))}
     </Stack.Navigator>

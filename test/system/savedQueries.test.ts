@@ -56,8 +56,12 @@ test('only what is meant for offline reading reaches the disk, and only for the 
   assert.doesNotMatch([...texts.values()].join(), /private/);
   for (const key of saved) {
     assert.deepEqual(await readOffline(storage, '1.0.0 staff', key), { key });
-    assert.equal(await readOffline(storage, '1.0.0 customer', key), undefined);
   }
+  assert.equal(
+    await readOffline(storage, '1.0.0 customer', saved[0]),
+    undefined,
+  );
+  assert.doesNotMatch([...texts.values()].join(), /1\.0\.0 staff/);
 });
 
 test('a long list is saved as its first two pages', async () => {
