@@ -15,6 +15,10 @@ export function runEntry(
     cwd: root,
     env: { PATH: process.env.PATH, ...environment },
   });
+  // A test file that fails while it is setting up runs no hooks.
+  const end = () => child.kill('SIGKILL');
+  process.once('exit', end);
+  child.once('close', () => process.off('exit', end));
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', text => (output += text));
