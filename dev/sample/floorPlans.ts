@@ -1,8 +1,9 @@
 import { buffer } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { create } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
+import { bytesOf, faces } from '../../server/src/features/documents/pdf/fonts';
 import { sampleFirm } from './cast';
 
 /** In centimetres from the flat's north-west corner. */
@@ -29,13 +30,10 @@ const [INK, GREY, RED, OAK, TILE, STONE] = [
   '#e9e7e2',
 ];
 const POINTS_PER_CM = 0.68;
-const font = (weight: string) =>
-  fileURLToPath(
-    new URL(
-      `../../server/assets/fonts/Pretendard-${weight}.ttf`,
-      import.meta.url,
-    ),
-  );
+// Parsed once for all sheets, since parsing is most of a sheet's cost.
+const [regular, bold] = [faces.regular, faces.bold].map(face =>
+  create(bytesOf(face)),
+);
 
 const roomsOf = (revised: boolean): [string[], string, Box][] => [
   [['침실 2', 'Bedroom 2'], OAK, [0, 0, 300, 300]],
@@ -258,9 +256,7 @@ function drawTitleBlock(
 /** An A3 sheet with the plan of a three-bedroom flat. */
 export function planAsPdf(sheet: Sheet) {
   const pen = new PDFDocument({ size: 'A3', layout: 'landscape', margin: 0 });
-  pen
-    .registerFont('regular', font('Regular'))
-    .registerFont('bold', font('Bold'));
+  pen.registerFont('regular', regular).registerFont('bold', bold);
   drawTitleBlock(pen, sheet);
   drawFlat(pen.translate(120, 165).scale(POINTS_PER_CM), sheet);
   pen.end();

@@ -1,6 +1,8 @@
 export type Point = [x: number, y: number, z: number];
 
-export const PICTURE = { width: 1200, height: 900 };
+const PICTURE = { width: 1200, height: 900 };
+/** Enough pixels for a phone's width. Drawing and storing them is most of the sample firm's cost. */
+const SCALE = 0.72;
 
 /** The same numbers, from 0 up to 1, for the same seed. */
 export function seeded(seed: number) {
@@ -64,7 +66,7 @@ export function penAt([eyeX, eyeY, eyeZ]: Point) {
       pen.upright(fill, x, x + width, y, y + height, z + depth);
     },
     svg: () =>
-      `<svg xmlns="http://www.w3.org/2000/svg" width="${PICTURE.width}" height="${PICTURE.height}">${shapes.join('')}</svg>`,
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${PICTURE.width * SCALE}" height="${PICTURE.height * SCALE}" viewBox="0 0 ${PICTURE.width} ${PICTURE.height}">${shapes.join('')}</svg>`,
   };
   return pen;
 }
