@@ -112,11 +112,13 @@ export const requestRoutes = {
     method: 'PATCH',
     path: '/quote-requests/:id',
     access: 'staff',
-    summary: 'Answer a request and notify its sender',
+    summary:
+      'Answer a request and notify its sender. With `seenAnsweredAt`, 409 if another answer has been given since',
     body: z.object({
       status,
       staffReply: optionalText(4000),
       quotedAmount: won.nullish(),
+      seenAnsweredAt: instant.nullish(),
     }),
     reply: quoteRequest,
   }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, fieldIssue, id, ids, text } from './fields';
-import { clientId, done, pageOf, route } from './route';
+import { clientId, done, pageOf, pageQuery, route } from './route';
 
 export const stageStatuses = [
   'not_started',
@@ -40,7 +40,8 @@ export const stageRoutes = {
     method: 'GET',
     path: '/projects/:id/stages',
     access: 'user',
-    summary: "All of a project's stages, in order",
+    summary: "A project's stages, in order",
+    query: pageQuery,
     reply: pageOf(stage),
   }),
   add: route({

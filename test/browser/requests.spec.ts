@@ -118,7 +118,7 @@ test('staff work through the Inbox: an answer, a project and an invitation', asy
   await tab(office, '업무함').click();
   await tap(home, '내 문의');
   await expect(shown(home, '보낸 문의가 없습니다')).toBeVisible();
-  await sendRequest(prospect, { region: '경기 파주시' });
+  const request = await sendRequest(prospect, { region: '경기 파주시' });
 
   await tap(office, /정하린 · 경기 파주시/);
   await tap(office, '답변하기');
@@ -126,7 +126,15 @@ test('staff work through the Inbox: an answer, a project and an invitation', asy
     '답변 내용': '부가세 포함입니다.',
     '견적 금액': '3천8백만',
   });
-  await tap(office, '답변 보내기');
+  await expect(button(office, '답변 보내기')).toBeVisible();
+  await (
+    await server.person('staff')
+  ).call(requestRoutes.answer, {
+    params: request,
+    body: { status: 'reviewing', staffReply: '곧 연락드리겠습니다.' },
+  });
+  await expect(shown(office, '곧 연락드리겠습니다.')).toBeVisible();
+  await tap(office, '먼저 나간 답변 대신 보내기');
   await expect(button(home, /38,000,000원.*부가세 포함입니다/)).toContainText(
     '견적 완료',
   );

@@ -1,5 +1,6 @@
 export const errors = {
   request_has_project: 409,
+  answered_meanwhile: 409,
 } as const;
 
 export type FieldCodes =

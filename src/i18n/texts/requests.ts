@@ -81,6 +81,11 @@ export const requests = {
     'The work covered, VAT, and when you can visit to measure',
   ],
   sendAnswer: ['답변 보내기', 'Send answer'],
+  overtaken: [
+    '작성하는 사이 다른 답변이 고객에게 전달되었습니다({{status}}).',
+    'While you were writing, the customer was sent another answer ({{status}}).',
+  ],
+  replaceAnswer: ['먼저 나간 답변 대신 보내기', 'Replace the other answer'],
   answered: ['고객에게 답변을 보냈습니다', 'Your answer was sent'],
   makeProject: ['현장으로 만들기', 'Turn into a project'],
   projectNotice: [

@@ -3,7 +3,6 @@ import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import type { Database } from '../../infrastructure/database/connect';
 import { eventBatches } from '../../infrastructure/events/tables';
 import { firstReplies } from '../../infrastructure/http/tables';
-import { addressesOf } from '../accounts';
 import { chatMessages } from '../chat/tables';
 import { notifications } from '../notifications/tables';
 
@@ -37,8 +36,8 @@ const dropStaleEvents = (db: Database) =>
     where events @> '[{"type": "notification.new"}]'`);
 
 /** A name beside the user's id is theirs too, though it may be an earlier or a legal one. */
-function withoutUser(reply: unknown, user: User): unknown {
-  const theirs: unknown[] = [user.displayName, ...addressesOf(user)];
+function withoutUser(reply: unknown, user: User, addresses: string[]): unknown {
+  const theirs: unknown[] = [user.displayName, ...addresses];
   return JSON.parse(JSON.stringify(reply), function (key, value) {
     const idKey = key === 'displayName' ? 'id' : key.replace(/Name$/, 'Id');
     return theirs.includes(value) || (idKey !== key && this[idKey] === user.id)
@@ -48,9 +47,13 @@ function withoutUser(reply: unknown, user: User): unknown {
 }
 
 /** Other people's are rewritten, not deleted: a repeated request must still create nothing. */
-async function cleanFirstReplies(db: Database, user: User) {
+async function cleanFirstReplies(
+  db: Database,
+  user: User,
+  addresses: string[],
+) {
   await db.delete(firstReplies).where(eq(firstReplies.userId, user.id));
-  const mentions = [user.id, ...addressesOf(user)].map(
+  const mentions = [user.id, ...addresses].map(
     text =>
       sql`strpos(${firstReplies.reply}::text, ${JSON.stringify(text)}) > 0`,
   );
@@ -60,7 +63,7 @@ async function cleanFirstReplies(db: Database, user: User) {
     .where(or(...mentions))) {
     await db
       .update(firstReplies)
-      .set({ reply: withoutUser(row.reply, user) })
+      .set({ reply: withoutUser(row.reply, user, addresses) })
       .where(
         and(
           eq(firstReplies.userId, row.userId),
@@ -72,8 +75,12 @@ async function cleanFirstReplies(db: Database, user: User) {
 }
 
 /** Erases what the server has copied of a user into other records. Their own must be gone first. */
-export async function eraseCopies(db: Database, user: User) {
+export async function eraseCopies(
+  db: Database,
+  user: User,
+  addresses: string[],
+) {
   await dropChatExcerpts(db, user);
   await dropStaleEvents(db);
-  await cleanFirstReplies(db, user);
+  await cleanFirstReplies(db, user, addresses);
 }

@@ -1,6 +1,6 @@
 import type { User } from '@meokjul/domain/accounts';
 import { Refusal } from '@meokjul/domain/errors';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/context';
 import { addressesOf, eraseIdentity, isLastAdmin } from '../accounts';
 import { releaseSigner } from '../id-checks';
@@ -12,8 +12,19 @@ import { projectCustomers, projects, projectStaff } from '../projects/tables';
 import { eraseRequestsOf } from '../quote-requests';
 import { eraseCopies } from './copies';
 
+/** Gives the addresses that the user was invited at, some of which they may have given up since. */
 async function leaveProjects({ db, emit }: Transaction, user: User) {
+  const invited = await db
+    .delete(invitations)
+    .where(
+      or(
+        inArray(invitations.address, addressesOf(user)),
+        eq(invitations.formerHolderId, user.id),
+      ),
+    )
+    .returning();
   const left = [
+    ...invited,
     ...(await db
       .delete(projectCustomers)
       .where(eq(projectCustomers.userId, user.id))
@@ -21,10 +32,6 @@ async function leaveProjects({ db, emit }: Transaction, user: User) {
     ...(await db
       .delete(projectStaff)
       .where(eq(projectStaff.userId, user.id))
-      .returning()),
-    ...(await db
-      .delete(invitations)
-      .where(inArray(invitations.address, addressesOf(user)))
       .returning()),
     ...(await db
       .update(projects)
@@ -35,6 +42,7 @@ async function leaveProjects({ db, emit }: Transaction, user: User) {
   for (const projectId of new Set(left.map(row => row.projectId))) {
     emit({ type: 'project.changed', projectId, subject: 'project' });
   }
+  return invited.map(({ address }) => address);
 }
 
 export async function deleteAccount(tx: Transaction, user: User) {
@@ -43,12 +51,12 @@ export async function deleteAccount(tx: Transaction, user: User) {
   }
   await releaseSigner(tx, user.id);
   await eraseRequestsOf(tx, user.id);
-  await leaveProjects(tx, user);
+  const invitedAt = await leaveProjects(tx, user);
   await discardFiles(
     tx,
     sql`${mediaFiles.uploadedBy} = ${user.id} and ${mediaFiles.audience} is null`,
   );
   await eraseIdentity(tx, user);
   await tx.db.delete(notifications).where(eq(notifications.userId, user.id));
-  await eraseCopies(tx.db, user);
+  await eraseCopies(tx.db, user, [...addressesOf(user), ...invitedAt]);
 }

@@ -10,6 +10,7 @@ import type { Body } from '@meokjul/domain/route';
 import { eq } from 'drizzle-orm';
 import type { Actor, Context, Transaction } from '../../infrastructure/context';
 import { sendLetter } from '../../infrastructure/messages/deliver';
+import { invitations } from '../invitations/tables';
 import { withCode } from './codes';
 import { changedLetter } from './letters';
 import { setPassword } from './passwords';
@@ -44,12 +45,19 @@ async function writeAddress(
     .update(users)
     .set({ [kind]: address, passwordHash })
     .where(eq(users.id, user.id));
-  for (const touched of [user[kind], address]) {
+  const former = user[kind];
+  if (former && former !== address) {
+    await tx.db
+      .update(invitations)
+      .set({ formerHolderId: user.id })
+      .where(eq(invitations.address, former));
+  }
+  for (const touched of [former, address]) {
     if (touched) {
       await announceHolder(tx, touched);
     }
   }
-  if (address !== user[kind]) {
+  if (address !== former) {
     await tellOwner(tx, user, kind);
   }
 }

@@ -18,6 +18,8 @@ export const invitations = pgTable(
       .notNull()
       .references(() => projects.id),
     address: text().notNull(),
+    /** The account that gave the address up, so that deleting it erases this too. */
+    formerHolderId: uuid().references(() => users.id),
     status: text({ enum: invitationStatuses }).notNull().default('open'),
     invitedBy: uuid()
       .notNull()
@@ -29,5 +31,6 @@ export const invitations = pgTable(
     enumCheck('invitations_status', table.status, invitationStatuses),
     index().on(table.projectId),
     index().on(table.address),
+    index().on(table.formerHolderId),
   ],
 );

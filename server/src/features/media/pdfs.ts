@@ -16,10 +16,16 @@ export async function firstPageJpeg(
   path: string,
   size: ImageSize,
 ) {
-  const page = await threads.run<typeof drawFirstPage>(
-    new URL('./drawFirstPage.ts', import.meta.url),
-    { path, longEdge: imageEdge[size] },
-  );
+  const page = await threads
+    .run<typeof drawFirstPage>(new URL('./drawFirstPage.ts', import.meta.url), {
+      path,
+      longEdge: imageEdge[size],
+    })
+    .catch((error: Error) => {
+      throw error.name === 'AbortError'
+        ? new Refusal('pdf_too_complex')
+        : error;
+    });
   if (typeof page === 'string') {
     throw new Refusal(refusals[page]);
   }

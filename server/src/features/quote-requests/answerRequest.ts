@@ -44,10 +44,13 @@ export async function answerRequest(
   tx: Transaction,
   actor: Actor,
   id: string,
-  answer: Body<typeof requestRoutes.answer>,
+  { seenAnsweredAt, ...answer }: Body<typeof requestRoutes.answer>,
 ) {
   const request = await lockAnswerable(tx, id);
   if (!isDeepStrictEqual(request, { ...request, ...answer })) {
+    if (seenAnsweredAt !== undefined && seenAnsweredAt !== request.answeredAt) {
+      throw new Refusal('answered_meanwhile');
+    }
     await recordAnswer(
       tx,
       request,

@@ -6,16 +6,16 @@ import {
   addStage,
   editStage,
   layOutSchedule,
-  readSchedule,
+  listStages,
   removeStage,
   reorderStages,
   shiftLaterStages,
 } from './stages';
 
 export function routes(router: Router) {
-  router.serve(stageRoutes.list, async (context, { actor, params }) => {
+  router.serve(stageRoutes.list, async (context, { actor, params, query }) => {
     await requireProject(context, actor, params.id);
-    return readSchedule(context.db, params.id);
+    return listStages(context.db, params.id, query);
   });
   router.write(stageRoutes.add, async (tx, { actor, params, body }) => {
     await requireProject(tx, actor, params.id);

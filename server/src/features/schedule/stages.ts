@@ -1,5 +1,5 @@
 import { found, invalidField, Refusal } from '@meokjul/domain/errors';
-import type { Body } from '@meokjul/domain/route';
+import type { Body, PageQuery } from '@meokjul/domain/route';
 import { seoulDay } from '@meokjul/domain/seoul';
 import { layOut, shiftedAfter, stageTemplate } from '@meokjul/domain/stagePlan';
 import { settleProgress } from '@meokjul/domain/stageProgress';
@@ -11,11 +11,11 @@ import {
 import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connect';
-import { sole, takeTurn } from '../../infrastructure/database/queries';
+import { sole, takeTurn, toPage } from '../../infrastructure/database/queries';
 import { stages } from './tables';
 
-/** A schedule is always one page. */
-export const readSchedule = async (db: Database, projectId: string) => ({
+/** The whole schedule, as one page. */
+const readSchedule = async (db: Database, projectId: string) => ({
   items: await db
     .select()
     .from(stages)
@@ -23,6 +23,20 @@ export const readSchedule = async (db: Database, projectId: string) => ({
     .orderBy(stages.order),
   nextCursor: null,
 });
+
+export async function listStages(
+  db: Database,
+  projectId: string,
+  { before, limit }: PageQuery,
+) {
+  const { items } = await readSchedule(db, projectId);
+  return toPage(
+    items
+      .filter(stage => stage.order > Number(before ?? 0))
+      .map(stage => ({ ...stage, ordinal: stage.order })),
+    limit,
+  );
+}
 
 /** Takes the project's schedule for a change, and gives its stages. */
 async function beginChange(tx: Transaction, projectId: string) {

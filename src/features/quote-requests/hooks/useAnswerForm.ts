@@ -22,11 +22,13 @@ const schema = requestRoutes.answer.body
     error: fieldIssue('required'),
   });
 
+/** The fields start from the request as it first was. What they replace is the answer that it holds now. */
 export function useAnswerForm({
   id,
   status,
   staffReply,
   quotedAmount,
+  answeredAt: seenAnsweredAt,
 }: QuoteRequest) {
   const api = useService('api');
   const changed = useChanged();
@@ -39,8 +41,9 @@ export function useAnswerForm({
       quotedAmount: quotedAmount === null ? '' : format.won(quotedAmount),
     },
     send: body =>
-      api(requestRoutes.answer, { params: { id }, body }).finally(() =>
-        changed({ type: 'requests.changed' }),
-      ),
+      api(requestRoutes.answer, {
+        params: { id },
+        body: { ...body, seenAnsweredAt },
+      }).finally(() => changed({ type: 'requests.changed' })),
   });
 }

@@ -5,24 +5,33 @@ import {
   ChoiceField,
   FormScreen,
   MoneyField,
+  Notice,
   Row,
   TextField,
 } from '../../../components';
 import type { ScreenProps } from '../../../routes';
+import { FirmReply } from '../components/FirmReply';
 import { useAnswerForm } from '../hooks/useAnswerForm';
+import { useRequest } from '../hooks/useRequest';
 import { useRequestWords } from '../hooks/useRequestWords';
 
 const answers = requestStatuses.filter(status => status !== 'received');
 
 export function RequestAnswerScreen({ route }: ScreenProps<'RequestAnswer'>) {
-  const { request } = route.params;
+  const opened = route.params.request;
+  const request = useRequest(opened.id).data ?? opened;
   const { t } = useTranslation();
-  const { space, budget } = useRequestWords(request);
+  const { space, budget, status } = useRequestWords(request);
+  const form = useAnswerForm(request);
+  const overtaken =
+    request.answeredAt !== opened.answeredAt && !form.busy && !form.sent;
   return (
     <FormScreen
-      form={useAnswerForm(request)}
+      form={form}
       title={t('requests.answerTitle')}
-      submitLabel={t('requests.sendAnswer')}
+      submitLabel={t(
+        overtaken ? 'requests.replaceAnswer' : 'requests.sendAnswer',
+      )}
       doneMessage={t('requests.answered')}
     >
       <Card>
@@ -31,6 +40,15 @@ export function RequestAnswerScreen({ route }: ScreenProps<'RequestAnswer'>) {
           subtitle={`${t('requests.budget')} ${budget}`}
         />
       </Card>
+      {overtaken && (
+        <>
+          <Notice
+            tone="warning"
+            message={t('requests.overtaken', { status: status.label })}
+          />
+          <FirmReply request={request} />
+        </>
+      )}
       <ChoiceField
         name="status"
         label={t('requests.statusLabel')}

@@ -1,5 +1,5 @@
 import type { Project } from '@meokjul/domain/projects';
-import { stageRoutes, type Stage } from '@meokjul/domain/stages';
+import { MAX_STAGES, stageRoutes, type Stage } from '@meokjul/domain/stages';
 import type { Loadable } from '../../../components';
 import { cacheKeys, useChanged, useRouteQuery } from '../../../infrastructure';
 import { useProject } from '../../projects';
@@ -13,6 +13,7 @@ export function useSchedule(projectId: string): Loadable<Schedule> {
   const project = useProject(projectId);
   const stages = useRouteQuery(cacheKeys.stages(projectId), stageRoutes.list, {
     params: { id: projectId },
+    query: { limit: MAX_STAGES },
   });
   return {
     data: project.data &&

@@ -15,6 +15,10 @@ export const errors = {
     '암호가 걸린 PDF입니다. 암호 없이 저장한 뒤 다시 골라 주세요.',
     'This PDF needs a password. Save it without one and choose it again.',
   ],
+  pdf_too_complex: [
+    '여는 데 너무 오래 걸리는 PDF입니다. 해치나 레이어를 줄여 다시 내보내 주세요.',
+    'This PDF takes too long to open. Export it again with fewer hatches or layers.',
+  ],
   schedule_not_empty: [
     '그사이 공정이 등록되었습니다. 일정을 확인해 주세요.',
     'Stages were added in the meantime. Please check the schedule.',

@@ -3,6 +3,10 @@ export const errors = {
     '이 문의로 만든 현장이 이미 있습니다.',
     'A project was already opened from this request.',
   ],
+  answered_meanwhile: [
+    '그사이 다른 답변이 나가서 보내지 않았습니다. 위에서 확인해 주세요.',
+    'Not sent: another answer went out meanwhile. Read it above first.',
+  ],
 } as const;
 
 export const fields = {

@@ -151,6 +151,22 @@ test('no table keeps a name or an address of a customer who signed nothing', asy
   );
 });
 
+test('an invitation goes too if the customer has since replaced its address', async () => {
+  const { staff, params } = await server.site();
+  const customer = await server.person('customer', { phone: newPhone() });
+  await staff.call(invitationRoutes.invite, {
+    params,
+    body: { address: customer.phone, clientId: 'once' },
+  });
+  const address = newPhone();
+  await customer.call(routes.requestAddress, { body: { address } });
+  await customer.call(routes.setAddress, {
+    body: { address, code: await server.codeSentTo(address) },
+  });
+  await customer.call(routes.deleteMe, withPassword);
+  assert.deepEqual(await tablesHolding(customer.phone, address), []);
+});
+
 test('signed documents are offered to their own customers first, and then kept', async () => {
   const site = await server.site();
   const { customer, staff } = site;

@@ -16,6 +16,7 @@ import {
   uploadForm,
 } from '../../../../../test/support';
 import { picture } from '../../../../../test/support/photos';
+import { createThreads } from '../../../infrastructure/threads/threads';
 import { pdfContent, withNewFile } from '../../media';
 import { planPdf, uploadPlan } from './fixtures';
 
@@ -165,6 +166,17 @@ test('an unusable file is refused with its reason, and leaves nothing behind', a
     (await site.customer.call(notificationRoutes.list)).unreadCount,
     0,
   );
+});
+
+test('a PDF that is not drawn in time is refused with that reason', async t => {
+  const { threads } = server.context;
+  const hasty = createThreads({ timeLimitMs: 1 });
+  server.context.threads = hasty;
+  t.after(() => {
+    server.context.threads = threads;
+    return hasty.stop();
+  });
+  await refused(tryUpload(await server.site(), pdf), 422, 'pdf_too_complex');
 });
 
 test('50 MiB goes to disk as it arrives, while other requests are answered; one byte more is 413', async () => {

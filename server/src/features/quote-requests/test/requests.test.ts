@@ -148,6 +148,22 @@ test('an answer reaches the requester once, and no other customer', async () => 
   );
 });
 
+test("an answer does not replace a colleague's that its writer has not seen", async () => {
+  const params = await sendRequest(await server.person());
+  const quote = (quotedAmount, seenAnsweredAt = null) =>
+    staff.request(routes.answer, {
+      params,
+      body: { status: 'quoted', quotedAmount, seenAnsweredAt },
+    });
+  const { body: first } = await quote(38_000_000);
+  await refused(quote(41_000_000), 409, 'answered_meanwhile');
+  assert.deepEqual((await quote(38_000_000)).body, first);
+  assert.equal(
+    (await quote(41_000_000, first.answeredAt)).body.quotedAmount,
+    41_000_000,
+  );
+});
+
 test('a request becomes one project, with its sender as the customer', async () => {
   const prospect = await server.person();
   const params = await sendRequest(prospect);

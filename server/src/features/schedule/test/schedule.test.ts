@@ -126,6 +126,15 @@ test('order has no gaps after moving and removing, and a stale order is refused'
   ]);
 });
 
+test('stages are paged like any list, in their order', async () => {
+  const { customer, params, stages } = await planned(Array(23).fill('공정'));
+  const list = query => customer.call(routes.list, { params, query });
+  const first = await list({});
+  const second = await list({ before: first.nextCursor, limit: 3 });
+  assert.deepEqual([...first.items, ...second.items], stages);
+  assert.equal(second.nextCursor, null);
+});
+
 test('impossible dates and a stage too many are refused', async () => {
   const { staff, params, stages } = await planned(
     Array(MAX_STAGES).fill('공정'),
