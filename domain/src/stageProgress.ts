@@ -20,13 +20,29 @@ function statusAt(pct: number, before: Progress): StageStatus {
   return before.status === 'delayed' ? 'delayed' : 'in_progress';
 }
 
+/** The status that a change names, or else the one that its percent or its actual dates mean. */
+function statusAfter(change: Partial<Progress>, before: Progress): StageStatus {
+  if (change.status) {
+    return change.status;
+  }
+  if (change.pct !== undefined) {
+    return statusAt(change.pct, before);
+  }
+  if (change.actualEnd) {
+    return 'done';
+  }
+  return change.actualStart && before.status === 'not_started'
+    ? 'in_progress'
+    : before.status;
+}
+
 /** Applies a change so that a stage's status, percent and actual dates agree. */
 export function settleProgress(
   before: Progress,
   change: Partial<Progress>,
   today: string,
 ): Progress {
-  const status = change.status ?? statusAt(change.pct ?? before.pct, before);
+  const status = statusAfter(change, before);
   const [least, most] = pctRange[status];
   const pct = change.pct ?? Math.min(most, Math.max(least, before.pct));
   if (pct < least || pct > most) {

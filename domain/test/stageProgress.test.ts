@@ -41,3 +41,24 @@ test('a status and a percent that contradict each other are refused', () => {
     { fields: { pct: 'pct_conflicts_status' } },
   );
 });
+
+test('an actual date given alone is kept, and starts or finishes the stage', () => {
+  const started = settleProgress(
+    untouched,
+    { actualStart: '2026-03-02' },
+    '2026-03-09',
+  );
+  assert.deepEqual(
+    [started.status, started.actualStart],
+    ['in_progress', '2026-03-02'],
+  );
+  assert.deepEqual(
+    settleProgress(started, { actualEnd: '2026-03-04' }, '2026-03-09'),
+    {
+      status: 'done',
+      pct: 100,
+      actualStart: '2026-03-02',
+      actualEnd: '2026-03-04',
+    },
+  );
+});
