@@ -1,0 +1,3 @@
+ALTER TABLE "invitations" ADD COLUMN "former_holder_id" uuid;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_former_holder_id_users_id_fk" FOREIGN KEY ("former_holder_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "invitations_former_holder_id_index" ON "invitations" USING btree ("former_holder_id");
