@@ -81,11 +81,9 @@ const settings = readSettings(serverSettings, {
   MEDIA_DIR: `${dataFolder}/media`,
   LOG_LEVEL: 'warn',
 });
-const clock = movableClock();
 const adapters = await releaseAdapters(settings);
 const server = await startServer(settings, {
   ...adapters,
-  clock,
   idVerifier: verifierOfTestCards(adapters.log),
 });
 
@@ -113,14 +111,8 @@ const preview = await createServer({
 });
 await preview.listen();
 
-if (!keptSecret) {
-  console.log('Making the sample firm…');
-  await fillSampleFirm(server, clock);
-  await writeFile(secretFile, settings.APP_SECRET);
-}
-
 const address = `http://127.0.0.1:${PREVIEW_PORT}`;
-console.log(`
+const welcome = `
   App           ${address}  (each tab is its own phone)
   Mail and SMS  ${address}${DESK_PATH}  (also test ID cards)
   API           ${server.url}
@@ -128,7 +120,25 @@ console.log(`
   Test logins, all with the password ${PASSWORD}
 ${logins.map(([email, who]) => `    ${email.padEnd(28)}${who}`).join('\n')}
 
-  Ctrl-C stops everything.`);
+  Ctrl-C stops everything.`;
+
+if (keptSecret) {
+  console.log(welcome);
+} else {
+  console.log('Making the sample firm…');
+  // Its past is played on a second server, so that the app's own keeps real time and can be used meanwhile.
+  const clock = movableClock();
+  const past = await startServer(
+    { ...settings, PORT: 0 },
+    { ...adapters, clock },
+  );
+  await fillSampleFirm(past, clock, () =>
+    console.log(`${welcome}\n\nAdding its drawings, contracts and chat…`),
+  );
+  await past.stop();
+  await writeFile(secretFile, settings.APP_SECRET);
+  console.log('The sample firm is complete.');
+}
 
 await new Promise(resolve =>
   process.on('SIGINT', resolve).on('SIGTERM', resolve),
