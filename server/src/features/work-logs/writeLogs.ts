@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { found, invalidField } from '@meokjul/domain/errors';
 import { mergeEdit, without } from '@meokjul/domain/lists';
 import type { Body } from '@meokjul/domain/route';
@@ -99,11 +100,13 @@ export async function editLog(
   const { seenPhotoIds, photoIds: wanted, ...fields } = input;
   refuseFutureDate(tx, fields.date);
   const photoIds = mergeEdit(log.photoIds, seenPhotoIds, wanted);
-  await settlePhotos(tx, actor, log.projectId, log.photoIds, photoIds);
-  await tx.db
-    .update(workLogs)
-    .set({ ...fields, photoIds, editedAt: tx.clock.now().toISOString() })
-    .where(eq(workLogs.id, id));
+  if (!isDeepStrictEqual({ ...log, ...fields, photoIds }, log)) {
+    await settlePhotos(tx, actor, log.projectId, log.photoIds, photoIds);
+    await tx.db
+      .update(workLogs)
+      .set({ ...fields, photoIds, editedAt: tx.clock.now().toISOString() })
+      .where(eq(workLogs.id, id));
+  }
   return readLog(tx, actor, id);
 }
 

@@ -105,6 +105,17 @@ test('a photo is attached once, by its uploader, as its kind, in its project', a
   assert.equal((await tryPost(site, { photoIds: [good] })).status, 201);
 });
 
+test('a save that changes nothing does not mark the log as edited', async () => {
+  const site = await server.site();
+  const log = await postLog(site);
+  for (const body of [{}, { summary: log.summary, photoIds: log.photoIds }]) {
+    assert.deepEqual(
+      await site.staff.call(routes.edit, { params: log, body }),
+      log,
+    );
+  }
+});
+
 test('an edit keeps photos added meanwhile, and deleting leaves no file or notification', async () => {
   const site = await server.site();
   const filesBefore = await server.storedFiles();
