@@ -1,5 +1,4 @@
 import * as accounts from './codes/accounts';
-import * as chat from './codes/chat';
 import * as contracts from './codes/contracts';
 import * as core from './codes/core';
 import * as drawings from './codes/drawings';
@@ -9,7 +8,6 @@ import * as requests from './codes/requests';
 /** Every error code, with the HTTP status that carries it. */
 export const errorStatus = {
   ...accounts.errors,
-  ...chat.errors,
   ...contracts.errors,
   ...core.errors,
   ...drawings.errors,
@@ -21,7 +19,6 @@ export type ErrorCode = keyof typeof errorStatus;
 /** What can be wrong with one field of a request. */
 export type FieldCode =
   | accounts.FieldCodes
-  | chat.FieldCodes
   | contracts.FieldCodes
   | core.FieldCodes
   | drawings.FieldCodes

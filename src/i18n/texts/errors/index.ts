@@ -1,7 +1,6 @@
 import type { ErrorCode, FieldCode } from '@meokjul/domain/errors';
 import type { Pair } from '../../pairs';
 import * as accounts from './accounts';
-import * as chat from './chat';
 import * as contracts from './contracts';
 import * as core from './core';
 import * as drawings from './drawings';
@@ -10,7 +9,6 @@ import * as requests from './requests';
 
 export const errors = {
   ...accounts.errors,
-  ...chat.errors,
   ...contracts.errors,
   ...core.errors,
   ...drawings.errors,
@@ -20,7 +18,6 @@ export const errors = {
 
 export const fields = {
   ...accounts.fields,
-  ...chat.fields,
   ...contracts.fields,
   ...core.fields,
   ...drawings.fields,

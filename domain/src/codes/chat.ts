@@ -1,3 +1,0 @@
-export const errors = {} as const;
-
-export type FieldCodes = never;

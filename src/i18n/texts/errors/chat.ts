@@ -1,3 +1,0 @@
-export const errors = {} as const;
-
-export const fields = {} as const;
