@@ -38,8 +38,11 @@ export const runAdmin = (
   ).ended;
 
 /** The release server, once it listens. */
-export async function spawnServer(environment: Record<string, string>) {
-  const server = runEntry('server/src/main.ts', {
+export async function spawnServer(
+  environment: Record<string, string>,
+  entry = 'server/src/main.ts',
+) {
+  const server = runEntry(entry, {
     ...environment,
     LOG_LEVEL: 'info',
   });
