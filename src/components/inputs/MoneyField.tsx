@@ -22,7 +22,7 @@ const SCALES = [
 ];
 
 /** 1,650,000 as "1 million 650 thousand". */
-function inEnglish(amount: number) {
+export function amountInEnglish(amount: number) {
   const groups = withCommas(Math.abs(amount)).split(',').map(Number);
   const words = groups.flatMap((group, place) =>
     group ? `${group}${SCALES[groups.length - 1 - place]}` : [],
@@ -66,7 +66,7 @@ export function MoneyField({ lumpSum, ...field }: Props) {
             : t('money.echo', {
                 digits: format.won(amount),
                 korean: amountInWords(amount),
-                english: inEnglish(amount),
+                english: amountInEnglish(amount),
               })
         }
       />

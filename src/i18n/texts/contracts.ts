@@ -127,7 +127,7 @@ export const contracts = {
     ],
     inWords: [
       '일금 {{korean}} 원정 · 부가세 포함',
-      '일금 {{korean}} 원정 · VAT included',
+      '{{english}} won · VAT included',
     ],
     redraw: ['서명 다시 하기', 'Draw it again'],
     agree: [

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import {
   ActionBar,
+  amountInEnglish,
   Button,
   Card,
   CheckMark,
@@ -74,7 +75,10 @@ export function ConfirmStep(props: Props) {
           <View>
             <HeadlineAmount amount={total} />
             <Text variant="note" color="subtle">
-              {t('contracts.signing.inWords', { korean: amountInWords(total) })}
+              {t('contracts.signing.inWords', {
+                korean: amountInWords(total),
+                english: amountInEnglish(total),
+              })}
             </Text>
           </View>
           <View>
