@@ -48,4 +48,5 @@ export async function fillSampleFirm(
     await add({ server, cast, sites, at });
   }
   clock.reset();
+  return cast;
 }
