@@ -29,7 +29,7 @@ export const partOf = (
   letters: letters.slice(from, to),
 });
 
-export function matchIn(line: Line, pattern: RegExp) {
+function matchIn(line: Line, pattern: RegExp) {
   const match = pattern.exec(line.text);
   return match
     ? partOf(line, match.index, match.index + match[0].length)

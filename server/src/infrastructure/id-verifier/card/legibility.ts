@@ -51,7 +51,7 @@ export function framingTrouble(
 }
 
 /** The steepest steps from ink to ground in a row, as a share of the whole difference. */
-export function sharpnessOf(face: Raster, row: Bar) {
+function sharpnessOf(face: Raster, row: Bar) {
   const greys = brightnesses(stripOf(face, row, 32));
   const steps = greys
     .subarray(1)

@@ -1,7 +1,13 @@
 import type { IdReason } from '@meokjul/domain/idReasons';
 import { findCard } from '../finder';
 import { numberLikeness } from '../finder/likeness';
-import { boxOfBar, stretchOf, type Bar, type Quad } from '../pixels/geometry';
+import {
+  boxOfBar,
+  startOf,
+  stretchOf,
+  type Bar,
+  type Quad,
+} from '../pixels/geometry';
 import { frameOf, warp, type Raster } from '../pixels/raster';
 import { ranked } from '../pixels/statistics';
 import type { Line, TextReader } from '../reader/textReader';
@@ -21,6 +27,8 @@ import { dropFrom, rowsOf } from './rows';
 import { licenceNumberPlace, rearDigitsPlace } from './secrets';
 
 const ROW_SEARCH_EDGE = 576;
+/** The most that a date spans, in heights of its row. */
+const DATE_HEIGHTS = 7;
 const LEGIBLE_NAME = 0.5;
 /** The birth date, the hyphen and the digit that gives the century. */
 const LETTERS_USED = 8;
@@ -63,6 +71,16 @@ const findNumber = (read: RowReader, face: Raster, rows: Bar[]) =>
     },
   );
 
+/** Where the issuer's Hangul shares the row, the reader may lose the digits with it, so the start is tried alone. */
+async function dateIn(read: RowReader, row: Bar) {
+  const start = startOf(row, DATE_HEIGHTS * row.height);
+  const date =
+    start.length < row.length &&
+    (await read.sureField(start, PRINTED_DATE, Infinity));
+  const isWhole = date && boxOfBar(barOf(date)).right < boxOfBar(start).right;
+  return isWhole ? date : read.sureField(row, PRINTED_DATE, Infinity);
+}
+
 /**
  * The lowest date on the card. A licence also has dates of renewal, indented and rightly in the
  * future, so there an indented date counts only beside the issuer's name.
@@ -79,7 +97,7 @@ const findIssueDate = (
       .reverse()
       .slice(0, 4),
     async row => {
-      const date = await read.sureField(row, PRINTED_DATE, Infinity);
+      const date = await dateIn(read, row);
       if (
         !date ||
         kind === 'resident' ||

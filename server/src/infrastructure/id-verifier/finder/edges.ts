@@ -10,7 +10,7 @@ export interface Edge {
   clarity(from: number, to: number): number;
 }
 
-export type Direction = 'level' | 'upright';
+type Direction = 'level' | 'upright';
 
 const SLOPES = range(-13, 14).map(step => step / 65);
 const EDGES_PER_SIDE = 12;
@@ -20,7 +20,7 @@ const HALF_CLEAR = 0.06;
 const TINT_WEIGHT = 1.5;
 
 /** The picture in which edges are sought. */
-export interface EdgeView {
+interface EdgeView {
   raster: Raster;
   /** Set under lines of print, where only a change of tint can be a card's edge. */
   printed: Uint8Array;

@@ -13,7 +13,7 @@ const stepBehind = (
   channel: number,
 ) => behind[channel]! / Math.max(above[channel]!, below[channel]!, 1) - 1;
 
-export const patchStep = (glyph: Glyph, others: Glyph[]) =>
+const patchStep = (glyph: Glyph, others: Glyph[]) =>
   Math.max(
     ...[0, 1, 2].map(
       channel =>
@@ -23,7 +23,7 @@ export const patchStep = (glyph: Glyph, others: Glyph[]) =>
   );
 
 /** Both ends must have moved the same way: a blot or a faint stroke moves only one. */
-export function shiftOf(glyph: Glyph, others: Glyph[]) {
+function shiftOf(glyph: Glyph, others: Glyph[]) {
   const [top, bottom] = (['top', 'bottom'] as const).map(
     end =>
       glyph[end] -

@@ -9,7 +9,7 @@ const INSET = 0.07;
 const LEAST_COLOUR = 0.11;
 
 /** The colour that remains once the light's tint is taken out, as a share of the card's brightness. */
-export function colourLeft(face: Raster, ignored: Box[]) {
+function colourLeft(face: Raster, ignored: Box[]) {
   const [left, top] = [INSET * face.width, INSET * face.height];
   const [width, height] = [face.width - 2 * left, face.height - 2 * top];
   const small = warp(

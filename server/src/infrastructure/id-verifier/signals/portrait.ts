@@ -14,7 +14,7 @@ const SHADING = { faintest: 0.012, steepest: 0.12 };
 const LEAST_SHADED = 0.01;
 
 /** The share of an area whose tone changes gently, as skin and cloth do. Print and flat drawings change all at once. */
-export function shadedShare(face: Raster, area: Box) {
+function shadedShare(face: Raster, area: Box) {
   const { width, height } = GRID;
   // Halved twice, which averages the sensor's noise away.
   const greys = brightnesses(

@@ -34,7 +34,7 @@ export function fingerprintOf(photo: Raster, [start, end]: Quad) {
     .padStart(64, '0');
 }
 
-export const bitsApart = (one: string, other: string) =>
+const bitsApart = (one: string, other: string) =>
   // eslint-disable-next-line no-bitwise
   (BigInt(`0x${one}`) ^ BigInt(`0x${other}`)).toString(2).replaceAll('0', '')
     .length;
