@@ -11,7 +11,8 @@ import { flushSync } from 'react-dom';
 import type { PdfViewProps } from '../../src/infrastructure/views/views';
 
 const DOUBLE_TAP_ZOOM = 3;
-const CANVAS_EDGE = { whole: 1400, zoomed: 4096 };
+// A canvas that the browser shrinks by more than half loses its thin lines.
+const CANVAS_EDGE = { whole: 700 * window.devicePixelRatio, zoomed: 4096 };
 
 const scrollerLook = {
   position: 'absolute',
