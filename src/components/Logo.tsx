@@ -1,20 +1,22 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
+import mark from '../theme/mark.json';
 import palette from '../theme/palette.json';
 
 const { primary, paper } = palette.light;
+const { side, corner, strokeWidth, lines, pin } = mark;
 
-/** A house standing on a carpenter's ink line, pinned at one end. */
+/** A house standing on a carpenter's ink line, pinned at one end. The phones' icons are drawn from the same mark. */
 export const Logo = ({ size }: { size: number }) => (
-  <Svg width={size} height={size} viewBox="0 0 64 64" aria-hidden>
-    <Rect width={64} height={64} rx={16} fill={primary} />
+  <Svg width={size} height={size} viewBox={`0 0 ${side} ${side}`} aria-hidden>
+    <Rect width={side} height={side} rx={corner} fill={primary} />
     <Path
-      d="M20 38V27l12-10 12 10v11M15 46h37"
+      d={lines}
       stroke={paper}
-      strokeWidth={3.5}
+      strokeWidth={strokeWidth}
       strokeLinecap="round"
       strokeLinejoin="round"
       fill="none"
     />
-    <Circle cx={14.5} cy={46} r={4} fill={paper} />
+    <Path d={pin} fill={paper} />
   </Svg>
 );
