@@ -1,6 +1,8 @@
+import assert from 'node:assert/strict';
 import { contractRoutes, type Contract } from '@meokjul/domain/contracts';
 import type { ContractStatus } from '@meokjul/domain/contractStatus';
 import { idCheckRoutes } from '@meokjul/domain/idChecks';
+import { mediaRoutes } from '@meokjul/domain/media';
 import { notificationRoutes } from '@meokjul/domain/notifications';
 import { projectRoutes } from '@meokjul/domain/projects';
 import { sampleFirm } from '../../../../../dev/sample/cast';
@@ -131,4 +133,26 @@ export async function withSpouse(server: TestServer) {
 export async function newsOf(person: Person) {
   const { items } = await person.call(notificationRoutes.list);
   return items.map(({ event, targetId }) => [event, targetId]);
+}
+
+export const fetching = (id: string) =>
+  [mediaRoutes.fetch, { params: { id } }] as const;
+
+export const tryIssuing = (site, fields = {}) =>
+  site.staff.request(contractRoutes.issue, {
+    params: site.params,
+    body: contractBody(site, fields),
+  });
+
+export const listed = async (person, { params }) =>
+  (await person.call(contractRoutes.list, { params })).items;
+
+export const statusOfProject = async ({ staff, params }) =>
+  (await staff.call(projectRoutes.read, { params })).status;
+
+export function assertHolds(text: string, parts: string[]) {
+  assert.deepEqual(
+    parts.filter(part => !text.includes(part)),
+    [],
+  );
 }

@@ -1,0 +1,214 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY } from '@meokjul/domain/seoul';
+import { refused } from '../../../../../test/support';
+import {
+  askingRewrite,
+  consenting,
+  deciding,
+  DECLINE,
+  newsOf,
+  reviewing,
+  showingId,
+  signing,
+  withSpouse,
+} from '../../contracts/test/fixtures';
+import {
+  admin,
+  awaitingId,
+  clock,
+  dossierOf,
+  evidenceAfterSigning,
+  heldCheck,
+  idVerifier,
+  server,
+  storedCopies,
+} from './scenes';
+
+test("the verifier gets the legal name, Seoul's day and only other signers' fingerprints", async () => {
+  await (await awaitingId()).get('pass');
+  const theirs = `print-${idVerifier.submissions.length}`;
+  const scene = await awaitingId();
+  await scene.get('suspect');
+  const own = `print-${idVerifier.submissions.length}`;
+  clock.set('2026-03-03T00:10+09:00');
+  await scene.get('pass');
+  const { signerName, today, othersFingerprints } =
+    idVerifier.submissions.at(-1);
+  assert.deepEqual([signerName, today], ['홍길동', '2026-03-03']);
+  assert.deepEqual(
+    [theirs, own].map(print => othersFingerprints.includes(print)),
+    [true, false],
+  );
+});
+
+test("the day's third failure waits for review, whatever the signer does, until an admin passes the image", async () => {
+  const scene = await awaitingId();
+  const { customer, staff, contract } = scene;
+  const [, , third] = await scene.get('suspect', 'fail', 'suspect');
+  await refused(scene.attempt(), 429, 'id_awaiting_review');
+  await refused(customer.request(...signing(contract)), 409, 'wrong_state');
+  clock.advance(DAY);
+  await customer.call(...consenting(contract, 0));
+  await customer.call(...consenting(contract));
+  await refused(scene.attempt(), 429, 'id_awaiting_review');
+  for (const person of [staff, admin]) {
+    assert.deepEqual((await newsOf(person))[0], [
+      'id_review_needed',
+      contract.id,
+    ]);
+  }
+
+  const passed = await admin.call(...reviewing(contract, 'pass'));
+  assert.deepEqual(
+    [passed.status, passed.idCardFileId, passed.reviewCause],
+    ['id_verified', third.fileId, null],
+  );
+  assert.deepEqual(
+    (await dossierOf(contract)).checks.map(
+      ({ method, result }) => `${method} ${result}`,
+    ),
+    ['review pass', 'automatic suspect', 'automatic fail', 'automatic suspect'],
+  );
+  assert.deepEqual((await newsOf(customer))[0], [
+    'id_review_passed',
+    contract.id,
+  ]);
+  assert.equal((await scene.progress()).latest.note, null);
+  assert.match(await evidenceAfterSigning(scene), /사진을 검토하여 확인/);
+});
+
+test('a rejection reopens capture, and attempts count across versions from midnight in Seoul', async () => {
+  const first = await awaitingId();
+  await first.get('suspect', 'suspect');
+  const scene = await awaitingId(first);
+  await scene.get('suspect');
+  await refused(
+    admin.request(...reviewing(scene.contract, 'reject', { note: '' })),
+    422,
+    { note: 'required' },
+  );
+  await admin.call(
+    ...reviewing(scene.contract, 'reject', { note: '밝은 곳에서 찍어 주세요' }),
+  );
+  assert.equal((await scene.progress()).latest.note, '밝은 곳에서 찍어 주세요');
+  clock.set('2026-03-02T23:59+09:00');
+  await refused(scene.attempt(), 429, 'id_attempts_used');
+  clock.set('2026-03-03T00:00+09:00');
+  assert.equal((await scene.progress()).attemptsLeft, 3);
+  await scene.get('pass');
+});
+
+test('an error keeps no image and uses no attempt; three in a row call an admin, and twenty end the day', async () => {
+  const scene = await awaitingId();
+  const [{ fileId }] = await scene.get(
+    'error',
+    'error',
+    'suspect',
+    'error',
+    'error',
+  );
+  assert.deepEqual(await storedCopies(fileId), []);
+  assert.equal((await scene.progress()).attemptsLeft, 2);
+  assert.equal((await scene.now()).reviewCause, null);
+  await scene.get('error');
+  assert.equal((await scene.now()).reviewCause, 'unreadable');
+  await scene.get(...Array(14).fill('error'));
+  await refused(scene.attempt(), 429, 'id_attempts_used');
+  assert.deepEqual(await newsOf(scene.staff), [
+    ['id_review_needed', scene.contract.id],
+  ]);
+});
+
+test('parallel attempts, on two projects at once, never exceed three', async () => {
+  const one = await awaitingId();
+  const { customer } = one;
+  const other = await awaitingId({
+    ...(await server.site({ customerIds: [customer.id] })),
+    customer,
+  });
+  const steps = await Promise.all(
+    [one, other, one, other, one, other, one, other].map(({ contract }) =>
+      showingId(customer, contract),
+    ),
+  );
+  idVerifier.script('suspect', 'suspect', 'suspect');
+  const replies = await Promise.all(
+    steps.map(step => customer.request(...step)),
+  );
+  assert.deepEqual(
+    replies.map(reply => reply.status).sort(),
+    [200, 200, 200, 429, 429, 429, 429, 429],
+  );
+});
+
+test('a photo is submitted once, and only by its uploader', async () => {
+  const scene = await awaitingId(await withSpouse(server));
+  const { customer, spouse, contract } = scene;
+  const [{ fileId }] = await scene.get('suspect');
+  const [route, spouses] = await showingId(spouse, contract);
+  for (const args of [spouses, { ...spouses, body: { fileId } }]) {
+    await refused(customer.request(route, args), 422, 'validation');
+  }
+  assert.equal((await scene.progress()).attemptsLeft, 2);
+});
+
+test('a check in person needs no photo, takes no resident number, and is named as such in the evidence', async () => {
+  const scene = await awaitingId();
+  const { contract } = scene;
+  await refused(
+    admin.request(...reviewing(contract, 'reject')),
+    409,
+    'wrong_state',
+  );
+  await refused(
+    admin.request(...reviewing(contract, 'pass', { inPerson: false })),
+    409,
+    'wrong_state',
+  );
+  await refused(
+    admin.request(...reviewing(contract, 'pass', { note: '900101-1234567' })),
+    422,
+    { note: 'resident_number' },
+  );
+  assert.equal(
+    (await admin.call(...reviewing(contract, 'pass'))).idCardFileId,
+    null,
+  );
+  assert.match(await evidenceAfterSigning(scene), /대면하여/);
+});
+
+test('a pass lapses after 30 days: by the job, at signing, and when a declined rewrite restores it', async () => {
+  const scenes = [await awaitingId(), await awaitingId(), await awaitingId()];
+  const [byJob, atSigning, afterRewrite] = scenes;
+  for (const scene of scenes) {
+    await scene.get('pass');
+  }
+  const { rewriteRequest } = await afterRewrite.customer.call(
+    ...askingRewrite(afterRewrite.contract),
+  );
+  clock.advance(29 * DAY);
+  await server.runJob('lapse-id-passes');
+  assert.equal((await byJob.now()).status, 'id_verified');
+
+  clock.advance(DAY);
+  await refused(
+    atSigning.customer.request(...signing(atSigning.contract)),
+    409,
+    'wrong_state',
+  );
+  assert.equal((await atSigning.now()).status, 'consented');
+  await afterRewrite.staff.call(...deciding(rewriteRequest, DECLINE));
+  assert.equal((await afterRewrite.now()).status, 'consented');
+  await server.runJob('lapse-id-passes');
+  assert.equal((await byJob.now()).status, 'consented');
+});
+
+test('a pass that arrives after a rewrite request moves nothing', async () => {
+  const scene = await awaitingId();
+  const { finish } = await heldCheck(scene);
+  await scene.customer.call(...askingRewrite(scene.contract));
+  await finish('pass');
+  const { status, idCheckId } = await scene.now();
+  assert.deepEqual([status, idCheckId], ['rewrite_requested', null]);
+});
