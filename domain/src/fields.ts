@@ -77,16 +77,19 @@ const VISIBLE = /[^\s\u200b-\u200f\u2060\u3164]/;
 
 /** What a person wrote: trimmed, in NFC, and measured in characters. */
 export const text = (max: number, min = 1) =>
-  plainText.overwrite(tidy).superRefine((value, context) => {
-    const length = characterCount(value);
-    if (min > 0 && !VISIBLE.test(value)) {
-      context.addIssue(fieldIssue('required'));
-    } else if (length < min) {
-      context.addIssue(fieldIssue('too_short', min));
-    } else if (length > max) {
-      context.addIssue(fieldIssue('too_long', max));
-    }
-  });
+  plainText
+    .overwrite(tidy)
+    .superRefine((value, context) => {
+      const length = characterCount(value);
+      if (min > 0 && !VISIBLE.test(value)) {
+        context.addIssue(fieldIssue('required'));
+      } else if (length < min) {
+        context.addIssue(fieldIssue('too_short', min));
+      } else if (length > max) {
+        context.addIssue(fieldIssue('too_long', max));
+      }
+    })
+    .meta({ minLength: min, maxLength: max });
 
 /** Text that may be left out. Blank becomes null. */
 export const optionalText = (max: number) =>

@@ -6,13 +6,14 @@ import { applyMigrations } from './infrastructure/database/migrate';
 import { listenForEvents, pruneEvents } from './infrastructure/events/listener';
 import { createApp } from './infrastructure/http/app';
 import { createRouter } from './infrastructure/http/router';
-import { startWorker, workerLogger } from './infrastructure/jobs';
+import { retryFailedJobs } from './infrastructure/jobs';
 import { deriveKeys } from './infrastructure/keys';
 import { deliverLetter } from './infrastructure/messages/deliver';
 import { blameSetting, type Settings } from './infrastructure/settings';
 import { serveSockets } from './infrastructure/sockets/endpoint';
 import { createHub } from './infrastructure/sockets/hub';
 import { createThreads } from './infrastructure/threads/threads';
+import { startWorkers, workerLogger } from './infrastructure/workers';
 
 /** Migrates the database, then runs HTTP, sockets and the job worker until `stop`. */
 export async function startServer(settings: Settings, adapters: Adapters) {
@@ -39,15 +40,15 @@ export async function startServer(settings: Settings, adapters: Adapters) {
   await serveSockets(app, context, hub, identify);
 
   const jobs = [
-    deliverLetter,
     pruneEvents,
+    retryFailedJobs,
     ...features.flatMap(feature => feature.jobs ?? []),
   ];
   const stopListening = await listenForEvents(context, hub.deliver);
   const url = await app
     .listen({ host: settings.HOST, port: settings.PORT })
     .catch(blameSetting('HOST or PORT'));
-  const worker = await startWorker(context, pool, jobs);
+  const workers = await startWorkers(context, pool, [jobs, [deliverLetter]]);
 
   return {
     url,
@@ -55,8 +56,9 @@ export async function startServer(settings: Settings, adapters: Adapters) {
     jobs,
     routes: router.routes,
     async stop() {
-      await Promise.all([app.close(), worker.stop()]);
+      await Promise.all([app.close(), workers.stop()]);
       await Promise.all([
+        workers.leave(),
         stopListening(),
         context.threads.stop(),
         context.idVerifier.stop(),

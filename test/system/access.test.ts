@@ -1,22 +1,11 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { serverForFile } from '../support';
-import { OK, type AccessRow } from '../support/access';
+import { OK } from '../support/access';
+import { nameOf, table } from '../support/accessTable';
 
 const server = await serverForFile();
 const admin = await server.person('admin');
-
-// Each slice keeps its rows of the table in test/access.ts.
-const slices = new URL('../../server/src/features/', import.meta.url);
-const files = readdirSync(slices, { recursive: true }).filter(file =>
-  file.endsWith('test/access.ts'),
-);
-const table: AccessRow[] = (
-  await Promise.all(files.map(file => import(new URL(file, slices).href)))
-).flatMap(({ rows }) => rows);
-
-const nameOf = ({ method, path }) => `${method} ${path}`;
 
 test('the table holds every route that the server serves', () => {
   assert.deepEqual(

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname, join, parse } from 'node:path';
 import type { Readable } from 'node:stream';
+import { PROCESS_NAME } from './presence';
 
 /** Files by key. A key is a relative path that the server made up, never a user's text. */
 export interface FileStore {
@@ -20,7 +21,17 @@ export interface FileStore {
 /** Holds files on their way in. Whatever lingers here was left by a crash. */
 export const SCRATCH_FOLDER = 'scratch';
 
-export const scratchKey = () => `${SCRATCH_FOLDER}/${randomUUID()}`;
+export const scratchKey = () =>
+  `${SCRATCH_FOLDER}/${PROCESS_NAME}.${randomUUID()}`;
+
+/** The process that a file in the scratch folder belongs to. */
+export const scratchOwner = (fileName: string) => parse(fileName).name;
+
+/** A rename outlasts a power cut only once its folder is flushed. */
+async function flushFolder(path: string) {
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
 
 export async function openDiskStore(root: string): Promise<FileStore> {
   const pathOf = (key: string) => join(root, key);
@@ -34,10 +45,14 @@ export async function openDiskStore(root: string): Promise<FileStore> {
     remove,
     async write(key, content) {
       const partial = scratchKey();
+      const flush = dirname(key) !== SCRATCH_FOLDER;
       try {
-        await writeFile(pathOf(partial), content, { flush: true, mode: 0o600 });
+        await writeFile(pathOf(partial), content, { flush, mode: 0o600 });
         await makeFolder(dirname(pathOf(key)));
         await rename(pathOf(partial), pathOf(key));
+        if (flush) {
+          await flushFolder(dirname(pathOf(key)));
+        }
       } catch (error) {
         await remove(partial);
         throw error;

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { Logger, parseCronItems, run } from 'graphile-worker';
-import type { Pool } from 'pg';
 import type { Context } from './context';
+import { PROCESS_NAME } from './presence';
+
+/** At five minutes apart, about a week. */
+const MOST_ATTEMPTS = 2000;
 
 /** Background work. It is retried until it succeeds, so it must be safe to run twice. */
 export interface Job<Payload> {
@@ -27,49 +30,50 @@ export async function enqueue<Payload>(
       ${job.name},
       ${JSON.stringify(payload ?? {})}::json,
       run_at => now() + ${delayMs} * interval '1 millisecond',
+      max_attempts => ${MOST_ATTEMPTS},
       job_key => ${key ?? null}
     )`);
 }
 
-/** The worker's own reports of trouble, in the server's log. */
-export const workerLogger = ({ log }: Context) =>
-  new Logger(() => (level, message) => {
-    if (level === 'error' || level === 'warning') {
-      log.warn(message.split('\n')[0]);
-    }
-  });
+export const UNDO_KEY = 'undo';
 
-export async function startWorker(
-  context: Context,
-  pgPool: Pool,
-  jobs: Job<never>[],
+/**
+ * Queues the job that undoes some work in hand. It runs as soon as this process is seen to be gone, or else after the delay.
+ * Gives a way to call it off in the transaction that completes the work, which says whether that was in time.
+ */
+export async function enqueueUndo<Payload>(
+  context: Pick<Context, 'db'>,
+  job: Job<Payload>,
+  payload: Payload,
+  delayMs: number,
 ) {
-  for (const job of jobs.filter(({ atStart }) => atStart)) {
-    await enqueue(context, job as Job<void>, undefined);
-  }
-  return run({
-    pgPool,
-    concurrency: 4,
-    noHandleSignals: true,
-    logger: workerLogger(context),
-    parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, cron }) =>
-        cron ? [{ task: name, match: cron }] : [],
-      ),
-    ),
-    taskList: Object.fromEntries(
-      jobs.map(job => [
-        job.name,
-        async (payload: unknown) => {
-          try {
-            await job.run(context, payload as never);
-          } catch (err) {
-            context.log.error({ err, job: job.name }, 'job failed');
-            // The worker stores the message that it is given, so it gets none of the job's data.
-            throw new Error('See the server log');
-          }
-        },
-      ]),
-    ),
-  });
+  const key = `${UNDO_KEY}:${PROCESS_NAME}:${randomUUID()}`;
+  await enqueue(context, job, payload, { delayMs, key });
+  return async function callOff({ db }: Pick<Context, 'db'>) {
+    const { rowCount } = await db.execute(sql`
+      select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where key = ${key}))
+      where attempts = 0`);
+    return rowCount === 1;
+  };
 }
+
+/** The worker's pauses between attempts grow to six hours, which would keep mail waiting long after an outage. */
+export const retryFailedJobs = defineJob({
+  name: 'retry-failed-jobs',
+  cron: '*/5 * * * *',
+  atStart: true,
+  async run({ db, log }) {
+    await db.execute(sql`
+      select from graphile_worker.reschedule_jobs(
+        array(select id from graphile_worker.jobs where attempts > 0),
+        run_at => now()
+      )`);
+    const { rowCount } = await db.execute(sql`
+      select from graphile_worker.complete_jobs(
+        array(select id from graphile_worker.jobs where attempts >= max_attempts)
+      ) where last_error is not null`);
+    if (rowCount) {
+      log.error({ jobs: rowCount }, 'gave up on jobs that kept failing');
+    }
+  },
+});

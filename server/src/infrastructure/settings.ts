@@ -15,6 +15,14 @@ const whole = (min: number, max: number, fallback: number) => {
     .default(fallback);
 };
 
+const proxy = z.union([
+  z.literal('loopback'),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
 export const databaseSettings = z.object({
   DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user@host/database'),
 });
@@ -37,7 +45,14 @@ export const serverSettings = databaseSettings
       .default(''),
     HOST: z.string().default('127.0.0.1'),
     PORT: whole(0, 65_535, 3000),
-    TRUSTED_PROXIES: z.string().default('loopback'),
+    TRUSTED_PROXIES: z
+      .string()
+      .refine(
+        list =>
+          list.split(',').every(one => proxy.safeParse(one.trim()).success),
+        'must list addresses or ranges, such as loopback,10.0.0.0/24',
+      )
+      .default('loopback'),
     RATE_LIMIT_PER_MINUTE: whole(1, 1_000_000_000, 6000),
     LOG_LEVEL: z
       .enum(

@@ -101,7 +101,7 @@ export function defineSeal(kind: Sealable) {
   const queue = (context: Context, id: string) =>
     enqueue(context, seal, { id }, { key: `${seal.name}:${id}` });
 
-  // A job that a killed server was running stays locked for hours, so it is queued anew.
+  // Other jobs are given up on after a week of failing. A seal never is.
   const resume = defineJob({
     name: `resume-${kind.name}-seals`,
     cron: '*/5 * * * *',

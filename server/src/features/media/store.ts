@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Refusal } from '@meokjul/domain/errors';
 import {
   mediaFile,
   type ImageSize,
@@ -9,7 +10,7 @@ import { eq, type SQL } from 'drizzle-orm';
 import type { Context, Transaction } from '../../infrastructure/context';
 import { sole } from '../../infrastructure/database/queries';
 import { transact } from '../../infrastructure/database/transact';
-import { defineJob, enqueue } from '../../infrastructure/jobs';
+import { defineJob, enqueue, enqueueUndo } from '../../infrastructure/jobs';
 import type { Content } from './kinds';
 import { mediaFiles, type MediaRow } from './tables';
 
@@ -52,7 +53,12 @@ export async function withNewFile<Result>(
 ) {
   const id = randomUUID();
   const place = { id, storageKey: `${folder}/${id.slice(0, 2)}/${id}` };
-  await enqueue(context, removeUnlistedBytes, place, { delayMs: HOUR });
+  const keepBytes = await enqueueUndo(
+    context,
+    removeUnlistedBytes,
+    place,
+    HOUR,
+  );
   // A commit that fails may still have happened, so from that point on only the job may remove.
   let mayBeListed = false;
   try {
@@ -62,6 +68,10 @@ export async function withNewFile<Result>(
     return await transact(context, async tx => {
       let listed = false;
       const result = await work(tx, async listing => {
+        // A server that was cut off from the database may have been taken for dead.
+        if (!(await keepBytes(tx))) {
+          throw new Refusal('unavailable');
+        }
         listed = true;
         const createdAt = tx.clock.now().toISOString();
         return sole(

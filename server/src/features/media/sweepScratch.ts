@@ -6,7 +6,7 @@ import { defineJob } from '../../infrastructure/jobs';
 /** Longer than any request may last. */
 const ABANDONED_AFTER_MS = 20 * MINUTE;
 
-/** Removes the half-taken uploads that a crash left behind. */
+/** Removes the half-taken uploads of a machine that vanished without closing its connections. */
 export const sweepScratch = defineJob({
   name: 'sweep-scratch',
   cron: '*/10 * * * *',

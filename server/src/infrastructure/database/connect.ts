@@ -16,7 +16,8 @@ const queryThrough = (client: pg.Pool | pg.PoolClient): Database =>
   drizzle(client, { casing: 'snake_case' });
 
 export function connect(url: string, log: Logger) {
-  const pool = new pg.Pool({ ...connectionOptions(url), max: 10 });
+  // Two of these only listen for jobs.
+  const pool = new pg.Pool({ ...connectionOptions(url), max: 12 });
   // A connection that drops emits on the pool while idle, and on itself while lent out.
   const onDrop = (err: Error) => log.warn({ err }, 'database connection lost');
   pool.on('error', onDrop);

@@ -45,6 +45,13 @@ export async function createApp({ settings, log }: Context) {
     next();
   });
 
+  // Closing ends only the connections that are idle by then. The others would be kept alive for over a minute.
+  app.addHook('preClose', next => {
+    const reaper = setInterval(() => app.server.closeIdleConnections(), 100);
+    app.server.once('close', () => clearInterval(reaper));
+    next();
+  });
+
   // Many clients declare JSON on every request, also on one with no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>(

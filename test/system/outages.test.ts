@@ -1,0 +1,226 @@
+import assert from 'node:assert/strict';
+import { rm, writeFile } from 'node:fs/promises';
+import { after, test } from 'node:test';
+import { accountRoutes } from '@meokjul/domain/accounts';
+import { healthRoute } from '@meokjul/domain/health';
+import { idCheckRoutes } from '@meokjul/domain/idChecks';
+import { mediaRoutes } from '@meokjul/domain/media';
+import { logRoutes } from '@meokjul/domain/workLogs';
+import { planTestCard } from '../../dev/id-cards';
+import { createClient } from '../../dev/server/client';
+import {
+  contractAt,
+  reread,
+  signing,
+} from '../../server/src/features/contracts/test/fixtures';
+import {
+  logBody,
+  postLog,
+} from '../../server/src/features/work-logs/test/fixtures';
+import {
+  newEmail,
+  newPhone,
+  openSocket,
+  PASSWORD,
+  photo,
+  refused,
+  until,
+  uploadForm,
+} from '../support';
+import { openInspector, siteAt } from '../support/faults';
+import { spawnServer } from '../support/processes';
+import { openRelay } from '../support/relay';
+import { startTestServer } from '../support/server';
+
+const card = planTestCard({
+  seed: 1,
+  face: { kind: 'resident', covered: 0 },
+  shot: { fill: 0.85, quarterTurns: 0, tiltDegrees: 0, blur: 0.5, exposure: 1 },
+});
+
+const ground = await startTestServer();
+const [first, second] = await Promise.all([ground.site(), ground.site()]);
+const [toSign, toCheck] = await Promise.all([
+  contractAt(ground, first, 'id_verified'),
+  contractAt(ground, second, 'consented', { signerName: card.signerName }),
+]);
+const site = await siteAt(() => server.url, first);
+const { customer: cardHolder } = await siteAt(() => server.url, second);
+const { customer, staff, params } = site;
+const visitor = createClient(() => server.url);
+await ground.halt();
+
+const { DATABASE_URL, SMTP_URL, SMS_URL, MEDIA_DIR } = ground.environment;
+const relays = await Promise.all(
+  [DATABASE_URL, SMTP_URL, SMS_URL].map(openRelay),
+);
+const [postgres, smtp, sms] = relays;
+const FULL_DISK_MARK = `${MEDIA_DIR}.full`;
+const GATEWAY_KEY = 'key-to-the-gateway';
+const server = await spawnServer(
+  {
+    ...ground.environment,
+    DATABASE_URL: postgres.url,
+    SMTP_URL: smtp.url,
+    SMS_URL: `${sms.url}?password=${GATEWAY_KEY}`,
+    SMS_TOKEN: GATEWAY_KEY,
+    FULL_DISK_MARK,
+  },
+  'test/support/crampedServer.ts',
+);
+const inspector = await openInspector(ground);
+after(async () => {
+  await server.stop('SIGKILL');
+  relays.forEach(relay => relay.cut());
+  await Promise.all([inspector.close(), rm(FULL_DISK_MARK, { force: true })]);
+  await ground.clear();
+});
+
+/** Whatever these tests come to know that the log must not. */
+const secrets = [ground.environment.APP_SECRET, GATEWAY_KEY, PASSWORD];
+
+async function askForCode(address: string) {
+  secrets.push(address);
+  await (address.includes('@')
+    ? visitor.call(accountRoutes.requestSignUp, { body: { email: address } })
+    : visitor.call(accountRoutes.requestPhoneCode, {
+        body: { phone: address },
+      }));
+  return async () => {
+    secrets.push(await ground.codeSentTo(address));
+    return secrets.at(-1);
+  };
+}
+
+/** Resolves when a job next fails. */
+function jobFailure() {
+  const from = server.output().length;
+  return until(
+    () => server.output().includes('job failed', from),
+    'a job to fail',
+  );
+}
+
+test('without PostgreSQL requests get 503, and when it returns the server, its sockets and its jobs carry on', async () => {
+  const socket = await openSocket(server.url, await customer.token());
+  const mailing = smtp.stall();
+  const mailedMeanwhile = await askForCode(newEmail());
+  await until(() => mailing.length > 0, 'the mail to be under way');
+
+  postgres.cut();
+  await smtp.mend();
+  await mailedMeanwhile();
+  const attempts = [
+    () => visitor.request(healthRoute),
+    () => customer.request(logRoutes.list, { params }),
+    () => staff.request(logRoutes.post, { params, body: logBody }),
+    () =>
+      visitor.request(accountRoutes.logIn, {
+        body: { email: customer.email, password: PASSWORD },
+      }),
+  ];
+  // More than the pool has connections, so that one which leaked would be missed.
+  for (const attempt of Array(5).fill(attempts).flat()) {
+    await refused(attempt(), 503, 'unavailable');
+  }
+
+  await postgres.mend();
+  const log = await postLog(site);
+  const { notification } = await socket.next('notification.new');
+  assert.equal(notification.targetId, log.id);
+  const mailedAfterwards = await askForCode(newEmail());
+  await mailedAfterwards();
+  await inspector.tidied();
+  assert.deepEqual(ground.letters, []);
+});
+
+test('while mail and SMS are down codes are queued, and go out afterwards', async () => {
+  const arrivals = [];
+  for (const [relay, address] of [
+    [smtp, newEmail()],
+    [sms, newPhone()],
+  ]) {
+    relay.cut();
+    const failed = jobFailure();
+    arrivals.push(await askForCode(address));
+    await failed;
+    await relay.mend();
+  }
+  await Promise.all(arrivals.map(arrival => arrival()));
+});
+
+test('slow mail and SMS hold up neither requests nor other jobs', async () => {
+  const stalled = [smtp.stall(), sms.stall()];
+  const arrivals = await Promise.all(
+    [1, 2, 3, 4].flatMap(() => [newEmail(), newPhone()]).map(askForCode),
+  );
+  await until(() => stalled.flat().length >= 4, 'letters to be under way');
+  await inspector.rows(`select graphile_worker.add_job('prune-events')`);
+  await until(async () => {
+    const waiting = await inspector.rows(
+      `select from graphile_worker.jobs where task_identifier = 'prune-events'`,
+    );
+    return waiting.length === 0;
+  }, 'another job to be done');
+  assert.equal(stalled.flat().length, 4);
+
+  await Promise.all([smtp.mend(), sms.mend()]);
+  await Promise.all(arrivals.map(arrival => arrival()));
+});
+
+test('a full disk refuses uploads and signing with 507 and keeps no part of them, and a seal waits for room', async () => {
+  const uploading = () =>
+    customer.request(mediaRoutes.upload, {
+      body: uploadForm(photo, { kind: 'reference' }),
+    });
+  await writeFile(FULL_DISK_MARK, '');
+  await refused(uploading(), 507, 'storage_full');
+  await refused(customer.request(...signing(toSign)), 507, 'storage_full');
+  assert.deepEqual(await inspector.strayFiles(), []);
+  await postLog(site);
+
+  await rm(FULL_DISK_MARK);
+  assert.equal((await uploading()).status, 201);
+  await inspector.rows('begin; lock table seal_certificates');
+  await customer.call(...signing(toSign));
+  await writeFile(FULL_DISK_MARK, '');
+  await Promise.all([jobFailure(), inspector.rows('commit')]);
+  await rm(FULL_DISK_MARK);
+  await inspector.tidied();
+  assert((await reread(customer, toSign)).signedFileId);
+});
+
+test('after all that and an ID check, the log is JSON with no token, code, password or word from the card', async () => {
+  const email = newEmail();
+  const code = await (await askForCode(email))();
+  const body = { email, code, password: PASSWORD, displayName: '김서연' };
+  await visitor.request(accountRoutes.signUp, { body });
+  const signIn = await visitor.call(accountRoutes.signUp, {
+    body: { ...body, acceptTerms: true },
+  });
+  await visitor.call(accountRoutes.refresh, { body: signIn });
+  secrets.push(signIn.accessToken, signIn.refreshToken, await customer.token());
+
+  const file = await cardHolder.upload(await card.draw(), {
+    kind: 'id_card',
+    projectId: toCheck.projectId,
+  });
+  const check = await cardHolder.call(idCheckRoutes.submit, {
+    params: toCheck,
+    body: { fileId: file.id },
+  });
+  assert.notEqual(check.result, 'error');
+  const printed = JSON.stringify(Object.values(card.face.holder));
+  secrets.push(...printed.match(/\d{6,}|[가-힣]{2,}/g));
+
+  const log = server
+    .output()
+    .trim()
+    .split('\n')
+    .map(line => ({ ...JSON.parse(line), time: 0, pid: 0, hostname: '' }));
+  assert(log.some(line => line.route === accountRoutes.signUp.path));
+  assert.deepEqual(
+    secrets.filter(secret => JSON.stringify(log).includes(secret)),
+    [],
+  );
+});
