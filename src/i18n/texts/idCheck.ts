@@ -96,6 +96,8 @@ export const idCheck = {
       '사진 보기 (열람 기록이 남습니다)',
       'Show the image (this is recorded)',
     ],
+    enlarge: ['크게 보기', 'Enlarge'],
+    shrink: ['작게 보기', 'Fit to screen'],
     erased: ['사진은 삭제되었습니다.', 'The image has been deleted.'],
     pass: ['승인', 'Approve'],
     passTitle: [

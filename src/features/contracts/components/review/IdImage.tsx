@@ -1,9 +1,10 @@
 import type { ReviewedCheck } from '@meokjul/domain/idChecks';
 import { mediaRoutes } from '@meokjul/domain/media';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
-import { CountBadge } from '../../../../components';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Button, CountBadge } from '../../../../components';
 import { cacheKeys, useService } from '../../../../infrastructure';
 import { Pending } from '../Pending';
 
@@ -41,13 +42,9 @@ interface Props extends Pick<ReviewedCheck, 'flags' | 'reasons'> {
   image: NonNullable<ReviewedCheck['image']>;
 }
 
-/** The masked card, with a box on each flagged place that bears its reason's number. */
-export function IdImage({ image, flags, reasons }: Props) {
+/** The masked card. Each flagged place is framed from outside, so that nothing hides it, and bears its reason's number. */
+function MarkedCard({ uri, image, flags, reasons }: Props & { uri: string }) {
   const { t } = useTranslation();
-  const query = useIdImage(image.id);
-  if (!query.data) {
-    return <Pending query={query} />;
-  }
   return (
     <View
       className="overflow-hidden rounded-xl bg-muted"
@@ -56,7 +53,7 @@ export function IdImage({ image, flags, reasons }: Props) {
       <Image
         accessible
         aria-label={t('idCheck.review.image')}
-        source={{ uri: query.data }}
+        source={{ uri }}
         style={StyleSheet.absoluteFill}
       />
       {flags.map(({ reason, left, top, width, height }, place) => (
@@ -65,7 +62,7 @@ export function IdImage({ image, flags, reasons }: Props) {
           accessible
           role="img"
           aria-label={t(`idReasons.${reason}.finding`)}
-          className="absolute rounded-sm border-2 border-destructive"
+          className="absolute"
           style={{
             left: share(left),
             top: share(top),
@@ -73,13 +70,43 @@ export function IdImage({ image, flags, reasons }: Props) {
             height: share(height),
           }}
         >
-          <View className="flex-1 border border-ink" />
+          <View className="absolute -inset-1.5 rounded-sm border-2 border-destructive">
+            <View className="flex-1 border border-ink" />
+          </View>
           <CountBadge
             count={reasons.indexOf(reason) + 1}
-            className="absolute -left-4 -top-4"
+            className="absolute -left-6 -top-6"
           />
         </View>
       ))}
+    </View>
+  );
+}
+
+export function IdImage(props: Props) {
+  const { t } = useTranslation();
+  const query = useIdImage(props.image.id);
+  const [enlarged, setEnlarged] = useState(false);
+  if (!query.data) {
+    return <Pending query={query} />;
+  }
+  const card = <MarkedCard {...props} uri={query.data} />;
+  return (
+    <View>
+      {enlarged ? (
+        <ScrollView horizontal tabIndex={0}>
+          <View className="w-[840px]">{card}</View>
+        </ScrollView>
+      ) : (
+        card
+      )}
+      <Button
+        compact
+        variant="plain"
+        icon={enlarged ? 'ZoomOut' : 'ZoomIn'}
+        label={t(enlarged ? 'idCheck.review.shrink' : 'idCheck.review.enlarge')}
+        onPress={() => setEnlarged(!enlarged)}
+      />
     </View>
   );
 }
