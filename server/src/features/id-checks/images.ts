@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { found } from '@meokjul/domain/errors';
+import { found, Refusal } from '@meokjul/domain/errors';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Context, Transaction } from '../../infrastructure/context';
 import type { Judged } from '../../infrastructure/id-verifier/idVerifier';
@@ -11,7 +11,10 @@ import { idCardViews, idChecks } from './tables';
 const KEY_PURPOSE = 'id cards';
 
 export async function readImage({ files, keys }: Context, file: MediaRow) {
-  const { stream } = await files.read(keyOf(file));
+  const { stream } = await files.read(keyOf(file)).catch(error => {
+    // Backups leave these images out, so a restored row can have no bytes.
+    throw error.code === 'ENOENT' ? new Refusal('not_found') : error;
+  });
   return keys.decrypt(KEY_PURPOSE, await buffer(stream));
 }
 
@@ -67,6 +70,7 @@ export const idCardKinds: KindRules = {
         found(judged).contractId,
         actor,
       );
+      const image = await readImage(context, file);
       if (isAdmin) {
         await context.db.insert(idCardViews).values({
           contractId: id,
@@ -75,7 +79,7 @@ export const idCardKinds: KindRules = {
           at: context.clock.now().toISOString(),
         });
       }
-      return readImage(context, file);
+      return image;
     },
   },
 };

@@ -5,7 +5,7 @@ import { eq, ne } from 'drizzle-orm';
 import type { Actor, Context, Transaction } from '../../infrastructure/context';
 import { sole } from '../../infrastructure/database/queries';
 import { transact } from '../../infrastructure/database/transact';
-import { enqueue } from '../../infrastructure/jobs';
+import { enqueueUndo } from '../../infrastructure/jobs';
 import {
   announceChange,
   asSigner,
@@ -64,7 +64,7 @@ async function startCheck(
     result: 'pending',
     createdAt: now.toISOString(),
   });
-  await enqueue(tx, abandonCheck, started, { delayMs: ABANDONED_AFTER_MS });
+  await enqueueUndo(tx, abandonCheck, started, ABANDONED_AFTER_MS);
   announceChange(tx, contract);
 
   const file = sole(
