@@ -65,6 +65,9 @@ export function useSubmitForm<Typed extends FieldValues, Values, Result>({
     submit: () => submit(),
     busy: sending.isPending,
     sent: sending.isSuccess,
+    /** Something was typed that is neither sent nor on its way. */
+    unsent:
+      fields.formState.isDirty && !sending.isPending && !sending.isSuccess,
     result: sending.data,
     /** A failure that belongs to no field. */
     failure: faultsOf(sending.error).length > 0 ? null : sending.error,

@@ -2,6 +2,7 @@ import type { Screens } from '../../routes';
 import { FirmFormScreen } from './screens/FirmFormScreen';
 import { FirmScreen } from './screens/FirmScreen';
 
+export { FirmUnfilled } from './components/FirmUnfilled';
 export { useFirm } from './hooks/useFirm';
 export { useHasSms } from './hooks/useHasSms';
 

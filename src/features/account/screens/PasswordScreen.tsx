@@ -2,7 +2,13 @@ import { newPassword } from '@meokjul/domain/accounts';
 import { myAccountRoutes } from '@meokjul/domain/myAccount';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Notice, Page, PushedScreen, useSubmitForm } from '../../../components';
+import {
+  DiscardGuard,
+  Notice,
+  Page,
+  PushedScreen,
+  useSubmitForm,
+} from '../../../components';
 import { useService, useUser } from '../../../infrastructure';
 import { NewPasswordField } from '../components/fields';
 import { ProofForm } from '../components/ProofForm';
@@ -34,6 +40,7 @@ export function PasswordScreen() {
           />
         </ProofForm>
       </Page>
+      <DiscardGuard unsaved={form.unsent} />
     </PushedScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { accountRoutes } from '@meokjul/domain/accounts';
 import { useTranslation } from 'react-i18next';
 import {
+  DiscardGuard,
   InlineForm,
   Page,
   PushedScreen,
@@ -28,6 +29,7 @@ function NewPasswordForm({ email }: { email: string }) {
         label={t('account.newPassword')}
         onSubmitEditing={form.submit}
       />
+      <DiscardGuard unsaved={form.unsent} />
     </InlineForm>
   );
 }

@@ -1,6 +1,7 @@
 import { accountRoutes } from '@meokjul/domain/accounts';
 import { useTranslation } from 'react-i18next';
 import {
+  DiscardGuard,
   InlineForm,
   Page,
   PushedScreen,
@@ -32,6 +33,7 @@ function AccountForm({ email }: { email: string }) {
       <CodeField sentTo={email} />
       <NewPasswordField />
       <NewcomerFields />
+      <DiscardGuard unsaved={form.unsent} />
     </InlineForm>
   );
 }

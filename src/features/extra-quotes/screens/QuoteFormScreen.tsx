@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FormScreen, TextField } from '../../../components';
-import { useOfflineReason } from '../../../infrastructure';
 import type { ScreenProps } from '../../../routes';
+import { FirmUnfilled } from '../../firm';
 import { PhotosField } from '../../media';
 import { LinesField } from '../components/LinesField';
 import { useQuoteForm } from '../hooks/useQuoteForm';
@@ -17,7 +17,6 @@ export function QuoteFormScreen({
     <FormScreen
       form={form}
       unsaved={uploads.changed}
-      blocked={useOfflineReason()}
       title={t('projects.issueQuote')}
       submitLabel={t('quotes.form.send')}
       doneMessage={t('quotes.form.sent')}
@@ -25,6 +24,7 @@ export function QuoteFormScreen({
         navigation.replace('ExtraQuote', { projectId, quoteId: id })
       }
     >
+      <FirmUnfilled />
       <TextField
         multiline
         name="reason"

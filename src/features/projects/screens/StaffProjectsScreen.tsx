@@ -15,13 +15,15 @@ import {
   RootScreen,
   SearchBox,
 } from '../../../components';
-import { cacheKeys, usePagedQuery } from '../../../infrastructure';
+import { cacheKeys, usePagedQuery, useUser } from '../../../infrastructure';
 import { useScreens } from '../../../routes';
+import { FirmUnfilled } from '../../firm';
 import { SiteRow } from '../components/SiteRow';
 
 export function StaffProjectsScreen() {
   const { t } = useTranslation();
   const screens = useScreens();
+  const { role } = useUser();
   const [words, setWords] = useState('');
   const [status, setStatus] = useState<Project['status']>();
   const query = { q: words || undefined, status };
@@ -35,6 +37,7 @@ export function StaffProjectsScreen() {
       title={t('tabs.Projects')}
       subtitle={t('projects.staffSubtitle')}
     >
+      {role === 'admin' && <FirmUnfilled className="px-6 py-1" />}
       <View className="px-6 py-1">
         <SearchBox label={t('projects.search')} onSearch={setWords} />
       </View>
