@@ -40,6 +40,11 @@ body {
   scrollbar-width: none;
 }
 
+/* On a phone a long word breaks, and never widens its row. */
+[dir='auto'] {
+  min-width: 0;
+}
+
 /* A phone's text box grows with its text. */
 textarea {
   field-sizing: content;

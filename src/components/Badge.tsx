@@ -22,7 +22,12 @@ export const CountBadge = ({
     <View
       className={`min-w-5 items-center rounded-full bg-destructive px-1.5 py-0.5 ${className}`}
     >
-      <Text variant="tag" color="on-solid" numberOfLines={1}>
+      <Text
+        variant="count"
+        color="on-solid"
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </View>

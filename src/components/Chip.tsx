@@ -32,7 +32,7 @@ export function Chip({
       className="min-h-12 max-w-full justify-center py-1 active:opacity-70"
     >
       <View
-        className={`flex-row items-center gap-1.5 rounded-full border px-4 py-2 ${
+        className={`flex-row items-center gap-1.5 rounded-full border py-2 ${role === 'tab' ? 'px-[13px]' : 'px-4'} ${
           selected ? 'border-primary bg-primary' : 'border-border bg-card'
         }`}
       >

@@ -7,6 +7,9 @@ import { IconButton } from './Button';
 import { SignalBanner } from './SignalBanner';
 import { Text } from './Text';
 
+/** Bars do not scroll away, so their text grows less, and leaves room for the content. */
+const BAR_TEXT_LIMIT = 1.4;
+
 /** A screen's ground, clear of the status bar, the keyboard and, unless a tab bar is, the home bar. */
 export function Screen({
   children,
@@ -41,13 +44,22 @@ export const RootScreen = ({
   children,
 }: Props & { subtitle?: string }) => (
   <Screen aboveTabBar>
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-6 pb-2 pt-4">
-      <View className="max-w-full">
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-6 pb-2 pt-4">
+      <View className="max-w-full grow basis-[10rem]">
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={BAR_TEXT_LIMIT}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="note" color="subtle" numberOfLines={1}>
+          <Text
+            variant="note"
+            color="subtle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_LIMIT}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -75,6 +87,7 @@ export function PushedScreen({ title, actions, children }: Props) {
           role="heading"
           variant="heading"
           numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_LIMIT}
           className="flex-1 text-center"
         >
           {title}
@@ -97,7 +110,12 @@ export const ActionBar = ({
 }) => (
   <View className="gap-2 border-t border-border bg-background px-6 py-3">
     {note ? (
-      <Text variant="note" color="subtle" className="text-center">
+      <Text
+        variant="note"
+        color="subtle"
+        maxFontSizeMultiplier={BAR_TEXT_LIMIT}
+        className="text-center"
+      >
         {note}
       </Text>
     ) : null}

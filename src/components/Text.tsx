@@ -12,8 +12,9 @@ const variants = {
   note: 'font-regular text-sm',
   tag: 'font-semibold text-xs',
   caption: 'font-medium text-xs',
-  // A tab bar's labels keep their size, as the system's own do.
+  // A tab bar's labels and counts keep their size, as the system's own do.
   tab: 'font-medium text-[12px] leading-[16px] tracking-tight',
+  count: 'font-semibold text-[12px] leading-[16px]',
 };
 
 const tabularDigits = { fontVariant: ['tabular-nums' as const] };

@@ -25,7 +25,7 @@ export const account = {
   code: ['인증번호', 'Code'],
   sendCode: ['인증번호 받기', 'Send me a code'],
   codeSent: [
-    '{{address}}(으)로 보낸 숫자 6자리를 5분 안에 입력해 주세요.',
+    '{{address}}에 보낸 숫자 6자리를 5분 안에 입력해 주세요.',
     'Enter the six digits sent to {{address}} within 5 minutes.',
   ],
   resend: ['다시 받기', 'Send again'],

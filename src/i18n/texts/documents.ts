@@ -20,7 +20,7 @@ export const documents = {
   ],
   staffNoQuotesHint: [
     '+ 버튼으로 발행할 수 있습니다.',
-    'Issue one with the plus button.',
+    'Issue one with the + button.',
   ],
   issue: ['문서 발행', 'Issue a document'],
   pending: {

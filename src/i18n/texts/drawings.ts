@@ -35,7 +35,7 @@ export const drawings = {
   titleExample: ['예: 주방 평면도', 'e.g. Kitchen plan'],
   titleHint: [
     '비워 두면 파일 이름을 씁니다.',
-    "Leave it empty to use the file's name.",
+    'Leave it empty to use the file’s name.',
   ],
   becomesNew: [
     '새 도면으로 올라갑니다: {{title}}',

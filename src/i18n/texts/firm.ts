@@ -1,15 +1,15 @@
 export const firm = {
   title: ['회사 정보', 'About the firm'],
-  edit: ['회사 정보 수정', "Edit the firm's profile"],
+  edit: ['회사 정보 수정', 'Edit the firm’s profile'],
   editHint: [
     '사업자 정보와 기본 계약 조건',
     'Details and default contract terms',
   ],
-  fillIn: ['회사 정보 입력', "Fill in the firm's profile"],
+  fillIn: ['회사 정보 입력', 'Fill in the firm’s profile'],
   emptyTitle: ['아직 회사 정보가 없습니다', 'No details yet'],
   emptyHint: [
     '관리자가 입력하면 연락처와 면허 정보가 여기에 나타납니다.',
-    "The firm's contacts and licence appear here once an admin adds them.",
+    'The firm’s contacts and licence appear here once an admin adds them.',
   ],
   neededHint: [
     '계약서와 추가 견적을 발행하려면 회사 정보가 필요합니다.',
@@ -40,6 +40,6 @@ export const firm = {
   restoreTerms: ['기본 문안으로 되돌리기', 'Restore the built-in terms'],
   restoreBody: [
     '고쳐 쓴 계약 조건이 먹줄의 기본 문안으로 바뀝니다.',
-    "Your own wording will be replaced by Meokjul's.",
+    'Your own wording will be replaced by Meokjul’s.',
   ],
 } as const;

@@ -3,14 +3,14 @@ export const logs = {
   emptyTitle: ['아직 일지가 없습니다', 'No logs yet'],
   emptyHint: [
     '공사가 시작되면 그날의 작업과 사진이 여기에 올라옵니다.',
-    "Once work begins, each day's progress and photos appear here.",
+    'Once work begins, each day’s progress and photos appear here.',
   ],
   staffEmptyHint: [
     '오늘 한 작업을 사진과 함께 고객에게 알려 주세요.',
-    "Show the customer today's work, with photos.",
+    'Show the customer today’s work, with photos.',
   ],
   write: ['일지 쓰기', 'Write a log'],
-  writeHint: ['오늘의 작업과 현장 사진', "The day's work and site photos"],
+  writeHint: ['오늘의 작업과 현장 사진', 'The day’s work and site photos'],
   post: ['일지 올리기', 'Post log'],
   posted: ['일지를 올렸습니다', 'Log posted'],
   actions: ['일지 관리', 'Manage log'],

@@ -51,7 +51,7 @@ export const myPage = {
     'For signing in by e-mail. At least 8 characters',
   ],
   codeGoesTo: [
-    '본인 확인을 위해 {{address}}(으)로 인증번호를 보냅니다.',
+    '본인 확인을 위해 {{address}}에 인증번호를 보냅니다.',
     'To check that it is you, we will send a code to {{address}}.',
   ],
   useCode: ['비밀번호 대신 인증번호로 확인', 'Use a code instead'],
@@ -88,7 +88,7 @@ export const deletion = {
     '작성한 일지와 도면, 문서, 채팅은 "탈퇴한 사용자"의 이름으로 남습니다.',
     'Your logs, drawings, documents and chat messages stay, under "Deleted user".',
   ],
-  documents: ['먼저 내려받으세요', 'Download these first'],
+  documents: ['먼저 다운로드해 두세요', 'Download these first'],
   document: {
     contract: ['공사 계약서', 'Contract'],
     quote: ['추가 견적 {{number}}호', 'Extra quote {{number}}'],

@@ -61,7 +61,7 @@ export const portfolio = {
   titleExample: ['예: 볕이 드는 32평 아파트', 'e.g. A sunlit family apartment'],
   titleHint: [
     '고객의 이름이나 동·호수는 적지 마세요.',
-    "Leave out the customer's name and address.",
+    'Leave out the customer’s name and address.',
   ],
   durationExample: ['예: 28일 또는 4주', 'e.g. 28 days or 4 weeks'],
   description: ['설명', 'Description'],

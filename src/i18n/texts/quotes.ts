@@ -25,7 +25,7 @@ export const quotes = {
   reason: ['변경 사유', 'Reason for the change'],
   photos: ['현장 사진', 'Site photos'],
   lines: ['내역', 'Items'],
-  subtotal: ['공급가액', 'Subtotal'],
+  subtotal: ['공급가액', 'Before VAT'],
   tax: ['부가세 (10%)', 'VAT (10%)'],
   total: ['합계', 'Total'],
   decidedBy: {
@@ -42,7 +42,7 @@ export const quotes = {
   ],
   viewSealed: ['승인본 PDF 보기', 'View the sealed PDF'],
   closedMeanwhile: [
-    '그 사이 다른 분이 이 견적을 처리했습니다',
+    '그사이 다른 분이 이 견적을 처리했습니다',
     'Somebody else has just dealt with this quote',
   ],
   approve: {
@@ -85,10 +85,10 @@ export const quotes = {
     again: ['고쳐서 새로 발행', 'Revise as a new quote'],
     reasonExample: [
       '예: 철거 후 욕실 배관에서 누수를 발견했습니다.',
-      'For example: we found a leaking pipe behind the bathroom wall.',
+      'e.g. We found a leaking pipe behind the bathroom wall.',
     ],
     label: ['항목 {{place}}', 'Item {{place}}'],
-    labelExample: ['예: 급수 배관 교체', 'For example: new supply pipes'],
+    labelExample: ['예: 급수 배관 교체', 'e.g. New supply pipes'],
     qty: ['수량', 'Quantity'],
     unitPrice: ['단가', 'Unit price'],
     linesHint: [

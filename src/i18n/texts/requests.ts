@@ -59,10 +59,10 @@ export const requests = {
   staffEmptyTitle: ['해당하는 문의가 없습니다', 'No requests here'],
   staffEmptyHint: [
     '고객이 보낸 견적 문의가 상태별로 모입니다.',
-    "Customers' quote requests are listed here by status.",
+    'Customers’ quote requests are listed here by status.',
   ],
   sentAt: ['{{moment}} 접수', 'Sent: {{moment}}'],
-  reply: ['회사의 답변', "The firm's reply"],
+  reply: ['회사의 답변', 'The firm’s reply'],
   quotedAmount: ['견적 금액', 'Quoted amount'],
   openProject: ['현장 보기', 'Go to the project'],
   contactFirm: ['회사에 연락하기', 'Contact the firm'],

@@ -5,7 +5,7 @@ export const schedule = {
     'Once staff plan the stages, you can follow each of them here.',
   ],
   staffEmptyHint: [
-    '표준 공정으로 한 번에 만들거나, 공정을 하나씩 추가하세요.',
+    '표준 공정으로 한 번에 만들거나, 공정을 하나씩 추가해 보세요.',
     'Lay out the standard stages in one go, or add your own one by one.',
   ],
   manage: ['일정 관리', 'Update the schedule'],
@@ -90,7 +90,7 @@ export const schedule = {
   template: ['표준 공정', 'Schedule template'],
   firstDay: ['첫 작업일', 'First working day'],
   firstDayHint: [
-    '월요일부터 금요일까지 이어서 배치합니다. 공휴일은 만든 뒤에 뒤 공정을 미뤄 반영하세요.',
+    '월요일부터 금요일까지 이어서 배치합니다. 공휴일은 만든 뒤에 뒤 공정을 미뤄 반영해 주세요.',
     'Stages follow each other from Monday to Friday. For a public holiday, shift the later stages afterwards.',
   ],
   templateOutcome: [

@@ -81,7 +81,9 @@ function FirmForm({ firm }: { firm: Firm }) {
     const number = readBusinessNumber(typed) ?? undefined;
     return number && !checkDigitFits(number)
       ? t('firm.checkNumber', { number })
-      : number;
+      : number === typed
+        ? undefined
+        : number;
   }
   return (
     <FormScreen

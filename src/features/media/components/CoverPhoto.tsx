@@ -32,7 +32,7 @@ export function CoverPhoto({
           <Icon name="House" size={72} color="paper" />
         </View>
       )}
-      <Gradient colors={[`${scrim}00`, `${scrim}26`, `${scrim}CC`]} />
+      <Gradient colors={['00', '0D', '73', 'CC'].map(alpha => scrim + alpha)} />
       {children}
     </View>
   );

@@ -31,18 +31,18 @@ export function PendingRows({
           key={action.targetId}
           role="button"
           onPress={() => open(action)}
-          className="min-h-14 flex-row items-center gap-3 rounded-2xl bg-warning-fill px-4 py-3 active:opacity-70"
+          className="min-h-14 rounded-2xl bg-warning-fill px-4 py-3 active:opacity-70"
         >
-          <Icon name={icons[action.kind]} size={24} color="on-warning" />
-          <View className="flex-1">
-            <Text variant="strong" color="on-warning">
+          <View className="flex-row items-center gap-2">
+            <Icon name={icons[action.kind]} color="on-warning" />
+            <Text variant="strong" color="on-warning" className="flex-1">
               {t(`documents.pending.${action.kind}`, { number: action.number })}
             </Text>
-            <Text tabular variant="note" color="on-warning">
-              {format.won(action.total)}
-            </Text>
+            <Icon name="ChevronRight" color="on-warning" />
           </View>
-          <Icon name="ChevronRight" color="on-warning" />
+          <Text tabular variant="note" color="on-warning" className="ml-7">
+            {format.won(action.total)}
+          </Text>
         </Pressable>
       ))}
     </View>

@@ -19,7 +19,7 @@ export const SiteCard = memo(({ project }: { project: Project }) => {
     >
       <CoverPhoto
         id={project.coverPhotoId}
-        className={`items-start gap-2 p-4 ${project.coverPhotoId ? 'min-h-48' : 'min-h-32'}`}
+        className={`items-start gap-2 p-4 ${project.coverPhotoId ? 'min-h-48 pt-24' : 'min-h-32'}`}
       >
         <StatusBadge status={project.status} />
         <Text variant="heading" color="paper" numberOfLines={3}>

@@ -56,7 +56,11 @@ function ProjectEditor({ project, request }: ProjectOrigin) {
         label={t('projects.name')}
         placeholder={t('projects.nameExample')}
       />
-      <TextField name="siteLabel" label={t('projects.site')} />
+      <TextField
+        name="siteLabel"
+        label={t('projects.site')}
+        placeholder={t('projects.siteExample')}
+      />
       <AreaField name="areaM2" />
       <DateField name="startDate" label={t('projects.startDate')} />
       <DateField name="endDate" label={t('projects.endDate')} />

@@ -19,7 +19,10 @@ export function RequestActions({ request }: { request: QuoteRequest }) {
           onPress={() => screens.navigate('Project', { projectId })}
         />
       ) : isStaff ? (
-        <View className="flex-row flex-wrap gap-2">
+        // The main action is at the right, as in every other bar.
+        <View
+          className={`flex-wrap gap-2 ${status === 'quoted' ? 'flex-row' : 'flex-row-reverse'}`}
+        >
           <Button
             className="grow"
             variant={status === 'quoted' ? 'outline' : 'primary'}
