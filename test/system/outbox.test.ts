@@ -6,6 +6,7 @@ import { notificationRoutes } from '@meokjul/domain/notifications';
 import { addDays, DAY, seoulDay } from '@meokjul/domain/seoul';
 import { logRoutes } from '@meokjul/domain/workLogs';
 import fc from 'fast-check';
+import { createStore } from 'zustand/vanilla';
 import { uploader } from '../../src/features/media/uploader';
 import { deliverLogs } from '../../src/features/work-logs/delivery';
 import { createApi } from '../../src/infrastructure/http/api';
@@ -29,10 +30,15 @@ async function staffPhone(t: TestContext) {
     phone.link(route.path === '/media' ? 'photo' : 'log', () =>
       direct(route, ...rest),
     );
-  const upload = uploader(name => ({ api, ...memory })[name]);
+  const session = {
+    store: createStore(() => ({ signIn: { user: site.staff } })),
+  };
+  const upload = uploader(name => ({ api, session, ...memory })[name]);
   const phone = {
     site,
     memory,
+    session,
+    upload,
     outbox: undefined,
     link: (_what: 'photo' | 'log', send: () => Promise<unknown>) => send(),
     async restart() {
@@ -202,4 +208,24 @@ test('what the phone cannot store is handed back, and never sent', async t => {
   await phone.settled();
   assert.deepEqual(await phone.posted(), [['다음 일지', 0]]);
   assert.doesNotMatch([...phone.memory.files.keys()].join(), /kept:/);
+});
+
+test('a photo that still waits its turn when the user changes is not sent', async t => {
+  const phone = await staffPhone(t);
+  const hanging = [];
+  phone.link = () => new Promise((_, giveUp) => hanging.push(giveUp));
+  phone.memory.files.set('site', photo);
+  const uploads = Promise.allSettled(
+    Array.from({ length: 4 }, () =>
+      phone.upload(
+        { uri: 'site', name: 'site.jpg' },
+        { kind: 'site_photo', projectId: phone.site.project.id },
+      ),
+    ),
+  );
+  await until(() => hanging.length === 3, 'three uploads to hang');
+  phone.session.store.setState({ signIn: { user: phone.site.customer } });
+  phone.link = (_what, send) => send();
+  hanging.forEach(giveUp => giveUp(new Unreachable()));
+  assert.equal((await uploads)[3].reason?.code, 'signed_out');
 });

@@ -1,3 +1,4 @@
+import { Refusal } from '@meokjul/domain/errors';
 import { mediaRoutes, type UploadFields } from '@meokjul/domain/media';
 import { MINUTE } from '@meokjul/domain/seoul';
 import pLimit from 'p-limit';
@@ -14,12 +15,14 @@ interface Watch {
 /** Sends files to the server, a few at a time. Reach it with `useService(uploader)`. */
 export function uploader(get: Resolve) {
   const inTurn = pLimit(AT_ONCE);
+  const currentUser = () => get('session').store.getState().signIn?.user.id;
   return (
     file: LocalFile,
     fields: UploadFields,
     { onProgress, signal }: Watch = {},
-  ) =>
-    inTurn(async () => {
+  ) => {
+    const sender = currentUser();
+    return inTurn(async () => {
       const data = new FormData();
       for (const [name, value] of Object.entries({
         fileName: file.name,
@@ -30,6 +33,10 @@ export function uploader(get: Resolve) {
         }
       }
       data.append('file', await get('localFiles').formPart(file));
+      // Behind uploads that hang, its turn may come after somebody else has signed in.
+      if (currentUser() !== sender) {
+        throw new Refusal('signed_out');
+      }
       return get('api')(
         mediaRoutes.upload,
         {},
@@ -42,4 +49,5 @@ export function uploader(get: Resolve) {
         },
       );
     });
+  };
 }
