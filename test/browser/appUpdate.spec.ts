@@ -1,6 +1,9 @@
 import { versionRoutes } from '@meokjul/domain/appVersion';
+import { chatRoutes } from '@meokjul/domain/chat';
 import type { Page } from '@playwright/test';
+import { enter } from '../../server/src/features/chat/test/fixtures';
 import { button, expect, field, fill, shown, tab, tap, test } from './support';
+import { alertsOf, listening, withTray } from './support/alerts';
 
 const storeUrls = {
   ios: 'https://apps.example/meokjul',
@@ -84,6 +87,40 @@ test('a recommended update can be put off, and a half-filled form survives it', 
   ]);
   await fill(page, { 비밀번호: 'still here' });
   await expect(field(page, '이메일')).toHaveValue('half@typed');
+});
+
+test('a tapped alert waits behind the notice, and a room under it is not read', async ({
+  server,
+  phone,
+}) => {
+  const { customer, staff, project } = await server.site();
+  const office = await enter(server.url, staff, project.roomId);
+  const unread = async () => (await customer.call(chatRoutes.unread)).count;
+  const page = await listening(await phone(customer, withTray));
+  await office.say('내일 뵙겠습니다');
+  await expect(alertsOf(page)).toHaveCount(1);
+  await setPolicy(server, '2', '2');
+  await returnToApp(page);
+  await expect(shown(page, '업데이트가 필요합니다')).toBeVisible();
+  await alertsOf(page).click();
+  await expect(field(page, '메시지')).toBeHidden();
+
+  await setPolicy(server, '1', '2');
+  await returnToApp(page);
+  await expect(page.getByText('새 메시지 1개')).toBeAttached();
+  expect(await unread()).toBe(1);
+  await tap(page, '나중에');
+  await expect(shown(page, /^내일 뵙겠습니다$/)).toBeVisible();
+  await expect.poll(unread).toBe(0);
+
+  await setPolicy(server, '1', '3');
+  await returnToApp(page);
+  await expect(button(page, '나중에')).toBeVisible();
+  await office.say('두 시입니다');
+  await expect(alertsOf(page)).toHaveText([/두 시입니다/]);
+  expect(await unread()).toBe(1);
+  await tap(page, '나중에');
+  await expect.poll(unread).toBe(0);
 });
 
 test('with no policy yet, a server that never answers does not keep the user out', async ({

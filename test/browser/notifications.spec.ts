@@ -4,6 +4,7 @@ import { enter } from '../../server/src/features/chat/test/fixtures';
 import {
   contractAt,
   issue,
+  showingId,
 } from '../../server/src/features/contracts/test/fixtures';
 import { uploadPlan } from '../../server/src/features/drawings/test/fixtures';
 import { issueQuote } from '../../server/src/features/extra-quotes/test/fixtures';
@@ -20,24 +21,7 @@ import {
   tap,
   test,
 } from './support';
-
-/** Wide enough for the system's tray to stand beside the phone. */
-const withTray = { viewport: { width: 1000, height: 844 } };
-
-const alertsOf = page =>
-  page.getByLabel('System notifications').getByRole('button');
-
-/** Launches the app afresh, and waits until its socket is ready for news. */
-async function listening(page) {
-  await expect(tab(page, '알림')).toBeVisible();
-  const frames = [];
-  page.on('websocket', socket =>
-    socket.on('framereceived', ({ payload }) => frames.push(payload)),
-  );
-  await page.reload();
-  await expect.poll(() => frames).toContain('{"type":"ready"}');
-  return page;
-}
+import { alertsOf, listening, withTray } from './support/alerts';
 
 test('a tap on a system alert opens its target, after sign-in if that has ended', async ({
   server,
@@ -156,4 +140,26 @@ test('each notification in the list opens its target, and a superseded contract 
     await tap(page, '뒤로');
   }
   await expect(tab(page, '알림, 새 항목 1개')).toBeVisible();
+});
+
+test('an ID that waits for review takes an admin to the review, and other staff to the contract', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site();
+  const admin = await server.person('admin');
+  const contract = await contractAt(server, site, 'consented');
+  server.idVerifier.script('suspect', 'suspect', 'suspect');
+  for (let attempt = 0; attempt < 3; attempt++) {
+    await site.customer.call(...(await showingId(site.customer, contract)));
+  }
+  for (const [person, name] of [
+    [admin, '본인 확인 검토'],
+    [site.staff, '계약서'],
+  ]) {
+    const page = await phone(person);
+    await tab(page, '알림').click();
+    await tap(page, /읽지 않음/);
+    await expect(page.getByRole('heading', { name }).first()).toBeVisible();
+  }
 });

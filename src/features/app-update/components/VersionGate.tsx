@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
+import { UnderNoticeContext } from '../hooks/useIsUnderNotice';
 import { useUpdateNeed } from '../hooks/useUpdateNeed';
 import { UpdateNoticeScreen } from '../screens/UpdateNoticeScreen';
 
@@ -39,7 +40,7 @@ export function VersionGate({ splash, children }: Props) {
         collapsable={false}
         className={`flex-1 ${advised ? 'invisible' : 'visible'}`}
       >
-        {children}
+        <UnderNoticeContext value={advised}>{children}</UnderNoticeContext>
       </View>
       {policy && advised && (
         <Cover onBack={dismiss}>

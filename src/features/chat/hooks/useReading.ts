@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { AppState } from 'react-native';
 import { useUser } from '../../../infrastructure';
+import { useIsUnderNotice } from '../../app-update';
 import type { RoomVisit } from '../client/room';
 import { furthestRead, newestSeq, type Timeline } from '../client/timeline';
 
@@ -28,7 +29,8 @@ export function useReading(
 ) {
   const { id } = useUser();
   const inForeground = useSyncExternalStore(watchAppState, isInForeground);
-  const onScreen = useIsFocused() && inForeground;
+  const underNotice = useIsUnderNotice();
+  const onScreen = useIsFocused() && inForeground && !underNotice;
   const newest = newestSeq(timeline);
   const position = furthestRead(timeline, read => read.userId === id);
   const [stoppedAt, setStoppedAt] = useState<number>();

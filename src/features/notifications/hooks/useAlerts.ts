@@ -10,6 +10,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useService, useUser } from '../../../infrastructure';
 import { useScreens, type ScreenParams } from '../../../routes';
+import { useIsUnderNotice } from '../../app-update';
 import { targetOf } from '../target';
 import { useAlertPermission } from './useAlertPermission';
 import { useMarkRead } from './useNotifications';
@@ -17,11 +18,13 @@ import { useMarkRead } from './useNotifications';
 /** Gives a test of whether a notification is about the chat room that is in front. */
 function useIsRoomInFront() {
   const screens = useScreens();
+  const underNotice = useIsUnderNotice();
   return ({ type, projectId }: Notification) => {
     const { routes, index } = screens.getState();
     const front = routes[index];
     return (
       type === 'chat' &&
+      !underNotice &&
       front?.name === 'Project' &&
       (front.params as ScreenParams['Project']).projectId === projectId &&
       getFocusedRouteNameFromRoute(front) === 'Chat'
@@ -94,11 +97,12 @@ function useTaps() {
   });
 
   const waiting = useStore(tapped);
+  const underNotice = useIsUnderNotice();
   useEffect(() => {
-    if (waiting) {
+    if (waiting && !underNotice) {
       follow(waiting);
     }
-  }, [waiting]);
+  }, [waiting, underNotice]);
 }
 
 /**
