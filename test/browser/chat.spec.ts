@@ -54,6 +54,7 @@ test('acceptance 10: messages written offline are pending, outlive a restart, an
   await openChat(page, project.name);
   await expect(row(page, '오늘 타일')).toBeVisible();
   await expect(row(page, '지하 주차장입니다')).toContainText('전송 대기');
+  await expect(field(page, '메시지')).toHaveValue('');
   await write(page, '곧 올라갑니다');
 
   await goOnline(page);
@@ -128,6 +129,9 @@ test('unread counts lead to the room, reading clears them, and photos and refusa
   await expect(tab(customer, '홈')).toBeVisible();
   await expect(tab(customer, '새 항목')).toHaveCount(0);
   await expect(shown(customer, '새 메시지')).toBeHidden();
+  await openChat(customer, site.project.name);
+  await expect(field(customer, '메시지')).toHaveValue('쓰다 만 글');
+  await restart(customer);
   await openChat(customer, site.project.name);
   await expect(field(customer, '메시지')).toHaveValue('쓰다 만 글');
 });

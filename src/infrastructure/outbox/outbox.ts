@@ -35,6 +35,7 @@ interface BusyLane {
 export async function openOutbox(userId: string, disk: Disk) {
   const shelf = shelfOf(userId, disk);
   const loaded = await shelf.load();
+  const drafts = await shelf.loadDrafts();
   const store = createStore<Parcel[]>(() => loaded);
   const couriers = new Map<Parcel['kind'], Courier>();
   const busyLanes = new Map<string, BusyLane>();
@@ -177,6 +178,14 @@ export async function openOutbox(userId: string, disk: Disk) {
         unsaved.delete(id);
       }
       dispatch();
+    },
+
+    /** The text that is half-written for a lane. */
+    draftOf: (lane: string) => drafts.get(lane) ?? '',
+
+    keepDraft(lane: string, text: string) {
+      drafts.set(lane, text);
+      note(() => drafts.get(lane) === text && shelf.saveDraft(lane, text));
     },
 
     /** Lets parcels of one kind leave, and returns the way to stop. */

@@ -11,9 +11,10 @@ export interface Disk {
 
 type Saved = Omit<Parcel, 'refusal'> & { refusal?: ErrorBody };
 
-/** One user's parcels on the phone's disk: a record for each, and a copy of each photo. */
+/** One user's parcels on the phone's disk: a record for each, and a copy of each photo. Their drafts lie beside them. */
 export function shelfOf(userId: string, { storage, localFiles }: Disk) {
   const records = sectionOf(storage, `outbox/${userId}/`);
+  const drafts = sectionOf(storage, `drafts/${userId}/`);
   const allFiles = `${userId}.`;
   const filesOf = (id: string) => `${allFiles}${id}.`;
   const fileName = (id: string, index: number) => `${filesOf(id)}${index}.jpg`;
@@ -72,8 +73,20 @@ export function shelfOf(userId: string, { storage, localFiles }: Disk) {
       }
     },
 
+    async loadDrafts() {
+      const texts = new Map<string, string>();
+      for (const lane of await drafts.keys()) {
+        texts.set(lane, (await drafts.get(lane).catch(() => null)) ?? '');
+      }
+      return texts;
+    },
+
+    saveDraft: (lane: string, text: string) =>
+      text ? drafts.set(lane, text) : drafts.remove(lane),
+
     async wipe() {
       await removeAll(records);
+      await removeAll(drafts);
       await localFiles.drop(allFiles);
     },
   };

@@ -10,9 +10,6 @@ import {
 } from '../../../infrastructure';
 import { messageParcel } from '../client/courier';
 
-/** Half-written messages by room. They are held by their user's outbox, so they end with the sign-in. */
-const draftsByOutbox = new WeakMap<object, Record<string, string>>();
-
 /** The box is uncontrolled, since writing a value back breaks Hangul in mid-syllable. */
 export function useComposer(
   project: Pick<Project, 'id' | 'roomId'>,
@@ -21,16 +18,13 @@ export function useComposer(
   const format = useFormat();
   const outbox = useOutbox();
   const input = useRef<TextInput>(null);
-  const draft = () => draftsByOutbox.get(outbox)?.[project.roomId] ?? '';
+  const draft = () => outbox.draftOf(project.roomId);
   const [box, setBox] = useState({ key: 0, text: draft() });
   const [blank, setBlank] = useState(!box.text.trim());
   const [fault, setFault] = useState<string>();
 
   function onType(typed: string) {
-    draftsByOutbox.set(outbox, {
-      ...draftsByOutbox.get(outbox),
-      [project.roomId]: typed,
-    });
+    outbox.keepDraft(project.roomId, typed);
     setBlank(!typed.trim());
     setFault(undefined);
   }
@@ -59,9 +53,10 @@ export function useComposer(
       if (error) {
         setFault(draft() && format.fieldIssue(error.issues[0]!.message));
       } else {
+        // The message reaches the disk before its draft leaves it.
+        post({ text: data });
         input.current?.clear();
         onType('');
-        post({ text: data });
       }
     },
     sendPhotos: (photos: LocalFile[]) =>
