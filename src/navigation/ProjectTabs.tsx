@@ -1,3 +1,4 @@
+import type { Project } from '@meokjul/domain/projects';
 import {
   createBottomTabNavigator,
   type BottomTabBarProps,
@@ -7,12 +8,12 @@ import { useCallback, useEffect, useRef, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip, Loaded, PushedScreen } from '../components';
-import { ChatTab, UnreadButton } from '../features/chat';
+import { ChatTab, UnreadButton, useRecentMessages } from '../features/chat';
 import { DocumentsTab } from '../features/documents';
 import { DrawingsTab } from '../features/drawings';
 import { OverviewTab, useProject } from '../features/projects';
-import { ScheduleTab } from '../features/schedule';
-import { LogsTab } from '../features/work-logs';
+import { ScheduleTab, useSchedule } from '../features/schedule';
+import { LogsTab, useLogs } from '../features/work-logs';
 import type { ProjectTabName, ProjectTabProps, ScreenProps } from '../routes';
 
 const Tabs = createBottomTabNavigator();
@@ -68,6 +69,14 @@ function TabStrip({
   );
 }
 
+/** Has what can be read offline on the phone before the signal goes, whichever tabs were opened. */
+function FetchAhead({ project }: { project: Project }) {
+  useLogs(project.id);
+  useSchedule(project.id);
+  useRecentMessages(project.roomId);
+  return null;
+}
+
 export function ProjectTabs({ route }: ScreenProps<'Project'>) {
   const { projectId } = route.params;
   const { t } = useTranslation();
@@ -101,6 +110,7 @@ export function ProjectTabs({ route }: ScreenProps<'Project'>) {
           </Tabs.Navigator>
         )}
       </Loaded>
+      {project.data && <FetchAhead project={project.data} />}
     </PushedScreen>
   );
 }

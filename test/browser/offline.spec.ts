@@ -1,8 +1,8 @@
 import { notificationRoutes } from '@meokjul/domain/notifications';
-import { DAY } from '@meokjul/domain/seoul';
 import { stageRoutes } from '@meokjul/domain/stages';
 import { logRoutes } from '@meokjul/domain/workLogs';
 import { projectRoutes } from '@meokjul/domain/projects';
+import { enter } from '../../server/src/features/chat/test/fixtures';
 import { postLog } from '../../server/src/features/work-logs/test/fixtures';
 import { photo } from '../support/photos';
 import {
@@ -15,54 +15,20 @@ import {
   pickFiles,
   restart,
   shown,
-  signInAs,
   tab,
   tap,
   test,
 } from './support';
+import { diskOf, logsOf, openLogs, writeOffline } from './support/unsent';
 
-async function openLogs(page, { project }) {
-  await tap(page, new RegExp(project.name));
-  await tab(page, '일지').click();
-}
-
-/** Leaves a log in the outbox of a phone that is offline. */
-async function writeOffline(page, site, photos: Buffer[]) {
-  await openLogs(page, site);
-  await expect(shown(page, '아직 일지가 없습니다')).toBeVisible();
-  await goOffline(page);
-  await tap(page, '일지 쓰기');
-  await fill(page, {
-    '작업 내용': '지하 방수를 마쳤습니다.',
-    '작업 인원': '3',
-  });
-  await pickFiles(
-    page,
-    '앨범에서 선택',
-    Object.fromEntries(photos.map((bytes, place) => [`${place}.jpg`, bytes])),
-  );
-  await expect(
-    page.getByRole('img', { name: /연결되면 올립니다/ }),
-  ).toHaveCount(photos.length);
-  await tap(page, '일지 올리기');
-  await expect(shown(page, '연결되면 자동으로 올립니다')).toBeVisible();
-}
-
-const logsOf = async ({ customer, params }) =>
-  (await customer.call(logRoutes.list, { params })).items;
-
-/** The texts on the phone's disk, and how many files it keeps. */
-const diskOf = page =>
-  page.evaluate(async () => {
-    const result = request =>
-      new Promise(
-        resolve => (request.onsuccess = () => resolve(request.result)),
-      );
-    const disk = await result(indexedDB.open(sessionStorage.disk));
-    return {
-      texts: JSON.stringify(sessionStorage),
-      files: await result(disk.transaction('kept').objectStore('kept').count()),
-    };
+const addStage = site =>
+  site.staff.call(stageRoutes.add, {
+    params: site.params,
+    body: {
+      name: '타일 시공',
+      plannedStart: '2026-03-02',
+      plannedEnd: '2026-03-05',
+    },
   });
 
 test('projects, logs and the schedule stay readable after a cold start with no network, until access ends', async ({
@@ -71,14 +37,7 @@ test('projects, logs and the schedule stay readable after a cold start with no n
 }) => {
   const site = await server.site({ name: '합정동 현장' });
   await postLog(site);
-  await site.staff.call(stageRoutes.add, {
-    params: site.params,
-    body: {
-      name: '타일 시공',
-      plannedStart: '2026-03-02',
-      plannedEnd: '2026-03-05',
-    },
-  });
+  await addStage(site);
   const page = await phone(site.customer);
   await page.clock.setSystemTime('2026-03-10T15:20+09:00');
   await openLogs(page, site);
@@ -111,6 +70,42 @@ test('projects, logs and the schedule stay readable after a cold start with no n
   await expect
     .poll(async () => (await diskOf(page)).texts)
     .not.toMatch(/철거를|타일 시공/);
+});
+
+test('opening a project is enough to read its other tabs offline, each with its own age', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site({ name: '상수동 현장' });
+  await postLog(site);
+  await addStage(site);
+  const office = await enter(server.url, site.staff, site.project.roomId);
+  await office.say('자재는 지하에 있습니다');
+  const page = await phone(site.customer);
+  await page.clock.setSystemTime('2026-03-10T15:20+09:00');
+  await tap(page, /상수동/);
+  await expect
+    .poll(async () => (await diskOf(page)).texts)
+    .toMatch(/^(?=.*workerCount)(?=.*plannedStart)(?=.*senderName)/);
+
+  await page.clock.setSystemTime('2026-03-11T09:00+09:00');
+  await site.staff.call(projectRoutes.edit, {
+    params: site.params,
+    body: { name: '상수동 지하' },
+  });
+  await restart(page);
+  await expect(button(page, /상수동 지하/)).toBeVisible();
+  await goOffline(page);
+  await tap(page, /상수동/);
+  for (const [name, text] of [
+    ['일지', /철거를/],
+    ['일정', '타일 시공'],
+    ['채팅', '자재는 지하에'],
+  ]) {
+    await tab(page, name).click();
+    await expect(shown(page, text).first()).toBeVisible();
+    await expect(shown(page, /^오프라인 · 어제 오후 3:2/)).toBeVisible();
+  }
 });
 
 test('a log with five photos, written offline, survives a restart and reaches the customer once', async ({
@@ -187,68 +182,4 @@ test('a log that the server refuses says why, and is put right with nothing rety
         { summary: '남은 사진', photoIds: [expect.any(String)] },
       ]);
   });
-});
-
-test('an expired sign-in keeps unsent work for its author, and the next user sees and sends nothing of it', async ({
-  server,
-  phone,
-}) => {
-  const site = await server.site({ name: '창전동 현장' });
-  const colleague = await server.person('staff');
-  const page = await phone(site.staff);
-  await writeOffline(page, site, [photo]);
-  server.clock.advance(91 * DAY);
-  await goOnline(page);
-  await expect(shown(page, '로그인이 만료되었습니다')).toBeVisible();
-  await expect
-    .poll(async () => (await diskOf(page)).texts)
-    .not.toContain('창전동');
-
-  await signInAs(page, colleague);
-  await openLogs(page, site);
-  await tap(page, '일지 쓰기');
-  await fill(page, { '작업 내용': '동료의 일지', '작업 인원': '1' });
-  await tap(page, '일지 올리기');
-  await expect(button(page, /동료의 일지/)).toBeVisible();
-  await expect(shown(page, /지하 방수를/)).toBeHidden();
-  expect(await logsOf(site)).toHaveLength(1);
-  await tap(page, '뒤로');
-  await tab(page, '마이페이지').click();
-  await tap(page, '로그아웃');
-  await answer(page, '로그아웃');
-
-  await signInAs(page, site.staff);
-  await expect
-    .poll(() => logsOf(site))
-    .toMatchObject([
-      { authorId: site.staff.id, photoIds: [expect.any(String)] },
-      { authorId: colleague.id },
-    ]);
-});
-
-test('signing out warns of unsent work, and leaves nothing of the user on the phone', async ({
-  server,
-  phone,
-}) => {
-  const site = await server.site({ name: '대흥동 현장' });
-  const page = await phone(site.staff);
-  await writeOffline(page, site, [photo]);
-  expect(await diskOf(page)).toEqual({
-    files: 1,
-    texts: expect.stringContaining('지하 방수를'),
-  });
-  await tap(page, '뒤로');
-  await tab(page, '마이페이지').click();
-  await tap(page, '로그아웃');
-  await expect(page.getByRole('dialog')).toContainText(
-    '보내지 않은 항목이 1건',
-  );
-  await answer(page, '삭제하고 로그아웃');
-  await expect(button(page, '로그인')).toBeVisible();
-  await expect
-    .poll(() => diskOf(page))
-    .toEqual({
-      files: 0,
-      texts: expect.not.stringMatching(`지하 방수를|대흥동|${site.staff.id}`),
-    });
 });

@@ -4,6 +4,7 @@ import { LogFormScreen } from './screens/LogFormScreen';
 import { LogScreen } from './screens/LogScreen';
 
 export { useLogDelivery } from './hooks/useLogOutbox';
+export { useLogs } from './hooks/useLogs';
 export { LogsTab } from './screens/LogsTab';
 
 export const logScreens: Screens = {

@@ -15,14 +15,13 @@ export function dataKeeper(get: Resolve) {
 
   async function load({ id, role }: Pick<User, 'id' | 'role'>) {
     await removeAll(caches, key => !key.startsWith(`${id}/`));
-    const [outbox, stopSaving] = await Promise.all([
-      openOutbox(id, disk),
-      saveQueries(
-        get('queryClient'),
-        sectionOf(caches, `${id}/`),
-        `${get('device').appVersion()} ${role}`,
-      ),
-    ]);
+    const outbox = await openOutbox(id, disk);
+    // Last, since a failure after it would leave no way to stop it.
+    const stopSaving = await saveQueries(
+      get('queryClient'),
+      sectionOf(caches, `${id}/`),
+      `${get('device').appVersion()} ${role}`,
+    );
     return { outbox, stopSaving };
   }
 

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useService } from '../../../infrastructure';
+import { fetchUnlessOpen } from '../client/background';
 import { visitRoom, type RoomVisit } from '../client/room';
 import { chatServices } from './services';
 
@@ -15,3 +16,9 @@ export function useRoom(roomId: string) {
 /** Loads the page above the oldest message. */
 export const useOlder = (visit: RoomVisit) =>
   useMutation({ mutationFn: visit.loadOlder });
+
+/** Fetches a room's recent messages, without joining or reading it. */
+export function useRecentMessages(roomId: string) {
+  const services = useService(chatServices);
+  useEffect(() => fetchUnlessOpen(services, roomId), [services, roomId]);
+}

@@ -18,6 +18,7 @@ export function useSchedule(projectId: string): Loadable<Schedule> {
   return {
     data: project.data &&
       stages.data && { project: project.data, stages: stages.data.items },
+    dataUpdatedAt: stages.dataUpdatedAt,
     error: stages.error ?? project.error,
     isFetching: stages.isFetching || project.isFetching,
     refetch: () => Promise.all([stages.refetch(), project.refetch()]),

@@ -1,23 +1,16 @@
-import { logRoutes } from '@meokjul/domain/workLogs';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, FloatingButton, PagedList } from '../../../components';
-import {
-  cacheKeys,
-  useIsStaff,
-  usePagedQuery,
-  useParcels,
-} from '../../../infrastructure';
+import { useIsStaff, useParcels } from '../../../infrastructure';
 import { useScreens, type ProjectTabProps } from '../../../routes';
 import { LogEntry } from '../components/LogEntry';
 import { Unsent } from '../components/Unsent';
+import { useLogs } from '../hooks/useLogs';
 
 export function LogsTab({ projectId }: ProjectTabProps) {
   const { t } = useTranslation();
   const screens = useScreens();
   const isStaff = useIsStaff();
-  const logs = usePagedQuery(cacheKeys.logs(projectId), logRoutes.list, {
-    params: { id: projectId },
-  });
+  const logs = useLogs(projectId);
   const unsent = useParcels('log', projectId);
   return (
     <>
