@@ -27,29 +27,26 @@ function TickRow({ ref, label, price, checked, warning, onPress }: TickProps) {
       aria-checked={checked}
       disabled={!online}
       onPress={() => onPress()}
-      className={`min-h-14 flex-row items-center gap-3 px-4 py-3 active:opacity-70 ${warning ? 'bg-danger-fill' : 'bg-card'}`}
+      className={`min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 px-4 py-3 active:opacity-70 ${warning ? 'bg-danger-fill' : 'bg-card'}`}
     >
-      <View className={online ? 'opacity-100' : 'opacity-40'}>
-        <CheckMark checked={checked} />
-      </View>
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-        <Text
-          variant={price ? 'body' : 'strong'}
-          className="shrink grow basis-2/5"
-        >
+      <View className="shrink grow basis-1/2 flex-row items-center gap-3">
+        <View className={online ? 'opacity-100' : 'opacity-40'}>
+          <CheckMark checked={checked} />
+        </View>
+        <Text variant={price ? 'body' : 'strong'} className="flex-1">
           {label}
         </Text>
-        {price ? (
-          <Text tabular variant="strong" className="max-w-full">
-            {price}
-          </Text>
-        ) : null}
-        {warning ? (
-          <Text variant="note" color="on-danger" className="w-full">
-            {warning}
-          </Text>
-        ) : null}
       </View>
+      {price ? (
+        <Text tabular variant="strong" className="max-w-full">
+          {price}
+        </Text>
+      ) : null}
+      {warning ? (
+        <Text variant="note" color="on-danger" className="w-full pl-9">
+          {warning}
+        </Text>
+      ) : null}
     </Pressable>
   );
 }

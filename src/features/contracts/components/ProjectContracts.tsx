@@ -47,7 +47,10 @@ export function ProjectContracts({ projectId }: ProjectTabProps) {
       {shown.map(contract => (
         <DocumentCard
           key={contract.id}
-          context={`${format.person(contract.signerName)} · ${format.shortDay(seoulDay(contract.signedAt ?? contract.createdAt))}`}
+          context={format.person(contract.signerName)}
+          note={format.shortDay(
+            seoulDay(contract.signedAt ?? contract.createdAt),
+          )}
           title={words.name(contract)}
           amount={contract.total}
           status={words.status(contract)}

@@ -23,7 +23,10 @@ export function useContractWords() {
     price: (amount: number) =>
       amount === 0 ? t('contracts.free') : format.won(amount),
     period: ({ particulars: { project } }: Contract) =>
-      `${format.day(project.startDate)} – ${format.day(project.endDate)}`,
+      t('schedule.span', {
+        first: format.day(project.startDate),
+        last: format.day(project.endDate),
+      }),
     site: ({ particulars: { project } }: Contract) =>
       `${project.siteLabel} · ${format.m2(project.areaM2)}`,
     firm: ({ particulars }: Contract) =>

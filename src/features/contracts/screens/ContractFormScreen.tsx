@@ -1,18 +1,17 @@
 import { allows } from '@meokjul/domain/contractStatus';
 import { DEFAULT_TERMS } from '@meokjul/domain/contractTerms';
-import { firmRoutes } from '@meokjul/domain/firm';
 import { invitationRoutes } from '@meokjul/domain/invitations';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
   Loaded,
-  Notice,
   PushedScreen,
   type Loadable,
 } from '../../../components';
-import { cacheKeys, useRouteQuery, useUser } from '../../../infrastructure';
-import { useScreens, type ScreenProps } from '../../../routes';
+import { cacheKeys, useRouteQuery } from '../../../infrastructure';
+import type { ScreenProps } from '../../../routes';
+import { useFirm } from '../../firm';
 import { ContractForm } from '../components/form/ContractForm';
 import { useContract, useContracts } from '../hooks/useContract';
 
@@ -27,31 +26,13 @@ const NO_CUSTOMER = {
   remedy: 'Customers',
 } as const;
 
-function FirmUnfilled() {
-  const { t } = useTranslation();
-  const { navigate } = useScreens();
-  const { role } = useUser();
-  return (
-    <Notice tone="warning" message={t('errors.firm_unfilled')}>
-      {role === 'admin' && (
-        <Button
-          compact
-          variant="outline"
-          label={t('contracts.form.fillFirm')}
-          onPress={() => navigate('FirmForm')}
-        />
-      )}
-    </Notice>
-  );
-}
-
 export function ContractFormScreen({
   route,
   navigation,
 }: ScreenProps<'ContractForm'>) {
   const { projectId, contractId } = route.params;
   const { t } = useTranslation();
-  const firm = useRouteQuery(cacheKeys.firm, firmRoutes.read, {});
+  const firm = useFirm();
   const people = useRouteQuery(
     cacheKeys.customers(projectId),
     invitationRoutes.customers,
@@ -104,7 +85,6 @@ export function ContractFormScreen({
       unsigned={versions.data?.items.find(({ status }) =>
         allows(status, 'supersede'),
       )}
-      warning={firm.data?.name ? null : <FirmUnfilled />}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { isWhole } from '@meokjul/domain/contracts';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -10,6 +9,7 @@ import {
   TextField,
 } from '../../../../components';
 import { useOnline } from '../../../../infrastructure';
+import { FirmUnfilled } from '../../../firm';
 import { FileField } from '../../../media';
 import { useContractForm, type FormStart } from '../../hooks/useContractForm';
 import { RewriteCard } from '../RewriteCard';
@@ -18,10 +18,7 @@ import { Payments, useShares } from './Payments';
 
 const styles = StyleSheet.create({ terms: { maxHeight: 288 } });
 
-export function ContractForm({
-  warning,
-  ...start
-}: FormStart & { warning: ReactNode }) {
+export function ContractForm({ ...start }: FormStart) {
   const { t } = useTranslation();
   const online = useOnline();
   const { form, preview, saveDraft, upload, rewrite } = useContractForm(start);
@@ -40,7 +37,7 @@ export function ContractForm({
       unsaved={upload.changed}
       blocked={addsUp ? undefined : t('fields.instalments_not_whole')}
     >
-      {warning}
+      <FirmUnfilled />
       {unsigned && (
         <Notice
           tone="info"

@@ -47,13 +47,13 @@ function InstalmentRows({ total }: { total: number }) {
           return (
             <View key={id} className="flex-row">
               <View className="flex-1 flex-row flex-wrap gap-2">
-                <View className="grow basis-[7rem]">
+                <View className="max-w-full grow basis-[7rem]">
                   <TextField
                     name={`instalments.${at}.label`}
                     label={t('contracts.form.instalment', { place })}
                   />
                 </View>
-                <View className="grow basis-[7rem]">
+                <View className="max-w-full grow basis-[7rem]">
                   <TextField
                     name={`instalments.${at}.percent`}
                     label={t('contracts.form.percent', { place })}
