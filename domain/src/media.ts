@@ -24,9 +24,10 @@ export const PDF_MIME = 'application/pdf';
 
 /**
  * The long edge of each size that an image is served in. `full` binds photos alone: a drawing is kept
- * whole, and is zoomed in `large`, the most that a phone can safely decode.
+ * whole, and is zoomed in `large`, the most that a phone can safely decode. A `tile` is the middle square.
  */
 export const imageEdge = {
+  tile: 256,
   thumb: 480,
   preview: 1280,
   large: 4096,
@@ -77,7 +78,9 @@ export const mediaRoutes = {
     access: 'user',
     summary: "A file's bytes, or a smaller JPEG of it",
     query: z.object({
-      size: z.enum(['thumb', 'preview', 'large', 'full']).default('full'),
+      size: z
+        .enum(['tile', 'thumb', 'preview', 'large', 'full'])
+        .default('full'),
     }),
     reply: z.unknown(),
   }),

@@ -5,7 +5,7 @@ import {
   MAX_IMAGE_PIXELS,
   type ImageSize,
 } from '@meokjul/domain/media';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import sharp, { type JpegOptions, type Metadata, type Sharp } from 'sharp';
 import type { Context } from '../../infrastructure/context';
 import type decodeHeic from './decodeHeic';
 
@@ -81,6 +81,30 @@ function withProfile(png: Buffer, profile: Buffer) {
   ]);
 }
 
+const swatches: Pixels = {
+  data: Buffer.from('c83c28ff3cb45aff3246c8ff1e1e1eff', 'hex'),
+  width: 4,
+  height: 1,
+};
+const RECENT_PROFILES = 8;
+let provedSrgb: Buffer[] = [];
+
+/** Whether colours mean the same without this profile. Names do not tell: Display P3's often holds "sRGB". */
+export async function isSrgb(profile: Buffer) {
+  if (provedSrgb.some(proved => proved.equals(profile))) {
+    return true;
+  }
+  const png = await openPixels(swatches).png().toBuffer();
+  const converted = await open(withProfile(png, profile)).raw().toBuffer();
+  const same = converted.every(
+    (level, place) => Math.abs(level - (swatches.data[place] ?? 0)) <= 2,
+  );
+  if (same) {
+    provedSrgb = [profile, ...provedSrgb].slice(0, RECENT_PROFILES);
+  }
+  return same;
+}
+
 /** Something that sharp can decode. It reads a HEIC's facts, but not its pixels. */
 export async function readableImage(
   { threads }: Context,
@@ -97,11 +121,12 @@ export async function readableImage(
   return icc ? withProfile(png, icc) : png;
 }
 
-const jpegQuality: Record<ImageSize, number> = {
-  thumb: 72,
-  preview: 80,
-  large: 88,
-  full: 85,
+const compression: Record<ImageSize, JpegOptions> = {
+  tile: { quality: 65, mozjpeg: true },
+  thumb: { quality: 72 },
+  preview: { quality: 80 },
+  large: { quality: 88 },
+  full: { quality: 85 },
 };
 
 const encode = (image: Sharp, size: ImageSize) =>
@@ -109,11 +134,11 @@ const encode = (image: Sharp, size: ImageSize) =>
     .resize({
       width: imageEdge[size],
       height: imageEdge[size],
-      fit: 'inside',
+      fit: size === 'tile' ? 'cover' : 'inside',
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
-    .jpeg({ quality: jpegQuality[size] })
+    .jpeg(compression[size])
     .toBuffer({ resolveWithObject: true })
     .catch(damaged);
 

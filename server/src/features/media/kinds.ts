@@ -11,7 +11,13 @@ export interface Content {
   sizeBytes: number;
   width?: number;
   height?: number;
-  sizes: Partial<Record<ImageSize, Uint8Array | AsyncIterable<Uint8Array>>>;
+  /** A size may still be in the making. Should it fail, the file is not kept. */
+  sizes: Partial<
+    Record<
+      ImageSize,
+      Uint8Array | AsyncIterable<Uint8Array> | Promise<Uint8Array>
+    >
+  >;
 }
 
 /** An upload as it arrived, on disk. */

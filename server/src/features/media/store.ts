@@ -53,18 +53,17 @@ export async function withNewFile<Result>(
 ) {
   const id = randomUUID();
   const place = { id, storageKey: `${folder}/${id.slice(0, 2)}/${id}` };
-  const keepBytes = await enqueueUndo(
-    context,
-    removeUnlistedBytes,
-    place,
-    HOUR,
-  );
+  const undoQueued = enqueueUndo(context, removeUnlistedBytes, place, HOUR);
+  const writes = Object.entries(sizes).map(async ([size, content]) => {
+    const [bytes] = await Promise.all([content, undoQueued]);
+    await context.files.write(keyOf(place, size as ImageSize), bytes);
+  });
+  // No write may still be under way when a failed one has the folder removed.
+  await Promise.allSettled(writes);
   // A commit that fails may still have happened, so from that point on only the job may remove.
   let mayBeListed = false;
   try {
-    for (const [size, bytes] of Object.entries(sizes)) {
-      await context.files.write(keyOf(place, size as ImageSize), bytes);
-    }
+    const [keepBytes] = await Promise.all([undoQueued, ...writes]);
     return await transact(context, async tx => {
       let listed = false;
       const result = await work(tx, async listing => {

@@ -37,7 +37,7 @@ export function PhotoGrid({
             onPress={() => screens.navigate('PhotoViewer', { photoIds, index })}
             className="aspect-square overflow-hidden rounded-lg bg-muted active:opacity-70"
           >
-            <MediaImage id={id} />
+            <MediaImage id={id} size={columns > 2 ? 'tile' : 'thumb'} />
             {hidden > 0 && index === most - 1 && (
               <View className="absolute inset-0 items-center justify-center bg-scrim/60">
                 <Text variant="heading" color="paper">

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { MAX_IMAGE_BYTES, mediaRoutes as routes } from '@meokjul/domain/media';
 import { DAY } from '@meokjul/domain/seoul';
 import { parse } from 'content-disposition';
+import fc from 'fast-check';
 import sharp from 'sharp';
 import {
   photo,
@@ -48,6 +49,71 @@ test('a rotated photo is served upright in three sizes, with no camera data', as
   }
 });
 
+const segment = (marker: number, text: string) =>
+  Buffer.from([0xff, marker, 0, text.length + 2, ...Buffer.from(text)]);
+const served = async (bytes: Buffer, size?) =>
+  (await fetchAs(staff, await staff.upload(bytes, fields), size)).body;
+
+test('a photo that needs no converting keeps its pixels and nothing else', async () => {
+  const pixels = await picture(640, 480).png().toBuffer();
+  const plain = await sharp(pixels).jpeg().toBuffer();
+  const tagged = await sharp(pixels)
+    .withExif({ IFD0: { Make: 'Camera' }, IFD3: { GPSLatitudeRef: 'N' } })
+    .jpeg()
+    .toBuffer();
+  const laden = Buffer.concat([
+    tagged.subarray(0, 2),
+    segment(0xfe, 'a comment'),
+    segment(0xed, 'Photoshop 3.0'),
+    tagged.subarray(2),
+    tagged,
+  ]);
+  assert.deepEqual(await served(laden), plain);
+  const tile = await sharp(await served(laden, 'tile')).metadata();
+  assert.deepEqual([tile.width, tile.height], [256, 256]);
+
+  const commentLast = Buffer.concat([
+    plain.subarray(0, -2),
+    segment(0xfe, 'a comment'),
+    plain.subarray(-2),
+  ]);
+  assert.ok(!(await served(commentLast)).includes('a comment'));
+});
+
+test('an sRGB profile is dropped, and any other colours are converted', async () => {
+  const brick = () => blank(64, 48, '#c83c28').jpeg({ quality: 95 });
+  for (const [image, untouched] of [
+    [brick().withIccProfile('srgb'), true],
+    [brick().withIccProfile('p3'), false],
+    [brick().withMetadata({ orientation: 3 }), false],
+  ]) {
+    const sent = await image.toBuffer();
+    const body = await served(sent);
+    assert.equal(sent.includes(body.subarray(2)), untouched);
+    assert.equal((await sharp(body).metadata()).icc, undefined);
+    const [red, green] = await sharp(body).raw().toBuffer();
+    assert.ok(Math.abs(red - 0xc8) + Math.abs(green - 0x3c) <= 4);
+  }
+});
+
+test('a JPEG with any byte of its header changed is refused, or can be decoded', async () => {
+  const whole = await picture().withIccProfile('srgb').toBuffer();
+  const headerBytes = whole.indexOf(Buffer.from([0xff, 0xda])) + 14;
+  await fc.assert(
+    fc.asyncProperty(fc.nat(headerBytes), fc.nat(255), async (at, value) => {
+      const { status, body } = await staff.request(routes.upload, {
+        body: uploadForm(whole.with(at, value), fields),
+      });
+      if (status !== 422) {
+        assert.equal(status, 201);
+        const file = await fetchAs(staff, body);
+        await sharp(file.body, { failOn: 'error' }).raw().toBuffer();
+      }
+    }),
+    { seed: 8, numRuns: 40, unbiased: true },
+  );
+});
+
 test('the bytes decide the type, transparency becomes white, and the name comes back composed', async () => {
   const file = await staff.upload(
     await blank(8, 8, 'transparent').png().toBuffer(),
@@ -81,9 +147,15 @@ test('an unusable file is refused with its reason, and leaves nothing behind', a
   const whole = await picture(600, 400).toBuffer();
   const giant = Buffer.from(whole);
   giant.writeUInt32BE(0x30003000, giant.indexOf(Buffer.from([0xff, 0xc0])) + 5);
+  const noTable = whole.with(
+    whole.indexOf(Buffer.from([0xff, 0xdb])) + 1,
+    0xfe,
+  );
   for (const [bytes, status, code] of [
     [Buffer.alloc(0), 422, 'file_empty'],
     [whole.subarray(0, whole.length / 2), 422, 'file_damaged'],
+    [whole.subarray(0, -2), 422, 'file_damaged'],
+    [noTable, 422, 'file_damaged'],
     [heic.subarray(0, -20), 422, 'file_damaged'],
     [
       Buffer.from(
