@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { systemClock } from './infrastructure/clock';
 import type { Adapters } from './infrastructure/context';
 import { openDiskStore } from './infrastructure/fileStore';
@@ -9,7 +10,10 @@ import { blameSetting, type Settings } from './infrastructure/settings';
 
 /** The adapters of the release server. */
 export async function releaseAdapters(settings: Settings): Promise<Adapters> {
-  const log = createLog(settings.LOG_LEVEL);
+  const log = createLog(
+    settings.LOG_LEVEL,
+    destination({ sync: false, minLength: 4096, periodicFlush: 100 }),
+  );
   return {
     clock: systemClock,
     files: await openDiskStore(settings.MEDIA_DIR).catch(

@@ -1,12 +1,13 @@
 import { Refusal } from '@meokjul/domain/errors';
 import { MINUTE } from '@meokjul/domain/seoul';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
-import type { Context, Identify } from '../../infrastructure/context';
+import type { Actor, Context, Identify } from '../../infrastructure/context';
 import { prepared } from '../../infrastructure/database/queries';
 import type { Keys } from '../../infrastructure/keys';
 import { oncePer } from '../../infrastructure/oncePer';
-import { sessions, users } from './tables';
+import { together } from '../../infrastructure/together';
+import type { sessions } from './tables';
 
 const LIFETIME_MS = 15 * MINUTE;
 
@@ -25,6 +26,7 @@ const jwtOf = oncePer((keys: Keys) => {
       key,
       algorithms: ['HS256'],
       ignoreExpiration: true,
+      cache: true,
     }),
   };
 });
@@ -52,25 +54,32 @@ function readClaims(keys: Keys, token: string): Claims {
   }
 }
 
-const signedInUser = prepared(db =>
-  db
-    .select({ id: users.id, role: users.role })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(eq(sessions.id, sql.placeholder('sid')), isNull(users.disabledAt)),
+// The ids come as JSON: an array's length would have the statement planned anew for each call.
+const signedInUser = prepared(db => {
+  const query = db
+    .select({
+      user: sql<Pick<Actor, 'id' | 'role'> | null>`(
+        select json_build_object('id', users.id, 'role', role)
+        from sessions join users on users.id = user_id
+        where sessions.id = value::uuid and disabled_at is null)`,
+    })
+    .from(
+      sql`json_array_elements_text(${sql.placeholder('sids')}) with ordinality`,
     )
-    .prepare('signed_in_user'),
-);
+    .orderBy(sql`ordinality`)
+    .prepare('signed_in_users');
+  return together(async (sids: string[]) => {
+    const rows = await query.execute({ sids: JSON.stringify(sids) });
+    return rows.map(({ user }) => user);
+  });
+});
 
 /** Asks the database each time, so that a sign-out or a new role holds from the next request. */
 export const identify: Identify = async ({ db, keys, clock }, token) => {
   const { sid, exp } = readClaims(keys, token);
   const expiresAt = exp * 1000;
-  const [user] =
-    expiresAt > clock.now().getTime()
-      ? await signedInUser(db).execute({ sid })
-      : [];
+  const user =
+    expiresAt > clock.now().getTime() && (await signedInUser(db)(sid));
   if (!user) {
     throw new Refusal('signed_out');
   }

@@ -3,6 +3,7 @@ import { found } from '@meokjul/domain/errors';
 import type { Query, Reply } from '@meokjul/domain/route';
 import { sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../infrastructure/context';
+import { isoText } from '../../infrastructure/database/columns';
 import { ordinalBefore, prepared } from '../../infrastructure/database/queries';
 import { viewerOf } from '../projects';
 import { isViewersRoom } from './access';
@@ -28,7 +29,7 @@ export const messagesOn = (side: Side) => sql<Message[]>`to_json(array(
     'text', text,
     'imageId', image_id,
     'imageRatio', (select round(width::numeric / height, 3) from media_files where media_files.id = image_id),
-    'createdAt', to_char(message.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+    'createdAt', ${isoText(sql`message.created_at`)})
   from chat_messages message
   where room_id = chat_rooms.id and ${sides[side]}
   limit ${sql.placeholder('limit')}))`;

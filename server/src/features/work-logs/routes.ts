@@ -1,12 +1,15 @@
 import { DONE } from '@meokjul/domain/route';
 import { logRoutes } from '@meokjul/domain/workLogs';
+import { asReply } from '../../infrastructure/http/jsonText';
 import type { Router } from '../../infrastructure/http/router';
 import { listLogs, readLog } from './readLogs';
 import { addPhotos, editLog, postLog, removeLog } from './writeLogs';
 
 export function routes(router: Router) {
-  router.serve(logRoutes.list, (context, { actor, params, query }) =>
-    listLogs(context, actor, params.id, query),
+  router.serve(
+    logRoutes.list,
+    async (context, { actor, params, query, response }) =>
+      asReply(response, await listLogs(context, actor, params.id, query)),
   );
   router.serve(logRoutes.read, (context, { actor, params }) =>
     readLog(context, actor, params.id),

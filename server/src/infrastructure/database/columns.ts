@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   bigint,
   check,
@@ -18,6 +18,10 @@ export const moment = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp with time zone',
   fromDriver: value => new Date(value).toISOString(),
 });
+
+/** The same text, for JSON that the database builds. */
+export const isoText = (timestamp: SQL) =>
+  sql`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** Makes the database hold a text column to these values. */
 export const enumCheck = (

@@ -1,9 +1,9 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { errorStatus, Refusal } from '@meokjul/domain/errors';
 import { MINUTE } from '@meokjul/domain/seoul';
 import Fastify, { type FastifyReply } from 'fastify';
+import helmet from 'helmet';
 import type { Context } from '../context';
 import { toRefusal } from './refusals';
 
@@ -29,9 +29,11 @@ export async function createApp({ settings, log }: Context) {
   app.setNotFoundHandler((request, response) =>
     refuse(new Refusal('not_found'), request, response),
   );
-  app.addHook('onRequest', (_, response, next) => {
+  // Fastify's own plugin for it builds this anew for every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, response, next) => {
     response.header('cache-control', 'no-store');
-    next();
+    setSecurityHeaders(request.raw, response.raw, () => next());
   });
   // The route's pattern is logged and the address is not: a query can hold a customer's name.
   app.addHook('onResponse', (request, response, next) => {
@@ -60,7 +62,6 @@ export async function createApp({ settings, log }: Context) {
     (request, body, done) => parseJson(request, body || '{}', done),
   );
 
-  await app.register(helmet);
   await app.register(multipart);
   await app.register(rateLimit, {
     hook: 'preParsing',
