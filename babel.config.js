@@ -1,5 +1,11 @@
+const { version } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  presets: [
+    // Unless it is told the version, Babel copies its newer helpers into every module.
+    ['module:@react-native/babel-preset', { enableBabelRuntime: version }],
+    'nativewind/babel',
+  ],
   plugins: [
     // zod uses `export * as`, which the React Native preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',

@@ -1,11 +1,14 @@
 import reactNative from '@react-native/eslint-config/flat';
+import { readFileSync } from 'node:fs';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const notInHermes = name => ({
-  name,
-  message: 'Hermes does not have it, or has only a part of it.',
-});
+// Jest runs without these too.
+const lacking = JSON.parse(
+  readFileSync(new URL('test/app/phone/notInHermes.json', import.meta.url)),
+);
+const message = 'Hermes does not have it, or has only a part of it.';
+const notInHermes = name => ({ name, message });
 
 export default [
   {
@@ -45,12 +48,25 @@ export default [
       'no-restricted-globals': [
         'error',
         ...[
-          'crypto',
-          'structuredClone',
+          ...lacking.globals,
+          'document',
+          'localStorage',
           'URL',
           'URLSearchParams',
           'Buffer',
         ].map(notInHermes),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...Object.entries(lacking.statics).flatMap(([object, names]) =>
+          names.map(property => ({ object, property, message })),
+        ),
+        ...[
+          ...Object.values(lacking.methods).flat(),
+          'toLocaleDateString',
+          'toLocaleString',
+          'toLocaleTimeString',
+        ].map(property => ({ property, message })),
       ],
       'no-restricted-imports': [
         'error',

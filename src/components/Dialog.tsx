@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -19,6 +20,9 @@ const styles = StyleSheet.create({
   centred: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   bottom: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });
+
+// At onModalHide, iOS has only been told to dismiss it, and would drop whatever is presented next.
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 interface DialogProps {
   visible: boolean;
@@ -49,7 +53,7 @@ export function Dialog({
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...{ [HIDDEN_EVENT]: () => onHidden?.() }}
       animationIn={sheet ? 'slideInUp' : 'fadeIn'}
       animationOut={sheet ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={200}

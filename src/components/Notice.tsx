@@ -4,6 +4,7 @@ import { useFormat } from '../i18n/format';
 import type { Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useSpoken } from './useSpoken';
 
 const icons: Record<Tone, IconName> = {
   neutral: 'Info',
@@ -45,7 +46,7 @@ export const Notice = ({
 /** Why the last attempt failed, or nothing if it did not. */
 export function Failure({ error }: { error: unknown }) {
   const format = useFormat();
-  return error ? (
-    <Notice tone="danger" message={format.failure(error)} />
-  ) : null;
+  const message = error ? format.failure(error) : undefined;
+  useSpoken(message);
+  return message ? <Notice tone="danger" message={message} /> : null;
 }

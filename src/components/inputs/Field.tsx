@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { useReveal } from '../Page';
 import { Text } from '../Text';
+import { useSpoken } from '../useSpoken';
 
 export interface FieldProps {
   /** The field's path in the surrounding form. */
@@ -53,6 +54,7 @@ export function FieldFrame({
   children,
 }: FrameProps) {
   const { t } = useTranslation();
+  useSpoken(error);
   return (
     <View ref={ref} collapsable={false} className="gap-1.5">
       {label ? (

@@ -50,6 +50,8 @@ export function TextField({
           onBlur={() => setFocused(false)}
           placeholderTextColor={subtle}
           cursorColor={primary}
+          // iOS keeps the caret above the keyboard only in a box that grows, as one with no height of its own does.
+          scrollEnabled={Boolean(input.style)}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 px-4 py-3 font-regular text-foreground ${input.multiline ? 'min-h-36 text-base' : 'min-h-12 text-[1rem]'}`}
           {...input}

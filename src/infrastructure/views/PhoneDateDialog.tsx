@@ -38,7 +38,13 @@ function AndroidDateDialog({
       onDismiss,
     }),
   );
-  useEffect(() => open(), []);
+  useEffect(() => {
+    open();
+    // It is the system's dialog, and would outlive a screen that a notification or a sign-out closes.
+    return () => {
+      DateTimePickerAndroid.dismiss('date').catch(() => {});
+    };
+  }, []);
   return null;
 }
 
