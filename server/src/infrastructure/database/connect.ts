@@ -10,6 +10,8 @@ export const connectionOptions = (connectionString: string) => ({
   connectionTimeoutMillis: 10_000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
+  // With many rooms, PostgreSQL would spend 100 ms compiling a count that takes one to run.
+  options: '-c jit=off',
 });
 
 const queryThrough = (client: pg.Pool | pg.PoolClient): Database =>
