@@ -62,8 +62,13 @@ test('the amount is the line total, not a number, a quantity, a unit price or a 
 
 test('a sheet with unit prices alone is multiplied out', () => {
   assert.deepEqual(
-    pasted('Item|Qty|Price', 'Tiling|1.15|12,350', 'Lights|some|45,000'),
-    [['Tiling=14203'], ['1 header', '3 unclear']],
+    pasted(
+      'Item|Qty|Price',
+      'Tiling|1.15|12,350',
+      'Lights|some|45,000',
+      'Film|1.255|100,000',
+    ),
+    [['Tiling=14203'], ['1 header', '3 unclear', '4 unclear']],
   );
 });
 
@@ -102,6 +107,75 @@ test('what cannot be an item is named, never guessed', () => {
         '8 total',
         '9 total',
       ],
+    ],
+  );
+});
+
+test("a whole estimate's letterhead, totals and payment terms add nothing to the contract", () => {
+  const totals = [
+    '철거 계',
+    '총 견적가',
+    '최종 금액',
+    'VAT 포함 금액',
+    '공사 총액',
+    'Total amount',
+  ];
+  assert.deepEqual(
+    pasted(
+      '사업자번호|1234567891',
+      '공사 면적|84',
+      '항목|금액',
+      '철거|1,200,000',
+      '설 계|300,000',
+      '계약금 10%|150,000',
+      '1차 중도금|600,000',
+      '입금 계좌|1002123456',
+      ...totals.map(name => `${name}|1,500,000`),
+    ),
+    [
+      ['철거=1200000', '설 계=300000'],
+      [
+        '1 not_item',
+        '2 not_item',
+        '3 header',
+        '6 not_item',
+        '7 not_item',
+        '8 not_item',
+        ...totals.map((_, place) => `${9 + place} total`),
+      ],
+    ],
+  );
+});
+
+test('a remark or a discount column takes nothing from an item', () => {
+  assert.deepEqual(
+    pasted(
+      'No|항목|비고|금액|할인 금액',
+      '1|철거|부가세 별도|1,200,000|100,000',
+      '2|타일|할인|200,000|',
+      '합계|||1,400,000|100,000',
+    ),
+    [
+      ['철거=1200000', '타일=200000'],
+      ['1 header', '4 total'],
+    ],
+  );
+});
+
+test('materials and labour are added up where the sheet does not', () => {
+  const twoRows = ['품명|수량|재료비||노무비|', '||단가|금액|단가|금액'];
+  const [tiling] = pasted(...twoRows, '타일|2|3,000|6,000|2,000|4,000');
+  assert.deepEqual(tiling, ['타일=10000']);
+  assert.deepEqual(
+    pasted(
+      '공종|재료비|노무비',
+      '철거|-|900,000',
+      '도배|1,500,000|1,000,000',
+      '가구|협의|300,000',
+    ),
+    [
+      ['철거=900000', '도배=2500000'],
+      ['1 header', '4 unclear'],
     ],
   );
 });

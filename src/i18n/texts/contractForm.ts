@@ -72,6 +72,7 @@ export const contractForm = {
     row: ['{{row}}행 · {{why}}', 'Row {{row}} · {{why}}'],
     why: {
       header: ['머리글', 'header'],
+      not_item: ['공사 항목이 아닌 내용', 'not an item of work'],
       total: ['합계 또는 세금', 'a total or tax'],
       discount: [
         '할인은 항목 금액에서 직접 빼 주세요',
