@@ -13,6 +13,13 @@ export const signedWon = z.int().min(-MAX_WON).max(MAX_WON);
 export const amountInWords = (amount: number) =>
   numberToHangul(amount, { spacing: true });
 
+/** As on a contract, where no digit can be slipped in: 1,650,000 is 일백육십오만, not 백육십오만. */
+export const amountInFormalWords = (amount: number) =>
+  amountInWords(amount).replace(
+    /([일이삼사오육칠팔구]?)([천백십])/g,
+    (_, digit, place) => `${digit || '일'}${place}`,
+  );
+
 /** Whole won from `30,000,000`, `₩30000000`, `3천만 원`, `1.2억` or `-5만`, read to the letter. */
 export const readMoney = (typed: string) => parseMoney(typed)?.amount ?? null;
 

@@ -4,6 +4,7 @@ import { numberToHangulMixed } from 'es-hangul';
 import fc from 'fast-check';
 import {
   amountIfManMeant,
+  amountInFormalWords,
   amountInWords,
   MAX_WON,
   readMoney,
@@ -88,6 +89,8 @@ test('a form keeps amounts within bounds', () => {
 test('amounts are put in words', () => {
   assert.equal(amountInWords(100_000_000), '일억');
   assert.equal(amountInWords(48_000_000), '사천팔백만');
+  assert.equal(amountInFormalWords(48_000_000), '사천팔백만');
+  assert.equal(amountInFormalWords(111_101_000), '일억 일천일백일십만 일천');
 });
 
 test('any amount reads back from each way of writing it', () => {
@@ -100,6 +103,7 @@ test('any amount reads back from each way of writing it', () => {
         `${amount.toLocaleString('ko-KR')}원`,
         amount.toLocaleString('ko-KR', { style: 'currency', currency: 'KRW' }),
         `${amountInWords(amount)} 원`,
+        `${amountInFormalWords(amount)} 원정`,
         `${numberToHangulMixed(amount, { spacing: true })}원`,
         `${(amount / 1e4).toFixed(4)}만`,
         `${(amount / 1e8).toFixed(8)}억`,

@@ -1,4 +1,4 @@
-import { amountInWords } from '@meokjul/domain/money';
+import { amountInFormalWords } from '@meokjul/domain/money';
 import { withCommas } from '@meokjul/domain/numbers';
 import { dayParts, seoulDay, seoulTime } from '@meokjul/domain/seoul';
 
@@ -6,7 +6,7 @@ export const printWon = (won: number) => `${withCommas(won)}원`;
 
 /** As on a cheque: with no gap where a word could be added. */
 export const printWonInWords = (won: number) =>
-  `${won < 0 ? '감액 ' : ''}일금 ${amountInWords(Math.abs(won)).replace(/ /g, '')}원정`;
+  `${won < 0 ? '감액 ' : ''}일금 ${amountInFormalWords(Math.abs(won)).replace(/ /g, '')}원정`;
 
 export function printDay(day: string) {
   const { year, month, date } = dayParts(day);

@@ -65,7 +65,7 @@ test('an approved quote is sealed as it was issued, with its evidence, and maile
   const pages = await pagesOf(pdf);
   for (const words of [
     '망원동 아파트',
-    '일금 백육십오만원정 (1,650,000원)',
+    '일금 일백육십오만원정 (1,650,000원)',
     '2 방수 보강 2 250,000 500,000',
     '2일 연장',
     sampleFirm.licenceNumber,
