@@ -9,9 +9,15 @@ import type { Context, Transaction } from '../../infrastructure/context';
 import { withNewFile } from '../media';
 
 const LONG_EDGE = 1000;
+const THINNEST_LINE = 4;
 
 function toSvg(signature: Signature) {
-  const pen = penWidth(signature);
+  const ink = inkBox(signature);
+  // The pad's size is the client's word, and a tiny one must not thin the line to nothing.
+  const pen = Math.max(
+    penWidth(signature),
+    (Math.max(ink.width, ink.height) * THINNEST_LINE) / LONG_EDGE,
+  );
   const { x, y, width, height } = inkBox(signature, 2 * pen);
   const pixels = (length: number) =>
     Math.ceil((length * LONG_EDGE) / Math.max(width, height));

@@ -8,13 +8,15 @@ import { projectRoutes } from '@meokjul/domain/projects';
 import { addDays, seoulDay } from '@meokjul/domain/seoul';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
+import sharp from 'sharp';
 import { sampleFirm } from '../../../../../dev/sample/cast';
 import { createClient } from '../../../../../dev/server/client';
+import { handwriting } from '../../../../../dev/server/handwriting';
 import { serverForFile, until } from '../../../../../test/support';
 import { runEntry, spawnServer } from '../../../../../test/support/processes';
 import { pagesOf, verifySeal } from '../../../../../test/support/seals';
 import { startTestServer } from '../../../../../test/support/server';
-import { fillFirm } from '../../contracts/test/fixtures';
+import { fetching, fillFirm } from '../../contracts/test/fixtures';
 import {
   decide,
   issueQuote,
@@ -112,6 +114,21 @@ test('an approved quote is sealed as it was issued, with its evidence, and maile
     assert.ok(longer.subarray(0, pdf.length).equals(pdf));
     await assert.rejects(verifySeal(longer), /does not cover/);
   });
+});
+
+test('a signature shows in its image, whatever pad it claims to be drawn on', async () => {
+  const site = await server.site();
+  const { signatureFileId: id } = await decide(
+    site.customer,
+    await issueQuote(site),
+    {
+      decision: 'approve',
+      signature: { ...handwriting, width: 1, height: 1 },
+    },
+  );
+  const image = await site.customer.call(...fetching(id));
+  const { channels } = await sharp(image).stats();
+  assert.ok(channels[0].min < 50);
 });
 
 test('jobs that race keep one file and send one mail, under the one certificate, which is stored encrypted', async () => {
