@@ -158,6 +158,13 @@ test('deciding is disabled offline, keeps its signature through a failure, and s
   await expect(button(page, '승인')).toBeDisabled();
   await expect(button(page, '거절')).toBeDisabled();
   await page.context().setOffline(false);
+  await tap(page, '거절');
+  await page.context().setOffline(true);
+  await expect(
+    page.getByRole('dialog').getByRole('button', { name: '거절' }),
+  ).toBeDisabled();
+  await page.context().setOffline(false);
+  await answer(page, '취소');
   await tap(page, '승인');
   await drawSignature(page);
   await page.context().setOffline(true);

@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { Failure } from '../Notice';
 import { Page } from '../Page';
 import { ActionBar, PushedScreen } from '../Screen';
+import { Text } from '../Text';
 import { showToast } from '../Toast';
 import { DiscardGuard } from './DiscardGuard';
 import type { SubmitForm } from './useSubmitForm';
@@ -14,6 +15,8 @@ import type { SubmitForm } from './useSubmitForm';
 interface FormProps<Typed extends FieldValues, Values, Result> {
   form: SubmitForm<Typed, Values, Result>;
   submitLabel: string;
+  /** Why it cannot be sent yet. The button is disabled, and says this. */
+  blocked?: string;
   children: ReactNode;
 }
 
@@ -21,12 +24,23 @@ interface FormProps<Typed extends FieldValues, Values, Result> {
 export const InlineForm = <Typed extends FieldValues, Values, Result>({
   form,
   submitLabel,
+  blocked,
   children,
 }: FormProps<Typed, Values, Result>) => (
   <View className="gap-4">
     <FormProvider {...form.fields}>{children}</FormProvider>
     <Failure error={form.failure} />
-    <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
+    {blocked ? (
+      <Text variant="note" color="subtle" className="text-center">
+        {blocked}
+      </Text>
+    ) : null}
+    <Button
+      label={submitLabel}
+      busy={form.busy}
+      disabled={Boolean(blocked)}
+      onPress={form.submit}
+    />
   </View>
 );
 
@@ -34,8 +48,6 @@ interface ScreenProps<Result> {
   title: string;
   /** Unsaved work outside the form's own fields, such as photos. */
   unsaved?: boolean;
-  /** Why it cannot be sent yet. The button is disabled, and says this. */
-  blocked?: string;
   /** For a form that hands its work to the outbox. Any other is disabled offline, and says so. */
   worksOffline?: boolean;
   doneMessage?: string;

@@ -122,6 +122,10 @@ export const contracts = {
       '서명을 쓰면 다음으로 넘어갈 수 있습니다.',
       'Draw your signature to go on.',
     ],
+    notFinal: [
+      '다음 화면에서 금액을 확인하고 계약합니다.',
+      'You confirm on the next step.',
+    ],
     next: ['다음', 'Next'],
     verified: [
       '본인 확인이 끝났습니다. {{name}} 님의 서명을 남겨 주세요.',

@@ -15,7 +15,7 @@ import {
   useSubmitForm,
 } from '../../../components';
 import { useFormat } from '../../../i18n/format';
-import { useService } from '../../../infrastructure';
+import { useOfflineReason, useService } from '../../../infrastructure';
 import { useCloseQuote } from '../hooks/useCloseQuote';
 
 interface Props {
@@ -57,6 +57,7 @@ export function ReasonDialog({ quote, move, ...dialog }: Props) {
       <Text color="subtle">{t(`quotes.${move}.body`)}</Text>
       <InlineForm
         form={form}
+        blocked={useOfflineReason()}
         submitLabel={t(`quotes.${move}.confirm`, {
           amount: format.won(quote.total),
         })}
