@@ -9,7 +9,6 @@ import {
   showingId,
   withSpouse,
 } from '../../server/src/features/contracts/test/fixtures';
-import { photo } from '../support/photos';
 import {
   answer,
   button,
@@ -24,7 +23,7 @@ import {
   tap,
   test,
 } from './support';
-import { drawSignature, signaturePad } from './support/signing';
+import { drawSignature, sendIdPhoto, signaturePad } from './support/signing';
 
 const CONFIRM = '48,000,000원 계약에 서명';
 
@@ -37,13 +36,6 @@ async function openOldestContract(page: Page) {
     .last()
     .click();
   return page;
-}
-
-async function sendIdPhoto(page: Page) {
-  await pickFiles(page, '사진 찍기', { 'card.jpg': photo });
-  const copy = await page.getByAltText('보낼 신분증 사진').getAttribute('src');
-  await tap(page, '이 사진으로 확인받기');
-  return copy;
 }
 
 async function drawAndAgree(page: Page) {
@@ -156,14 +148,20 @@ test('offline nothing can be signed, and a lost reply to Confirm ends on the sig
 }) => {
   const site = await server.site();
   await contractAt(server, site, 'id_verified');
-  const page = await openOldestContract(await phone(site.customer));
+  // So small that the pad's page scrolls.
+  const viewport = { width: 320, height: 568 };
+  const page = await openOldestContract(
+    await phone(site.customer, { viewport }),
+  );
   async function expectDisabledOffline(...controls) {
     await expect(controls[0]).toBeEnabled();
     await goOffline(page);
     for (const control of controls) {
       await expect(control).toBeDisabled();
     }
-    await expect(shown(page, '오프라인에서는 할 수 없습니다')).toBeVisible();
+    await expect(
+      shown(page, '오프라인에서는 할 수 없습니다').last(),
+    ).toBeVisible();
     await goOnline(page);
   }
 
@@ -172,6 +170,9 @@ test('offline nothing can be signed, and a lost reply to Confirm ends on the sig
     button(page, '재작성 요청'),
     checkbox(page, '목공사'),
   );
+  await tap(page, '재작성 요청');
+  await expectDisabledOffline(button(page, '요청 보내기'));
+  await answer(page, '취소');
   await tap(page, '서명하기');
   await drawAndAgree(page);
   await expectDisabledOffline(button(page, CONFIRM));

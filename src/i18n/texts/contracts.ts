@@ -119,12 +119,8 @@ export const contracts = {
       confirm: ['최종 확인', 'Confirm'],
     },
     drawFirst: [
-      '서명을 쓰면 다음으로 넘어갈 수 있습니다.',
-      'Draw your signature to go on.',
-    ],
-    notFinal: [
-      '다음 화면에서 금액을 확인하고 계약합니다.',
-      'You confirm on the next step.',
+      '서명한 뒤 다음 화면에서 최종 확인합니다.',
+      'Sign above, then confirm on the next step.',
     ],
     next: ['다음', 'Next'],
     verified: [

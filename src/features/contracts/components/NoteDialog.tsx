@@ -10,6 +10,7 @@ import {
   useSubmitForm,
   type TextFieldProps,
 } from '../../../components';
+import { useOfflineReason } from '../../../infrastructure';
 import { useContractCache } from '../hooks/useContract';
 
 interface Props<Note> {
@@ -51,7 +52,11 @@ export function NoteDialog<Note>({
   return (
     <Dialog {...dialog}>
       <Text color="subtle">{hint}</Text>
-      <InlineForm form={form} submitLabel={submitLabel}>
+      <InlineForm
+        form={form}
+        submitLabel={submitLabel}
+        blocked={useOfflineReason()}
+      >
         <TextField multiline name="note" {...field} />
       </InlineForm>
       <Button

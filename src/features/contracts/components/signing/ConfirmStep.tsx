@@ -1,5 +1,5 @@
 import { contractRoutes } from '@meokjul/domain/contracts';
-import { amountInWords } from '@meokjul/domain/money';
+import { amountInFormalWords } from '@meokjul/domain/money';
 import type { Signature } from '@meokjul/domain/signature';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -76,7 +76,7 @@ export function ConfirmStep(props: Props) {
             <HeadlineAmount amount={total} />
             <Text variant="note" color="subtle">
               {t('contracts.signing.inWords', {
-                korean: amountInWords(total),
+                korean: amountInFormalWords(total),
                 english: amountInEnglish(total),
               })}
             </Text>

@@ -32,7 +32,8 @@ export function SignatureSteps({ contract }: OfContract) {
         />
         <SignaturePad onChange={setDrawn} />
       </Step>
-      <ActionBar note={drawn ? undefined : t('contracts.signing.drawFirst')}>
+      {/* Always the same note, or a scrolled page would shift between two strokes. */}
+      <ActionBar note={t('contracts.signing.drawFirst')}>
         <Button
           label={t('contracts.signing.next')}
           disabled={!drawn}
