@@ -28,7 +28,7 @@ export const desk =
       article { border: 1px solid #8884; border-radius: 12px; padding: 1rem; margin: .75rem 0 }
       p { white-space: pre-line; margin: .5rem 0 0 } td { padding-right: 1.5rem }
       .cards { display: grid; grid-template-columns: repeat(4, 1fr); gap: .75rem; margin-top: .75rem; font-size: 13px }
-      .cards img { display: block; width: 100%; aspect-ratio: 4 / 3; object-fit: cover; border-radius: 8px }
+      .cards img { display: block; width: 100%; aspect-ratio: 4 / 3; object-fit: contain; background: #8882; border-radius: 8px }
     </style>
     <h1>Meokjul desk</h1>
     <h2>Test logins</h2>

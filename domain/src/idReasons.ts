@@ -6,6 +6,7 @@ export const resultOfReason = {
   unsupported_document: 'error',
   too_small: 'error',
   cut_off: 'error',
+  edges_unclear: 'error',
   too_dark: 'error',
   blurred: 'error',
   glare: 'error',

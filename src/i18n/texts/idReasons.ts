@@ -49,6 +49,16 @@ export const idReasons = {
       'Part of the card is outside the photo.',
     ],
   },
+  edges_unclear: {
+    advice: [
+      '신분증의 테두리가 잘 보이지 않습니다. 글자나 무늬가 없는 어두운 바닥에 놓고 찍어 주세요.',
+      'The card’s edges do not show clearly. Lay it on a dark, plain surface and try again.',
+    ],
+    finding: [
+      '신분증과 바닥을 구분하지 못했습니다.',
+      'The card could not be told from what it lies on.',
+    ],
+  },
   too_dark: {
     advice: [
       '사진이 어둡습니다. 밝은 곳에서 다시 찍어 주세요.',

@@ -7,8 +7,10 @@ import type { SignalName } from './signals';
 export { everySignal } from './signals';
 
 const SCREEN_PHOTO = new URL('./screenPhoto.ts', import.meta.url);
-/** The one being checked and those that wait. The time limit includes the wait. */
+/** The one being checked and those that wait. */
 const MOST_IN_HAND = 6;
+// With the time limit, this makes the minute for which the app waits.
+const LONGEST_WAIT_MS = 15_000;
 const THREAD = { count: 1, timeLimitMs: 45_000, idleMs: 180_000 };
 
 /** The offline verifier. Its models load on a thread of their own at the first check, and go when it is idle. */
@@ -17,6 +19,16 @@ export function createIdVerifier(
   signals: SignalName[],
   threads: Threads = createThreads(THREAD),
 ) {
+  const screen = (submission: IdSubmission) =>
+    threads
+      .run<typeof screenPhoto>(SCREEN_PHOTO, { ...submission, signals })
+      .catch(error => {
+        log.error({ err: error }, 'identity check failed');
+        return unjudged('checker_failed');
+      });
+
+  // Checks queue here, because the pool starts no new thread for those queued behind a crash.
+  let last: Promise<unknown> = Promise.resolve();
   let inHand = 0;
   return {
     async check(submission: IdSubmission) {
@@ -24,17 +36,14 @@ export function createIdVerifier(
         return unjudged('checker_busy');
       }
       inHand++;
-      try {
-        return await threads.run<typeof screenPhoto>(SCREEN_PHOTO, {
-          ...submission,
-          signals,
-        });
-      } catch (error) {
-        log.error({ err: error }, 'identity check failed');
-        return unjudged('checker_failed');
-      } finally {
-        inHand--;
-      }
+      const patience = AbortSignal.timeout(LONGEST_WAIT_MS);
+      const verdict = last
+        .then(async () =>
+          patience.aborted ? unjudged('checker_busy') : screen(submission),
+        )
+        .finally(() => inHand--);
+      last = verdict;
+      return verdict;
     },
     stop: threads.stop,
   } satisfies IdVerifier;

@@ -1,18 +1,11 @@
 import type { IdReason } from '@meokjul/domain/idReasons';
 import { findCard } from '../finder';
-import { numberLikeness } from '../finder/likeness';
-import {
-  boxOfBar,
-  startOf,
-  stretchOf,
-  type Bar,
-  type Quad,
-} from '../pixels/geometry';
+import { boxOfBar, type Quad } from '../pixels/geometry';
 import { frameOf, warp, type Raster } from '../pixels/raster';
 import { ranked } from '../pixels/statistics';
-import type { Line, TextReader } from '../reader/textReader';
-import { CARD_SIZE, type Card, type CardKind } from './card';
-import { confidenceOf, partOf, rowReader, type RowReader } from './fields';
+import type { TextReader } from '../reader/textReader';
+import { CARD_SIZE, type Card } from './card';
+import { confidenceOf, partOf, rowReader } from './fields';
 import { measureDigits } from './glyphs';
 import { kindByIssuer, kindByTitle } from './kind';
 import {
@@ -22,107 +15,27 @@ import {
   isDark,
   isGlared,
 } from './legibility';
-import { LICENCE_NUMBER, PRINTED_DATE, RESIDENT_NUMBER } from './patterns';
-import { dropFrom, rowsOf } from './rows';
-import { licenceNumberPlace, rearDigitsPlace } from './secrets';
+import { LICENCE_NUMBER } from './patterns';
+import { dropFrom, rowsOf, stampsAmong } from './rows';
+import {
+  barOf,
+  centuryDigitOf,
+  findIssueDate,
+  findNumber,
+  findTitle,
+  firstFound,
+} from './search';
+import {
+  extentOfPrint,
+  licenceNumberPlace,
+  placesBeyond,
+  rearDigitsPlace,
+} from './secrets';
 
 const ROW_SEARCH_EDGE = 576;
-/** The most that a date spans, in heights of its row. */
-const DATE_HEIGHTS = 7;
 const LEGIBLE_NAME = 0.5;
-/** The birth date, the hyphen and the digit that gives the century. */
-const LETTERS_USED = 8;
-
-async function firstFound<Found>(
-  rows: Bar[],
-  look: (row: Bar) => Promise<Found | undefined>,
-) {
-  for (const row of rows) {
-    const found = await look(row);
-    if (found) {
-      return found;
-    }
-  }
-  return undefined;
-}
-
-const barOf = ({ bar, letters }: Line) =>
-  stretchOf(
-    bar,
-    letters[0]!.along - 0.35 * bar.height,
-    letters.at(-1)!.along + 0.35 * bar.height,
-  );
-
-const findNumber = (read: RowReader, face: Raster, rows: Bar[]) =>
-  firstFound(
-    ranked(
-      rows.filter(row => row.length > 2 * row.height),
-      row =>
-        numberLikeness(face, row).asItLies -
-        Math.abs(row.y / face.height - 0.4) * 2,
-    ).slice(0, 6),
-    async row => {
-      const { text } = await read.letters(row);
-      const field =
-        /\d{5}/.test(text) &&
-        !LICENCE_NUMBER.test(text) &&
-        (await read.sureField(row, RESIDENT_NUMBER, LETTERS_USED));
-      return field ? { row, field } : undefined;
-    },
-  );
-
-/** Where the issuer's Hangul shares the row, the reader may lose the digits with it, so the start is tried alone. */
-async function dateIn(read: RowReader, row: Bar) {
-  const start = startOf(row, DATE_HEIGHTS * row.height);
-  const date =
-    start.length < row.length &&
-    (await read.sureField(start, PRINTED_DATE, Infinity));
-  const isWhole = date && boxOfBar(barOf(date)).right < boxOfBar(start).right;
-  return isWhole ? date : read.sureField(row, PRINTED_DATE, Infinity);
-}
-
-/**
- * The lowest date on the card. A licence also has dates of renewal, indented and rightly in the
- * future, so there an indented date counts only beside the issuer's name.
- */
-const findIssueDate = (
-  read: RowReader,
-  kind: CardKind,
-  birth: Bar,
-  rows: Bar[],
-) =>
-  firstFound(
-    rows
-      .filter(row => dropFrom(birth, row) > 2)
-      .reverse()
-      .slice(0, 4),
-    async row => {
-      const date = await dateIn(read, row);
-      if (
-        !date ||
-        kind === 'resident' ||
-        boxOfBar(barOf(date)).left < birth.x
-      ) {
-        return date;
-      }
-      return firstFound(
-        rows.filter(other => Math.abs(dropFrom(row, other)) < 1.3),
-        async other =>
-          kindByIssuer(await read.hangul(other)) === 'licence'
-            ? date
-            : undefined,
-      );
-    },
-  );
-
-const findTitle = (read: RowReader, rows: Bar[]) =>
-  firstFound(
-    ranked(rows, row => row.height * row.length).slice(0, 4),
-    async row => {
-      await read.hangul(row);
-      return kindByTitle(read.wordsSeenIn(row));
-    },
-  );
+/** A card's print spans nine tenths of its height. Much less, and the outline is not the card's. */
+const LEAST_PRINTED = 0.6;
 
 async function readAt(
   reader: TextReader,
@@ -130,7 +43,8 @@ async function readAt(
   corners: Quad,
 ): Promise<Card | IdReason> {
   const face = warp(photo, corners, CARD_SIZE.width, CARD_SIZE.height);
-  const rows = rowsOf(await reader.findLines(face, ROW_SEARCH_EDGE));
+  const bars = await reader.findLines(face, ROW_SEARCH_EDGE);
+  const rows = rowsOf(bars);
   const read = rowReader(reader, face);
   const framing = framingTrouble(photo, corners);
   const whyNot = (otherwise: IdReason) => {
@@ -148,7 +62,7 @@ async function readAt(
       read,
       rows.filter(row => row.y < face.height / 3),
     );
-    if (title && title !== 'other') {
+    if (title && title.kind !== 'other') {
       return whyNot('number_unreadable');
     }
     return whyNot(rows.length < 4 ? 'no_card' : 'unsupported_document');
@@ -167,9 +81,10 @@ async function readAt(
   const licenceRow = await firstFound(heading, async row =>
     LICENCE_NUMBER.test((await read.letters(row)).text) ? row : undefined,
   );
+  const title = licenceRow ? undefined : await findTitle(read, heading);
   const kind = licenceRow
     ? 'licence'
-    : ((await findTitle(read, heading)) ??
+    : (title?.kind ??
       (await firstFound(rows.slice(-2), async row =>
         kindByIssuer(await read.hangul(row)),
       )));
@@ -192,6 +107,15 @@ async function readAt(
     return whyNot('issue_date_unreadable');
   }
 
+  const extent = extentOfPrint(kind, {
+    title: title?.row,
+    name: nameRow,
+    birth: birthBar,
+    issue: barOf(issue),
+  });
+  if (extent.bottom - extent.top < LEAST_PRINTED * face.height) {
+    return 'edges_unclear';
+  }
   if (framing || isBlurred(face, birthBar)) {
     return framing ?? 'blurred';
   }
@@ -199,8 +123,9 @@ async function readAt(
     return 'glare';
   }
 
+  const print = [...rows, ...stampsAmong(bars)];
   // A stamp is a word or two. The address is never read.
-  for (const row of rows.filter(({ length, height }) => length < 6 * height)) {
+  for (const row of print.filter(({ length, height }) => length < 6 * height)) {
     if (row !== nameRow && row !== number.row) {
       await read.eitherScript(row);
     }
@@ -221,7 +146,7 @@ async function readAt(
     birth: {
       box: boxOfBar(birthBar),
       digits: birth.text,
-      centuryDigit: text[7] ? Number(text[7]) : undefined,
+      centuryDigit: centuryDigitOf(number.field),
     },
     issue: {
       box: boxOfBar(barOf(issue)),
@@ -234,12 +159,13 @@ async function readAt(
     digitRows: [text.length === 14 ? number.field : birth, issue].map(field =>
       measureDigits(face, field),
     ),
-    print: rows.map(row => ({
+    print: print.map(row => ({
       box: boxOfBar(row),
       words: read.wordsSeenIn(row),
     })),
     secrets: [
       rearDigitsPlace(number.field),
+      ...placesBeyond(extent, rows),
       ...(kind === 'licence' ? [licenceNumberPlace(licenceRow, nameRow)] : []),
     ],
   };

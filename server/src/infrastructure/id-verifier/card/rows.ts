@@ -3,6 +3,19 @@ import { median, ranked } from '../pixels/statistics';
 
 const isLong = ({ length, height }: Bar) => length > 3 * height;
 
+const slantOf = (bars: Bar[]) =>
+  median(bars.filter(isLong).map(bar => bar.angle));
+
+/** The largest few lines that lie across the others, as a stamp does. */
+export const stampsAmong = (bars: Bar[]) =>
+  ranked(
+    bars.filter(
+      ({ angle, length, height }) =>
+        Math.abs(angle - slantOf(bars)) > 0.1 && length > 1.3 * height,
+    ),
+    bar => bar.height,
+  ).slice(0, 2);
+
 function continues(row: Bar, bar: Bar) {
   const { x, y } = toBar(row, bar);
   const height = Math.min(row.height, bar.height);
@@ -15,7 +28,7 @@ function continues(row: Bar, bar: Bar) {
 
 /** Joins the pieces into which wide spacing breaks a straightened card's lines. Top row first. */
 export function rowsOf(bars: Bar[]) {
-  const slant = median(bars.filter(isLong).map(bar => bar.angle));
+  const slant = slantOf(bars);
   const rows: Bar[] = [];
   for (const found of ranked(bars, ({ x }) => -x)) {
     // A short piece has no direction of its own.

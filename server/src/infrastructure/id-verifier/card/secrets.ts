@@ -8,7 +8,7 @@ import {
   type Box,
 } from '../pixels/geometry';
 import type { Line } from '../reader/textReader';
-import { CARD_SIZE } from './card';
+import { CARD_SIZE, type CardKind } from './card';
 import { partOf } from './fields';
 import { pitchOf } from './glyphs';
 
@@ -56,4 +56,54 @@ export function licenceNumberPlace(row: Bar | undefined, name: Bar): Box {
     right: CARD_SIZE.width,
     bottom: top + 0.1 * name.height,
   };
+}
+
+/** How far each document reaches to the left and right of its number's start, in heights of its print. */
+const REACH = { resident: [0.3, 1.85], licence: [0.85, 1.3] } as const;
+
+/** Where the card is by its own print, from the title down to the issuer, whatever its outline said. */
+export function extentOfPrint(
+  kind: CardKind,
+  {
+    title,
+    name,
+    birth,
+    issue,
+  }: { title?: Bar; name: Bar; birth: Bar; issue: Bar },
+): Box {
+  const top = title ? boxOfBar(title).top : name.y - 0.46 * (issue.y - name.y);
+  // A resident card has its issuer on a line below the date.
+  const bottom =
+    issue.y + (kind === 'resident' ? 0.21 : 0.07) * (issue.y - top);
+  const start = boxOfBar(birth).left;
+  const [left, right] = REACH[kind];
+  return {
+    left: start - left * (bottom - top),
+    top,
+    right: start + right * (bottom - top),
+    bottom,
+  };
+}
+
+/** Whatever lies round the card, which may be a form with other people's numbers on it. */
+export function placesBeyond(
+  { left, top, right, bottom }: Box,
+  rows: Bar[],
+): Box[] {
+  const margin = 0.1 * (bottom - top);
+  const all = {
+    left: -Infinity,
+    top: -Infinity,
+    right: Infinity,
+    bottom: Infinity,
+  };
+  return [
+    { ...all, bottom: top - margin },
+    { ...all, top: bottom + margin },
+    { ...all, right: left },
+    { ...all, left: right },
+    ...rows
+      .filter(({ x, y }) => y < top || y > bottom || x < left || x > right)
+      .map(boxOfBar),
+  ];
 }
