@@ -3,7 +3,7 @@ import type { Holder } from './holders';
 import { rect, setLetters, setText, type Area, type Type } from './svg';
 
 /** A document's fixed print, and where its number and portrait go. All in millimetres. */
-export interface Layout {
+interface Layout {
   print: string[];
   number: { x: number; baseline: number; size: number };
   portrait: Area;

@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-export const postgresUrl =
+const postgresUrl =
   process.env.DATABASE_URL ?? 'postgres://postgres@localhost:5432/postgres';
 
 /** Runs one statement on the PostgreSQL server that development and tests make their databases on. */

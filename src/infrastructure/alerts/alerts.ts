@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-export interface Alert {
+interface Alert {
   /** A new alert replaces a shown one with the same id. */
   id: string;
   title: string;
