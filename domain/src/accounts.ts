@@ -68,7 +68,7 @@ export const acceptTerms = z
   .boolean()
   .refine(Boolean, fieldIssue('terms_not_accepted'));
 
-const language = z.enum(languages).default('ko');
+export const language = z.enum(languages).default('ko');
 const refreshBody = z.object({ refreshToken: z.string().min(1).max(200) });
 
 export const accountRoutes = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { stemOf } from './fileNames';
-import { mediaFile, uploadFields } from './media';
+import { MAX_TITLE_CHARACTERS, mediaFile, uploadFields } from './media';
 import { done, pageOf, pageQuery, route } from './route';
 
 export const kindsOfDrawing = ['floor_plan', 'rendering'] as const;
@@ -18,10 +18,10 @@ export const drawing = mediaFile.extend({
 });
 export type Drawing = z.output<typeof drawing>;
 
-/** As long as a typed title may be, so that a later revision can always name it. */
-const MAX_TITLE_CHARACTERS = 120;
-
-/** The title that revisions are counted under: the one given, or else the file's name. */
+/**
+ * The title that revisions are counted under: the one given, or else the file's name.
+ * It is never longer than a typed one may be, so that a later revision can always name it.
+ */
 export const drawingTitle = (
   title: string | null | undefined,
   fileName: string,

@@ -21,7 +21,6 @@ export type FieldCode =
   | accounts.FieldCodes
   | contracts.FieldCodes
   | core.FieldCodes
-  | drawings.FieldCodes
   | quotes.FieldCodes
   | requests.FieldCodes;
 

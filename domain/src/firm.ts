@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { languages } from './accounts';
+import { language } from './accounts';
 import { email, spelledField } from './addresses';
 import { readBusinessNumber } from './businessNumber';
+import { MAX_TERMS_CHARACTERS } from './contractTerms';
 import { optionalText, text } from './fields';
 import { route } from './route';
 
@@ -13,7 +14,7 @@ const firmInput = z.object({
   address: text(200),
   phone: text(30),
   email,
-  terms: optionalText(20_000),
+  terms: optionalText(MAX_TERMS_CHARACTERS),
 });
 
 /** Its texts are empty until an admin fills the profile in. */
@@ -38,7 +39,7 @@ const legalText = z.object({
 });
 export type LegalText = z.output<typeof legalText>;
 
-const inLanguage = z.object({ language: z.enum(languages).default('ko') });
+const inLanguage = z.object({ language });
 
 export const firmRoutes = {
   read: route({

@@ -20,6 +20,7 @@ export const MAX_IMAGE_BYTES = 15 * MIB;
 export const MAX_DOCUMENT_BYTES = 50 * MIB;
 export const MAX_IMAGE_PIXELS = 120_000_000;
 
+export const MAX_TITLE_CHARACTERS = 120;
 export const PDF_MIME = 'application/pdf';
 
 /**
@@ -56,7 +57,7 @@ export type MediaFile = z.output<typeof mediaFile>;
 export const uploadFields = z.object({
   kind: z.enum(mediaKinds),
   projectId: id.optional(),
-  title: optionalText(120),
+  title: optionalText(MAX_TITLE_CHARACTERS),
   /** Replaces the part's own name, which phones can only send in ASCII. */
   fileName: optionalText(200),
   clientId,

@@ -1,6 +1,6 @@
 import { deleteAccountCommand } from './features/account-deletion';
 import { accountCommands } from './features/accounts';
-import { appUpdateCommands } from './features/app-update';
+import { versionPolicyCommand } from './features/app-update';
 import { systemClock } from './infrastructure/clock';
 import type { Command } from './infrastructure/command';
 import { connect } from './infrastructure/database/connect';
@@ -15,7 +15,7 @@ import {
 const commands: Command[] = [
   ...accountCommands,
   deleteAccountCommand,
-  ...appUpdateCommands,
+  versionPolicyCommand,
 ];
 
 const help = [

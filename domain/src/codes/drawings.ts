@@ -7,5 +7,3 @@ export const errors = {
   schedule_not_empty: 409,
   schedule_full: 409,
 } as const;
-
-export type FieldCodes = never;

@@ -7,7 +7,14 @@ export { identify } from './accessTokens';
 export { accountCommands, disableAccount } from './commands';
 export { addressesOf, eraseIdentity } from './eraseIdentity';
 export { withProof } from './proof';
-export { holderOf, isActiveStaff, isLastAdmin, readUser } from './users';
+export {
+  holderOf,
+  isActiveAdmin,
+  isActiveCustomer,
+  isActiveStaff,
+  isLastAdmin,
+  readUser,
+} from './users';
 
 export const accounts: Feature = {
   routes(router) {

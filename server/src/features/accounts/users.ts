@@ -1,4 +1,4 @@
-import type { User } from '@meokjul/domain/accounts';
+import type { Role, User } from '@meokjul/domain/accounts';
 import { found } from '@meokjul/domain/errors';
 import { and, eq, getTableColumns, isNull, ne, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/context';
@@ -18,6 +18,11 @@ export const isActiveStaff = and(
   isNull(users.disabledAt),
 );
 
+const isActive = (role: Role) =>
+  and(eq(users.role, role), isNull(users.disabledAt));
+export const isActiveAdmin = isActive('admin');
+export const isActiveCustomer = isActive('customer');
+
 export async function readUser(db: Database, id: string): Promise<User> {
   const [user] = await db
     .select(userColumns)
@@ -32,7 +37,7 @@ export async function isLastAdmin(db: Database, id: string) {
   const admins = await db
     .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.role, 'admin'), isNull(users.disabledAt)));
+    .where(isActiveAdmin);
   return admins.length === 1 && sole(admins).id === id;
 }
 

@@ -1,7 +1,8 @@
 import { versionRoutes } from '@meokjul/domain/appVersion';
 import type { Feature } from '../../infrastructure/feature';
-import { versionPolicyCommand } from './command';
 import { readPolicy, savePolicy } from './policy';
+
+export { versionPolicyCommand } from './command';
 
 export const appUpdate: Feature = {
   routes(router) {
@@ -11,5 +12,3 @@ export const appUpdate: Feature = {
     );
   },
 };
-
-export const appUpdateCommands = [versionPolicyCommand];

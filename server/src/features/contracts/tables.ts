@@ -8,7 +8,6 @@ import {
 } from '@meokjul/domain/contractStatus';
 import { sql } from 'drizzle-orm';
 import {
-  bigint,
   check,
   index,
   integer,
@@ -25,12 +24,12 @@ import {
   moment,
   ordinal,
   primaryId,
+  won,
 } from '../../infrastructure/database/columns';
 import { users } from '../accounts/tables';
 import { mediaFiles } from '../media/tables';
 import { projects } from '../projects/tables';
 
-const won = () => bigint({ mode: 'number' }).notNull();
 const file = () => uuid().references(() => mediaFiles.id);
 
 /** Triggers freeze what an issued contract says, and all of a signed one but its seal and its ID image. */
@@ -54,9 +53,9 @@ export const contracts = pgTable(
     signerName: text().notNull(),
     particulars: jsonb().$type<Contract['particulars']>().notNull(),
     vat: text({ enum: vatModes }).notNull(),
-    subtotal: won(),
-    tax: won(),
-    total: won(),
+    subtotal: won().notNull(),
+    tax: won().notNull(),
+    total: won().notNull(),
     instalments: jsonb().$type<Contract['instalments']>().notNull(),
     terms: text().notNull(),
     attachmentFileId: file(),
@@ -115,7 +114,7 @@ export const contractItems = pgTable(
       .references(() => contracts.id, { onDelete: 'cascade' }),
     place: integer().notNull(),
     label: text().notNull(),
-    amount: won(),
+    amount: won().notNull(),
     consentedAt: moment(),
   },
   table => [

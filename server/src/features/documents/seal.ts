@@ -2,9 +2,14 @@ import { readFile } from 'node:fs/promises';
 import { eq } from 'drizzle-orm';
 import type { Context, Transaction } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connect';
-import { sole } from '../../infrastructure/database/queries';
 import { defineJob, enqueue } from '../../infrastructure/jobs';
-import { discardFiles, keyOf, pdfContent, withNewFile } from '../media';
+import {
+  discardFiles,
+  fileRow,
+  keyOf,
+  pdfContent,
+  withNewFile,
+} from '../media';
 import { mediaFiles } from '../media/tables';
 import { sealCertificate } from './certificate';
 import { evidencePaper, type Evidence } from './evidence';
@@ -34,12 +39,8 @@ interface Sealable {
   record(tx: Transaction, id: string, fileId: string): Promise<boolean>;
 }
 
-export async function storedBytes({ db, files }: Context, id: string) {
-  const file = sole(
-    await db.select().from(mediaFiles).where(eq(mediaFiles.id, id)),
-  );
-  return readFile(files.pathOf(keyOf(file)));
-}
+export const storedBytes = async (context: Context, id: string) =>
+  readFile(context.files.pathOf(keyOf(await fileRow(context, id))));
 
 async function originalOf(context: Context, { original }: SealOrder) {
   if ('paper' in original) {

@@ -2,7 +2,6 @@ import { quoteStatuses, type ExtraQuote } from '@meokjul/domain/extraQuotes';
 import type { Firm } from '@meokjul/domain/firm';
 import { sql } from 'drizzle-orm';
 import {
-  bigint,
   check,
   index,
   integer,
@@ -16,6 +15,7 @@ import {
   enumCheck,
   moment,
   primaryId,
+  won,
 } from '../../infrastructure/database/columns';
 import { users } from '../accounts/tables';
 import type { TrailEntry } from '../documents';
@@ -39,9 +39,9 @@ export const extraQuotes = pgTable(
     number: integer().notNull(),
     reason: text().notNull(),
     lines: jsonb().$type<ExtraQuote['lines']>().notNull(),
-    subtotal: bigint({ mode: 'number' }).notNull(),
-    tax: bigint({ mode: 'number' }).notNull(),
-    total: bigint({ mode: 'number' }).notNull(),
+    subtotal: won().notNull(),
+    tax: won().notNull(),
+    total: won().notNull(),
     addedDays: integer().notNull(),
     photoIds: uuid().array().notNull(),
     particulars: jsonb().$type<Particulars>().notNull(),

@@ -1,6 +1,6 @@
 import { allows } from '@meokjul/domain/contractStatus';
 import { ID_ATTEMPTS_A_DAY } from '@meokjul/domain/idChecks';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context, Transaction } from '../../infrastructure/context';
 import { sole } from '../../infrastructure/database/queries';
 import { transact } from '../../infrastructure/database/transact';
@@ -9,7 +9,7 @@ import {
   type IdVerdict,
 } from '../../infrastructure/id-verifier/idVerifier';
 import { defineJob } from '../../infrastructure/jobs';
-import { isActiveStaff } from '../accounts';
+import { isActiveAdmin } from '../accounts';
 import { users } from '../accounts/tables';
 import {
   announceChange,
@@ -62,7 +62,7 @@ async function tellReviewers(tx: Transaction, contract: ContractRow) {
   const admins = await tx.db
     .select({ id: users.id })
     .from(users)
-    .where(and(isActiveStaff, eq(users.role, 'admin')));
+    .where(isActiveAdmin);
   const staff = await staffToTell(tx.db, contract.projectId);
   const everyone = new Set([...staff, ...admins.map(admin => admin.id)]);
   await tellOfContract(tx, [...everyone], 'id_review_needed', contract);

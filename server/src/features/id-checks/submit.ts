@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@meokjul/domain/errors';
 import { MINUTE, seoulDay } from '@meokjul/domain/seoul';
-import { eq, ne } from 'drizzle-orm';
+import { ne } from 'drizzle-orm';
 import type { Actor, Context, Transaction } from '../../infrastructure/context';
-import { sole } from '../../infrastructure/database/queries';
 import { transact } from '../../infrastructure/database/transact';
 import { enqueueUndo } from '../../infrastructure/jobs';
 import {
@@ -14,8 +13,7 @@ import {
   requireMove,
   type Caller,
 } from '../contracts';
-import { attachFiles } from '../media';
-import { mediaFiles } from '../media/tables';
+import { attachFiles, fileRow } from '../media';
 import { newestChecks, takeSignerTurn, tallyOfDay, toIdCheck } from './checks';
 import { abandonCheck, conclude } from './conclude';
 import { readImage } from './images';
@@ -67,9 +65,7 @@ async function startCheck(
   await enqueueUndo(tx, abandonCheck, started, ABANDONED_AFTER_MS);
   announceChange(tx, contract);
 
-  const file = sole(
-    await tx.db.select().from(mediaFiles).where(eq(mediaFiles.id, fileId)),
-  );
+  const file = await fileRow(tx, fileId);
   const submission = {
     image: await readImage(tx, file),
     signerName: contract.signerName,

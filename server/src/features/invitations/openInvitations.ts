@@ -1,5 +1,6 @@
-import { and, desc, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../infrastructure/context';
+import { isActiveCustomer } from '../accounts';
 import { users } from '../accounts/tables';
 import { invitations } from './tables';
 
@@ -9,8 +10,7 @@ export const holdsInvitedAddress = and(
     eq(users.email, invitations.address),
     eq(users.phone, invitations.address),
   ),
-  eq(users.role, 'customer'),
-  isNull(users.disabledAt),
+  isActiveCustomer,
 );
 
 export const isOpenAt = (now: Date) =>

@@ -12,7 +12,13 @@ export { toJpeg } from './images';
 export type { KindRule, KindRules } from './kinds';
 export { documentKinds, originalRule, pdfContent } from './originals';
 export { photoKinds, photoRule } from './photos';
-export { discardFiles, keyOf, toMediaFile, withNewFile } from './store';
+export {
+  discardFiles,
+  fileRow,
+  keyOf,
+  toMediaFile,
+  withNewFile,
+} from './store';
 
 export const media = (rules: KindRules): Feature => ({
   routes(router) {

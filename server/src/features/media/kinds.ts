@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@meokjul/domain/errors';
-import type { ImageSize, MediaKind, UploadFields } from '@meokjul/domain/media';
+import type { ImageSize, MediaKind } from '@meokjul/domain/media';
 import type { Access } from '@meokjul/domain/route';
 import type { Actor, Context, Transaction } from '../../infrastructure/context';
 import type { MediaRow } from './tables';
@@ -37,11 +37,7 @@ export interface KindRule {
   /** Refuses bytes that are not usable as this kind. */
   prepare(context: Context, received: Received): Promise<Content>;
   /** For a kind that its upload publishes. Runs in the upload's transaction, one at a time in a project and in the order that they are listed. */
-  publish?(
-    tx: Transaction,
-    file: MediaRow,
-    fields: UploadFields,
-  ): Promise<MediaRow>;
+  publish?(tx: Transaction, file: MediaRow): Promise<MediaRow>;
   /** For a kind with its own rule of who may fetch it. The bytes are never cached. */
   reveal?(context: Context, actor: Actor, file: MediaRow): Promise<Buffer>;
 }

@@ -21,6 +21,10 @@ export const keyOf = (
 
 export const toMediaFile = (row: MediaRow): MediaFile => mediaFile.parse(row);
 
+/** A file's row, for a caller that knows it to exist and has already checked who is asking. */
+export const fileRow = async ({ db }: Context, id: string) =>
+  sole(await db.select().from(mediaFiles).where(eq(mediaFiles.id, id)));
+
 export const removeUnlistedBytes = defineJob({
   name: 'remove-unlisted-bytes',
   async run(

@@ -120,9 +120,7 @@ export async function upload(
               title,
               uploadedBy: actor.id,
             });
-            return toMediaFile(
-              (await rule.publish?.(tx, file, fields)) ?? file,
-            );
+            return toMediaFile((await rule.publish?.(tx, file)) ?? file);
           },
         ),
     );

@@ -3,7 +3,6 @@ import {
   boolean,
   index,
   integer,
-  numeric,
   pgTable,
   text,
   uuid,
@@ -13,6 +12,7 @@ import {
   moment,
   ordinal,
   primaryId,
+  squareMetres,
 } from '../../infrastructure/database/columns';
 
 export const portfolioItems = pgTable(
@@ -22,7 +22,7 @@ export const portfolioItems = pgTable(
     ordinal: ordinal().unique(),
     title: text().notNull(),
     spaceType: text({ enum: spaceTypes }).notNull(),
-    areaM2: numeric({ precision: 7, scale: 2, mode: 'number' }).notNull(),
+    areaM2: squareMetres().notNull(),
     durationDays: integer().notNull(),
     description: text().notNull(),
     photoIds: uuid().array().notNull(),

@@ -1,9 +1,9 @@
 import { invalidField } from '@meokjul/domain/errors';
+import { without } from '@meokjul/domain/lists';
 import {
   and,
   eq,
   inArray,
-  isNull,
   notInArray,
   sql,
   type SQL,
@@ -11,17 +11,12 @@ import {
 } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connect';
-import { isActiveStaff } from '../accounts';
+import { isActiveCustomer, isActiveStaff } from '../accounts';
 import { users } from '../accounts/tables';
 import { notifications } from '../notifications/tables';
 import { projectCustomers, projectStaff } from './tables';
 
 type Membership = typeof projectCustomers;
-
-const isActiveCustomer = and(
-  eq(users.role, 'customer'),
-  isNull(users.disabledAt),
-);
 
 async function userIds(db: Database, where: SQL | undefined) {
   const rows = await db.select({ id: users.id }).from(users).where(where);
@@ -124,16 +119,8 @@ export async function setCustomers(
   ids: string[],
 ) {
   const present = await customersOf(tx.db, projectId);
-  await removeCustomers(
-    tx,
-    projectId,
-    present.filter(id => !ids.includes(id)),
-  );
-  await addCustomers(
-    tx,
-    projectId,
-    ids.filter(id => !present.includes(id)),
-  );
+  await removeCustomers(tx, projectId, without(present, ids));
+  await addCustomers(tx, projectId, without(ids, present));
 }
 
 export async function setStaff(

@@ -4,7 +4,6 @@ import {
   check,
   date,
   index,
-  numeric,
   pgTable,
   primaryKey,
   text,
@@ -15,6 +14,7 @@ import {
   moment,
   ordinal,
   primaryId,
+  squareMetres,
 } from '../../infrastructure/database/columns';
 import { users } from '../accounts/tables';
 
@@ -25,7 +25,7 @@ export const projects = pgTable(
     ordinal: ordinal().unique(),
     name: text().notNull(),
     siteLabel: text().notNull(),
-    areaM2: numeric({ precision: 7, scale: 2, mode: 'number' }).notNull(),
+    areaM2: squareMetres().notNull(),
     startDate: date().notNull(),
     endDate: date().notNull(),
     status: text({ enum: projectStatuses }).notNull().default('planning'),

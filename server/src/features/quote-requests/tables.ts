@@ -1,20 +1,14 @@
 import { spaceTypes } from '@meokjul/domain/portfolio';
 import { requestStatuses } from '@meokjul/domain/quoteRequests';
 import { sql } from 'drizzle-orm';
-import {
-  bigint,
-  check,
-  index,
-  numeric,
-  pgTable,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import {
   enumCheck,
   moment,
   ordinal,
   primaryId,
+  squareMetres,
+  won,
 } from '../../infrastructure/database/columns';
 import { users } from '../accounts/tables';
 import { portfolioItems } from '../portfolio/tables';
@@ -29,10 +23,10 @@ export const quoteRequests = pgTable(
       .notNull()
       .references(() => users.id),
     spaceType: text({ enum: spaceTypes }).notNull(),
-    areaM2: numeric({ precision: 7, scale: 2, mode: 'number' }).notNull(),
+    areaM2: squareMetres().notNull(),
     region: text().notNull(),
-    budgetMin: bigint({ mode: 'number' }).notNull(),
-    budgetMax: bigint({ mode: 'number' }).notNull(),
+    budgetMin: won().notNull(),
+    budgetMax: won().notNull(),
     startMonth: text().notNull(),
     notes: text().notNull(),
     referenceFileIds: uuid().array().notNull(),
@@ -41,7 +35,7 @@ export const quoteRequests = pgTable(
     }),
     status: text({ enum: requestStatuses }).notNull().default('received'),
     staffReply: text(),
-    quotedAmount: bigint({ mode: 'number' }),
+    quotedAmount: won(),
     answeredAt: moment(),
     projectId: uuid().references(() => projects.id),
     createdAt: moment().notNull(),

@@ -3,6 +3,7 @@ import {
   bigint,
   check,
   customType,
+  numeric,
   uuid,
   type PgColumn,
 } from 'drizzle-orm/pg-core';
@@ -12,6 +13,11 @@ export const primaryId = () => uuid().primaryKey().defaultRandom();
 /** Order of creation. Lists page by it, since timestamps can tie. */
 export const ordinal = () =>
   bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity();
+
+export const won = () => bigint({ mode: 'number' });
+
+export const squareMetres = () =>
+  numeric({ precision: 7, scale: 2, mode: 'number' });
 
 /** A timestamptz, read and written as the ISO 8601 text that the API speaks. */
 export const moment = customType<{ data: string; driverData: string }>({

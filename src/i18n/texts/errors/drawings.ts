@@ -28,5 +28,3 @@ export const errors = {
     'A schedule can have at most 100 stages.',
   ],
 } as const;
-
-export const fields = {} as const;

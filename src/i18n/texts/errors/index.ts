@@ -20,7 +20,6 @@ export const fields = {
   ...accounts.fields,
   ...contracts.fields,
   ...core.fields,
-  ...drawings.fields,
   ...quotes.fields,
   ...requests.fields,
 } satisfies Record<FieldCode, Pair>;
