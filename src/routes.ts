@@ -1,3 +1,5 @@
+import type { Drawing } from '@meokjul/domain/drawings';
+import type { AddressKind } from '@meokjul/domain/myAccount';
 import type { PortfolioItem } from '@meokjul/domain/portfolio';
 import type { Project } from '@meokjul/domain/projects';
 import type { ExtraQuote } from '@meokjul/domain/extraQuotes';
@@ -36,7 +38,7 @@ export type ScreenParams = {
   FileViewer: { fileId: string; title: string; fileName: string; mime: string };
   DrawingForm: {
     projectId: string;
-    kind?: 'floor_plan' | 'rendering';
+    kind?: Drawing['kind'];
     title?: string;
   };
   StageForm: { projectId: string; stageId?: string };
@@ -60,7 +62,7 @@ export type ScreenParams = {
   ExtraQuoteForm: { projectId: string; earlier?: ExtraQuote };
   QuoteApproval: { projectId: string; quoteId: string };
   Profile: undefined;
-  Address: { kind: 'email' | 'phone' };
+  Address: { kind: AddressKind };
   Password: undefined;
   DeleteAccount: undefined;
   Firm: undefined;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { CountBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
@@ -46,27 +47,68 @@ export function Chip({
   );
 }
 
-/** One line of filter chips that scrolls sideways. */
-export const ChipStrip = ({
+/** Chips to choose from, on as many lines as they need. */
+export const ChipGroup = ({
   label,
+  multiple,
   children,
 }: {
   label: string;
+  multiple?: boolean;
   children: ReactNode;
 }) => (
-  <View>
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-    >
-      <View
-        role="radiogroup"
-        aria-label={label}
-        className="flex-row gap-2 px-6"
-      >
-        {children}
-      </View>
-    </ScrollView>
+  <View
+    role={multiple ? 'group' : 'radiogroup'}
+    aria-label={label}
+    className="flex-row flex-wrap gap-x-2"
+  >
+    {children}
   </View>
 );
+
+interface FilterProps<Choice extends string> {
+  label: string;
+  choices: readonly Choice[];
+  /** Unset while nothing is filtered out. */
+  chosen?: Choice;
+  nameOf(choice: Choice): string;
+  counts?: Record<Choice, number>;
+  onChoose(choice?: NoInfer<Choice>): void;
+}
+
+/** One line of chips that scrolls sideways: "All", and then each choice. */
+export function FilterChips<Choice extends string>({
+  label,
+  choices,
+  chosen,
+  nameOf,
+  counts,
+  onChoose,
+}: FilterProps<Choice>) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View
+          role="radiogroup"
+          aria-label={label}
+          className="flex-row gap-2 px-6"
+        >
+          {[undefined, ...choices].map(choice => (
+            <Chip
+              key={String(choice)}
+              label={choice ? nameOf(choice) : t('common.all')}
+              count={choice && counts?.[choice]}
+              selected={choice === chosen}
+              onPress={() => onChoose(choice)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -7,6 +7,7 @@ export {
 export { cacheKeys } from './cache/keys';
 export { useService, type Resolve } from './di/container';
 export type { LocalFile } from './files/localFiles';
+export { watchReturns } from './foreground';
 export { isRefusal, Unreachable } from './http/send';
 export { useOfflineReason, useOnline } from './network/useOnline';
 export { isFinal, NotSaved, type Outbox } from './outbox/outbox';

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Chip } from '../Chip';
+import { Chip, ChipGroup } from '../Chip';
 import type { IconName } from '../Icon';
 import { FieldFrame, useField, type FieldProps } from './Field';
 
@@ -29,11 +28,7 @@ export function ChoiceField({ name, choices, multiple, ...labels }: Props) {
   }
   return (
     <FieldFrame {...frame} {...labels}>
-      <View
-        role={multiple ? 'group' : 'radiogroup'}
-        aria-label={labels.label}
-        className="flex-row flex-wrap gap-x-2"
-      >
+      <ChipGroup label={labels.label} multiple={multiple}>
         {choices.map(choice => (
           <Chip
             key={String(choice.value)}
@@ -44,7 +39,7 @@ export function ChoiceField({ name, choices, multiple, ...labels }: Props) {
             onPress={() => toggle(choice.value)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </FieldFrame>
   );
 }

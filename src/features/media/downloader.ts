@@ -1,8 +1,8 @@
 import { Refusal, type ErrorCode } from '@meokjul/domain/errors';
 import { extensionOf } from '@meokjul/domain/fileNames';
-import { mediaRoutes, type ImageSize } from '@meokjul/domain/media';
-import { pathOf } from '@meokjul/domain/route';
+import type { ImageSize } from '@meokjul/domain/media';
 import { Unreachable, type Resolve } from '../../infrastructure';
+import { mediaUrl } from './mediaUrl';
 
 /** One of the server's files, with the name that it is saved under. */
 export interface ServerFile {
@@ -40,7 +40,7 @@ export const downloader =
     async function fetchWith(token: string) {
       const result = await get('downloads')
         .fetch({
-          url: `${get('serverUrl')}${pathOf(mediaRoutes.fetch, { id: fileId })}?size=${size}`,
+          url: mediaUrl(get('serverUrl'), fileId, size),
           authorization: `Bearer ${token}`,
           cacheName: `${fileId}-${size}.${size === 'full' ? extensionOf(mime) : 'jpg'}`,
           signal: transfer.signal,

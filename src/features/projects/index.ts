@@ -4,6 +4,7 @@ import { ProjectFormScreen } from './screens/ProjectFormScreen';
 
 export { ProgressSummary } from './components/ProgressSummary';
 export { useAgreedTotal } from './hooks/useAgreedTotal';
+export { useProjectPeople } from './hooks/useCustomers';
 export { useIssueActions } from './hooks/useIssueActions';
 export { useProject } from './hooks/useProject';
 export { HomeScreen } from './screens/HomeScreen';

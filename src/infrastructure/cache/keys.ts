@@ -31,15 +31,14 @@ export const cacheKeys = {
   project: (projectId: string) => within(projectId, 'project', 'card'),
   customers: (projectId: string) => within(projectId, 'project', 'customers'),
   stages: (projectId: string) => within(projectId, 'stages'),
-  drawings: (projectId: string, ...part: string[]) =>
-    within(projectId, 'drawings', ...part),
+  drawings: (projectId: string) => within(projectId, 'drawings'),
   contracts: (projectId: string, ...part: string[]) =>
     within(projectId, 'contracts', ...part),
   extraQuotes: (projectId: string, ...part: string[]) =>
     within(projectId, 'extra-quotes', ...part),
   /** The signed contract plus approved changes. It goes stale with the project's card. */
-  agreedTotal: (projectId: string) =>
-    within(projectId, 'project', 'card', 'total'),
+  agreedTotal: (projectId: string, withQuoteId = '') =>
+    within(projectId, 'project', 'card', 'total', withQuoteId),
   logs: (projectId: string) => within(projectId, 'logs', 'list'),
   log: (projectId: string, logId: string) => within(projectId, 'logs', logId),
 };

@@ -2,7 +2,7 @@ import { errorStatus, Refusal } from '@meokjul/domain/errors';
 import { MINUTE } from '@meokjul/domain/seoul';
 import { QueryClient } from '@tanstack/react-query';
 
-const isFinal = (error: Error) =>
+const isRequestsFault = (error: Error) =>
   error instanceof Refusal && errorStatus[error.code] < 500;
 
 export const createQueryClient = () =>
@@ -12,7 +12,7 @@ export const createQueryClient = () =>
       queries: {
         staleTime: 5 * MINUTE,
         networkMode: 'always',
-        retry: (failures, error) => failures < 1 && !isFinal(error),
+        retry: (failures, error) => failures < 1 && !isRequestsFault(error),
       },
       // A write fails now or succeeds now. It is never held back and replayed.
       mutations: { networkMode: 'always', gcTime: 0 },

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useService } from '../di/container';
+import { watchReturns } from '../foreground';
 import { useReconnection } from '../socket/useReconnection';
 import { applyChange } from './staleness';
 
@@ -15,12 +15,9 @@ export function useLiveCache() {
       applyChange(queryClient, frame),
     );
     const disconnect = connection.run(catchUp);
-    const foreground = AppState.addEventListener(
-      'change',
-      state => state === 'active' && catchUp(),
-    );
+    const ignoreReturns = watchReturns(catchUp);
     return () => {
-      foreground.remove();
+      ignoreReturns();
       disconnect();
       stopListening();
       queryClient.clear();

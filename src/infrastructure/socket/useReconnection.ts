@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useService } from '../di/container';
+import { watchReturns } from '../foreground';
 
 /** Checks the socket on return to the foreground and on every change of network. */
 export function useReconnection() {
@@ -8,13 +8,10 @@ export function useReconnection() {
   const network = useService('network');
   useEffect(() => {
     const stopWatching = network.watch(connection.wake);
-    const foreground = AppState.addEventListener(
-      'change',
-      state => state === 'active' && connection.wake(),
-    );
+    const ignoreReturns = watchReturns(connection.wake);
     return () => {
       stopWatching();
-      foreground.remove();
+      ignoreReturns();
     };
   }, [connection, network]);
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { useService } from '../di/container';
+import { watchReturns } from '../foreground';
 import type { Outbox } from '../outbox/outbox';
 import { OutboxContext } from '../outbox/useOutbox';
 import { useUser } from '../session/useUser';
@@ -12,15 +12,13 @@ function useWaking(outbox?: Outbox) {
   const network = useService('network');
   useEffect(() => {
     const wakeIf = (due: boolean) => due && outbox?.wake();
-    const foreground = AppState.addEventListener('change', state =>
-      wakeIf(state === 'active'),
-    );
+    const ignoreReturns = watchReturns(() => outbox?.wake());
     const stopWatching = network.watch(wakeIf);
     const stopListening = connection.listen(frame =>
       wakeIf(frame.type === 'ready'),
     );
     return () => {
-      foreground.remove();
+      ignoreReturns();
       stopWatching();
       stopListening();
     };

@@ -3,7 +3,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Chip, Failure, RowGroup, Section, Text } from '../../../components';
+import {
+  Chip,
+  ChipGroup,
+  Failure,
+  RowGroup,
+  Section,
+  Text,
+} from '../../../components';
 import { languageSetting } from '../../../i18n/language';
 import { useService, useUser } from '../../../infrastructure';
 
@@ -14,11 +21,7 @@ function LanguageChips() {
   return (
     <View className="gap-1 px-4 py-3">
       <Text variant="strong">{t('account.language')}</Text>
-      <View
-        role="radiogroup"
-        aria-label={t('account.language')}
-        className="flex-row flex-wrap gap-x-2"
-      >
+      <ChipGroup label={t('account.language')}>
         {(['device', ...languages] as const).map(choice => (
           <Chip
             key={choice}
@@ -27,7 +30,7 @@ function LanguageChips() {
             onPress={() => language.choose(choice)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import { updateNeed } from '@meokjul/domain/appVersion';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-import { useService } from '../../../infrastructure';
+import { useService, watchReturns } from '../../../infrastructure';
 import { policyWatch } from '../policyWatch';
 
 /** Checks the version at launch and on each return. A dismissal lasts until the next launch, or a newer version. */
@@ -13,11 +12,7 @@ export function useUpdateNeed() {
   const [dismissed, setDismissed] = useState<string>();
   useEffect(() => {
     watch.launch();
-    const foreground = AppState.addEventListener(
-      'change',
-      state => state === 'active' && watch.check(),
-    );
-    return () => foreground.remove();
+    return watchReturns(watch.check);
   }, [watch]);
 
   const need = policy && updateNeed(installed, policy);

@@ -1,6 +1,5 @@
 import { allows } from '@meokjul/domain/contractStatus';
 import { DEFAULT_TERMS } from '@meokjul/domain/contractTerms';
-import { invitationRoutes } from '@meokjul/domain/invitations';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -9,9 +8,9 @@ import {
   PushedScreen,
   type Loadable,
 } from '../../../components';
-import { cacheKeys, useRouteQuery } from '../../../infrastructure';
 import type { ScreenProps } from '../../../routes';
 import { useFirm } from '../../firm';
+import { useProjectPeople } from '../../projects';
 import { ContractForm } from '../components/form/ContractForm';
 import { useContract, useContracts } from '../hooks/useContract';
 
@@ -33,13 +32,7 @@ export function ContractFormScreen({
   const { projectId, contractId } = route.params;
   const { t } = useTranslation();
   const firm = useFirm();
-  const people = useRouteQuery(
-    cacheKeys.customers(projectId),
-    invitationRoutes.customers,
-    {
-      params: { id: projectId },
-    },
-  );
+  const people = useProjectPeople(projectId);
   const versions = useContracts(projectId);
   const base = useContract(projectId, contractId);
   const needed: Loadable<unknown>[] = [

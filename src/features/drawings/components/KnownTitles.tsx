@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, FieldFrame } from '../../../components';
+import { Chip, ChipGroup, FieldFrame } from '../../../components';
 
 interface Props {
   titles: string[];
@@ -14,11 +13,7 @@ export function KnownTitles({ titles, chosen, onChoose }: Props) {
   return (
     titles.length > 0 && (
       <FieldFrame label={t('drawings.revises')}>
-        <View
-          role="radiogroup"
-          aria-label={t('drawings.revises')}
-          className="flex-row flex-wrap gap-x-2"
-        >
+        <ChipGroup label={t('drawings.revises')}>
           {titles.map(title => (
             <Chip
               key={title}
@@ -27,7 +22,7 @@ export function KnownTitles({ titles, chosen, onChoose }: Props) {
               onPress={() => onChoose(title === chosen ? '' : title)}
             />
           ))}
-        </View>
+        </ChipGroup>
       </FieldFrame>
     )
   );

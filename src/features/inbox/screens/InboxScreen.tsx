@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Chip,
-  ChipStrip,
   EmptyState,
+  FilterChips,
   PagedList,
   RootScreen,
 } from '../../../components';
@@ -39,17 +38,14 @@ export function InboxScreen() {
         />
       }
     >
-      <ChipStrip label={t('inbox.filter')}>
-        {[undefined, ...inboxKinds].map(choice => (
-          <Chip
-            key={String(choice)}
-            label={t(choice ? `inbox.kind.${choice}` : 'common.all')}
-            count={choice && counts?.[choice]}
-            selected={choice === kind}
-            onPress={() => setKind(choice)}
-          />
-        ))}
-      </ChipStrip>
+      <FilterChips
+        label={t('inbox.filter')}
+        choices={inboxKinds}
+        chosen={kind}
+        nameOf={choice => t(`inbox.kind.${choice}`)}
+        counts={counts}
+        onChoose={setKind}
+      />
       <PagedList
         query={waiting}
         renderItem={({ item }) =>

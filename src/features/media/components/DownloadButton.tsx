@@ -8,14 +8,13 @@ import {
   Text,
   type ButtonProps,
 } from '../../../components';
-import { useService } from '../../../infrastructure';
 import type { ServerFile } from '../downloader';
 import { useDownload, type Download } from '../hooks/useDownload';
+import { SettingsButton } from './SettingsButton';
 
 /** A download's progress, or why it failed and a retry. Nothing while it rests. */
 export function DownloadStatus({ download }: { download: Download }) {
   const { t } = useTranslation();
-  const device = useService('device');
   if (download.busy) {
     return (
       <View className="flex-row items-center gap-2">
@@ -36,15 +35,7 @@ export function DownloadStatus({ download }: { download: Download }) {
   }
   return download.problem ? (
     <Notice tone="danger" message={download.problem}>
-      {download.denied && (
-        <Button
-          compact
-          variant="outline"
-          icon="Settings"
-          label={t('media.openSettings')}
-          onPress={device.openSettings}
-        />
-      )}
+      {download.denied && <SettingsButton />}
       <Button
         compact
         variant="outline"

@@ -1,9 +1,9 @@
-import { mediaRoutes, type ImageSize } from '@meokjul/domain/media';
-import { pathOf } from '@meokjul/domain/route';
+import type { ImageSize } from '@meokjul/domain/media';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components';
 import { useService } from '../../../infrastructure';
+import { mediaUrl } from '../mediaUrl';
 
 interface Props {
   id: string;
@@ -45,7 +45,7 @@ function StoredImage({ id, size = 'thumb', fit = 'cover' }: Props) {
     </View>
   ) : (
     <RemoteImage
-      uri={`${serverUrl}${pathOf(mediaRoutes.fetch, { id })}?size=${size}`}
+      uri={mediaUrl(serverUrl, id, size)}
       authorization={`Bearer ${token}`}
       fit={fit}
       onError={() => setFailed(true)}

@@ -7,6 +7,7 @@ import type {
   PhotoSource,
   PickOutcome,
 } from '../../../infrastructure/pickers/photoPicker';
+import { SettingsButton } from './SettingsButton';
 
 const sources = [
   { source: 'camera', icon: 'Camera' },
@@ -23,7 +24,6 @@ export function PhotoButtons({
 }) {
   const { t } = useTranslation();
   const picker = useService('photoPicker');
-  const device = useService('device');
   const [last, setLast] = useState<{
     source: PhotoSource;
     outcome: PickOutcome['outcome'];
@@ -55,13 +55,7 @@ export function PhotoButtons({
       </View>
       {last?.outcome === 'denied' && (
         <Notice tone="warning" message={t(`media.denied.${last.source}`)}>
-          <Button
-            compact
-            variant="outline"
-            icon="Settings"
-            label={t('media.openSettings')}
-            onPress={device.openSettings}
-          />
+          <SettingsButton />
         </Notice>
       )}
       {last?.outcome === 'failed' && (

@@ -8,6 +8,12 @@ import {
   useService,
 } from '../../../infrastructure';
 
+/** A project's customers and its open invitations. */
+export const useProjectPeople = (id: string) =>
+  useRouteQuery(cacheKeys.customers(id), invitationRoutes.customers, {
+    params: { id },
+  });
+
 export function useCustomers(projectId: string) {
   const { t } = useTranslation();
   const api = useService('api');
@@ -31,11 +37,7 @@ export function useCustomers(projectId: string) {
   });
 
   return {
-    people: useRouteQuery(
-      cacheKeys.customers(projectId),
-      invitationRoutes.customers,
-      { params },
-    ),
+    people: useProjectPeople(projectId),
     inviteForm,
     remove: (userId: string) =>
       api(invitationRoutes.removeCustomer, {

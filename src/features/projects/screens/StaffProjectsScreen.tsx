@@ -7,9 +7,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Chip,
-  ChipStrip,
   EmptyState,
+  FilterChips,
   FloatingButton,
   PagedList,
   RootScreen,
@@ -41,16 +40,13 @@ export function StaffProjectsScreen() {
       <View className="px-6 py-1">
         <SearchBox label={t('projects.search')} onSearch={setWords} />
       </View>
-      <ChipStrip label={t('projects.statusLabel')}>
-        {[undefined, ...projectStatuses].map(choice => (
-          <Chip
-            key={String(choice)}
-            label={t(choice ? `projects.status.${choice}` : 'common.all')}
-            selected={choice === status}
-            onPress={() => setStatus(choice)}
-          />
-        ))}
-      </ChipStrip>
+      <FilterChips
+        label={t('projects.statusLabel')}
+        choices={projectStatuses}
+        chosen={status}
+        nameOf={choice => t(`projects.status.${choice}`)}
+        onChoose={setStatus}
+      />
       <PagedList
         query={projects}
         renderItem={({ item }) => <SiteRow project={item} />}

@@ -9,9 +9,8 @@ import { View } from 'react-native';
 import {
   ActionBar,
   Button,
-  Chip,
-  ChipStrip,
   EmptyState,
+  FilterChips,
   PagedList,
   PushedScreen,
 } from '../../../components';
@@ -33,16 +32,13 @@ export function RequestsScreen({ navigation }: ScreenProps<'MyRequests'>) {
     <PushedScreen title={t(isStaff ? 'requests.all' : 'requests.mine')}>
       {isStaff && (
         <View className="pt-2">
-          <ChipStrip label={t('requests.statusLabel')}>
-            {[undefined, ...requestStatuses].map(choice => (
-              <Chip
-                key={String(choice)}
-                label={t(choice ? `requests.status.${choice}` : 'common.all')}
-                selected={choice === status}
-                onPress={() => setStatus(choice)}
-              />
-            ))}
-          </ChipStrip>
+          <FilterChips
+            label={t('requests.statusLabel')}
+            choices={requestStatuses}
+            chosen={status}
+            nameOf={choice => t(`requests.status.${choice}`)}
+            onChoose={setStatus}
+          />
         </View>
       )}
       <PagedList

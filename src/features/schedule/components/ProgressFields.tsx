@@ -4,7 +4,13 @@ import { stageStatuses, type Stage } from '@meokjul/domain/stages';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, DateField, FieldFrame, ProgressBar } from '../../../components';
+import {
+  Chip,
+  ChipGroup,
+  DateField,
+  FieldFrame,
+  ProgressBar,
+} from '../../../components';
 import type { StageFields } from '../hooks/useStageForm';
 import { stageColors } from '../stageColors';
 import { Stepper } from './Stepper';
@@ -40,11 +46,7 @@ export function ProgressFields({ stage }: { stage: Stage }) {
   return (
     <>
       <FieldFrame label={t('schedule.statusLabel')}>
-        <View
-          role="radiogroup"
-          aria-label={t('schedule.statusLabel')}
-          className="flex-row flex-wrap gap-x-2"
-        >
+        <ChipGroup label={t('schedule.statusLabel')}>
           {stageStatuses.map(status => (
             <Chip
               key={status}
@@ -53,7 +55,7 @@ export function ProgressFields({ stage }: { stage: Stage }) {
               onPress={() => change({ status })}
             />
           ))}
-        </View>
+        </ChipGroup>
       </FieldFrame>
       <FieldFrame label={t('schedule.pct')}>
         <View className="flex-row items-center gap-4">

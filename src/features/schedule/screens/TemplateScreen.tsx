@@ -18,6 +18,7 @@ import {
   useSubmitForm,
 } from '../../../components';
 import { useFormat } from '../../../i18n/format';
+import { useLanguage } from '../../../i18n/language';
 import { useService } from '../../../infrastructure';
 import type { ScreenProps } from '../../../routes';
 import { Stepper } from '../components/Stepper';
@@ -29,18 +30,17 @@ import {
 import { useSpanWords } from '../hooks/useSpanWords';
 
 function TemplateForm({ project }: Pick<Schedule, 'project'>) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const format = useFormat();
   const inWords = useSpanWords();
   const api = useService('api');
   const changed = useScheduleChanged(project.id);
   const [daysAt, setDaysAt] = useState<Record<number, number>>();
-  const trades = stageTemplate(i18n.language === 'en' ? 'en' : 'ko').map(
-    ({ name, days }, place) => ({
-      name,
-      days: daysAt?.[place] ?? days,
-    }),
-  );
+  const trades = stageTemplate(language).map(({ name, days }, place) => ({
+    name,
+    days: daysAt?.[place] ?? days,
+  }));
   const stages = trades.filter(({ days }) => days > 0);
   const form = useSubmitForm({
     schema: stageRoutes.layOut.body,

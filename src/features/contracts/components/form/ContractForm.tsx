@@ -18,7 +18,7 @@ import { Payments, useShares } from './Payments';
 
 const styles = StyleSheet.create({ terms: { maxHeight: 288 } });
 
-export function ContractForm({ ...start }: FormStart) {
+export function ContractForm(start: FormStart) {
   const { t } = useTranslation();
   const online = useOnline();
   const { form, preview, saveDraft, upload, rewrite } = useContractForm(start);
