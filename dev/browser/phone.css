@@ -45,6 +45,14 @@ body {
   min-width: 0;
 }
 
+/* react-native-web ignores maxFontSizeMultiplier, which holds tabular digits to 1.5 times. */
+.text-base[style*='tabular-nums'] {
+  font-size: min(1rem, 24px);
+}
+.text-sm[style*='tabular-nums'] {
+  font-size: min(0.875rem, 21px);
+}
+
 /* A phone's text box grows with its text. */
 textarea {
   field-sizing: content;

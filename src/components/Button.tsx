@@ -11,6 +11,8 @@ const variants = {
   plain: ['', 'primary'],
 } as const;
 
+const AMOUNT = /\d,\d{3}/;
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
@@ -53,6 +55,7 @@ export function Button({
       <Text
         variant={compact ? 'label' : 'strong'}
         color={color}
+        tabular={AMOUNT.test(label)}
         className="shrink text-center"
       >
         {label}

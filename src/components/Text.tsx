@@ -22,7 +22,7 @@ const tabularDigits = { fontVariant: ['tabular-nums' as const] };
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
-  /** Digits of one width, for won and for columns of numbers. */
+  /** Digits of one width, for won and for columns of numbers. They grow less, since they cannot wrap. */
   tabular?: boolean;
 }
 
@@ -36,7 +36,7 @@ export const Text = ({
 }: Props) => (
   <NativeText
     lineBreakStrategyIOS="hangul-word"
-    maxFontSizeMultiplier={2}
+    maxFontSizeMultiplier={tabular ? 1.5 : 2}
     className={`${variants[variant]} text-${color} ${className}`}
     style={tabular ? [tabularDigits, style] : style}
     {...props}

@@ -1,4 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../theme';
 import { Card } from './Card';
@@ -64,7 +65,7 @@ export const RowGroup = ({ children }: { children: ReactNode }) => (
   </Card>
 );
 
-export const Section = ({
+export function Section({
   title,
   count,
   children,
@@ -72,14 +73,17 @@ export const Section = ({
   title: string;
   count?: number;
   children: ReactNode;
-}) => (
-  <View className="gap-2">
-    <Text role="heading" variant="label" color="subtle">
-      {count ? `${title} ${count}` : title}
-    </Text>
-    {children}
-  </View>
-);
+}) {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2">
+      <Text role="heading" variant="label" color="subtle">
+        {count ? t('common.counted', { title, count }) : title}
+      </Text>
+      {children}
+    </View>
+  );
+}
 
 /** A small fact with its icon, as under a title. */
 export const Meta = ({ icon, text }: { icon: IconName; text: string }) => (

@@ -7,6 +7,7 @@ export const common = {
   close: ['닫기', 'Close'],
   clearSearch: ['검색어 지우기', 'Clear search'],
   all: ['전체', 'All'],
+  counted: ['{{title}} {{count}}', '{{title}} ({{count}})'],
   loading: ['불러오는 중', 'Loading'],
   optional: ['선택', 'optional'],
   retry: ['다시 시도', 'Try again'],

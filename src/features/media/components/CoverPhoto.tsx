@@ -32,7 +32,11 @@ export function CoverPhoto({
           <Icon name="House" size={72} color="paper" />
         </View>
       )}
-      <Gradient colors={['00', '0D', '73', 'CC'].map(alpha => scrim + alpha)} />
+      <Gradient
+        colors={(id ? ['00', '0D', '73', 'CC'] : ['59', 'BF']).map(
+          alpha => scrim + alpha,
+        )}
+      />
       {children}
     </View>
   );
