@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -77,7 +77,12 @@ export function Dialog({
             contentContainerClassName="gap-3 p-6"
           >
             <View className="flex-row items-center">
-              <Text role="heading" variant="sheetTitle" className="flex-1">
+              <Text
+                role="heading"
+                variant="sheetTitle"
+                maxFontSizeMultiplier={1.5}
+                className="flex-1"
+              >
                 {title}
               </Text>
               {sheet && (
@@ -124,12 +129,18 @@ export function ConfirmDialog({
   ...dialog
 }: ConfirmProps) {
   const { t } = useTranslation();
+  // On a slow phone the dialog can be gone before the mutation's success has rendered.
+  const succeeded = useRef(false);
   const action = useMutation({
     mutationFn: async () => onConfirm?.(),
-    onSuccess: dialog.onClose,
+    onSuccess() {
+      succeeded.current = true;
+      dialog.onClose();
+    },
   });
   function afterHiding() {
-    if (action.isSuccess) {
+    if (succeeded.current) {
+      succeeded.current = false;
       onDone?.();
     }
     action.reset();

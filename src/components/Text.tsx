@@ -3,6 +3,7 @@ import type { ColorName } from '../theme';
 
 const variants = {
   amount: 'font-bold text-[30px] leading-[36px]',
+  longAmount: 'font-bold text-[22px] leading-[32px]',
   title: 'font-bold text-2xl',
   sheetTitle: 'font-bold text-xl',
   heading: 'font-bold text-lg',

@@ -75,11 +75,17 @@ export const AmountTotals = ({
   </View>
 );
 
+const BILLION = 1_000_000_000;
+
 /** The large total at the top of a card. It is large already, and keeps its size so that it stays on one line. */
 export function HeadlineAmount({ amount }: { amount: number }) {
   const format = useFormat();
   return (
-    <Text tabular variant="amount" maxFontSizeMultiplier={1}>
+    <Text
+      tabular
+      variant={Math.abs(amount) < BILLION ? 'amount' : 'longAmount'}
+      maxFontSizeMultiplier={1}
+    >
       {format.won(amount)}
     </Text>
   );

@@ -4,9 +4,15 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ComponentType } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentType,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Chip, Loaded, PushedScreen } from '../components';
 import { ChatTab, UnreadButton, useRecentMessages } from '../features/chat';
 import { DocumentsTab } from '../features/documents';
@@ -35,33 +41,36 @@ function TabStrip({
   const { t } = useTranslation();
   const unreadCount = useProject(projectId).data?.unreadCount;
   const strip = useRef<ScrollView>(null);
-  const inSecondHalf = state.index >= state.routes.length / 2;
-  const showSelected = useCallback(
-    () =>
-      inSecondHalf
-        ? strip.current?.scrollToEnd()
-        : strip.current?.scrollTo({ x: 0 }),
-    [inSecondHalf],
-  );
-  useEffect(showSelected, [showSelected]);
+  const { width } = useWindowDimensions();
+  const [centres, setCentres] = useState<Record<number, number>>({});
+  const centre = centres[state.index] ?? 0;
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, centre - width / 2) });
+  }, [centre, width]);
   return (
     <View className="pt-2">
-      <ScrollView
-        ref={strip}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        onContentSizeChange={showSelected}
-      >
+      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false}>
         <View role="tablist" className="flex-row gap-1.5 px-6">
           {(state.routeNames as ProjectTabName[]).map((name, place) => (
-            <Chip
+            <View
               key={name}
-              role="tab"
-              label={t(`tabs.${name}`)}
-              selected={place === state.index}
-              count={name === 'Chat' && place !== state.index ? unreadCount : 0}
-              onPress={() => navigation.navigate(name)}
-            />
+              onLayout={({ nativeEvent: { layout } }) =>
+                setCentres(known => ({
+                  ...known,
+                  [place]: layout.x + layout.width / 2,
+                }))
+              }
+            >
+              <Chip
+                role="tab"
+                label={t(`tabs.${name}`)}
+                selected={place === state.index}
+                count={
+                  name === 'Chat' && place !== state.index ? unreadCount : 0
+                }
+                onPress={() => navigation.navigate(name)}
+              />
+            </View>
           ))}
         </View>
       </ScrollView>
