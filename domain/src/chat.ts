@@ -52,7 +52,8 @@ export const chatRoutes = {
     method: 'GET',
     path: '/rooms/unread',
     access: 'user',
-    summary: 'Unread messages in all the rooms that notify the caller',
+    summary:
+      'Unread messages in all the rooms that notify the caller, up to 100',
     reply: z.object({ count: z.int() }),
   }),
 };

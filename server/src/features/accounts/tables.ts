@@ -1,4 +1,5 @@
 import { languages, roles } from '@meokjul/domain/accounts';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -32,6 +33,9 @@ export const users = pgTable(
   table => [
     enumCheck('users_role', table.role, roles),
     enumCheck('users_language', table.language, languages),
+    index('users_staff')
+      .on(table.id)
+      .where(sql`${table.role} <> 'customer'`),
   ],
 );
 

@@ -1,12 +1,14 @@
 import { isStaff } from '@meokjul/domain/accounts';
+import { MOST_UNREAD } from '@meokjul/domain/chat';
 import { HOUR, later } from '@meokjul/domain/seoul';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { count, eq, sql, type SQL } from 'drizzle-orm';
 import type { Actor, Context } from '../../infrastructure/context';
 import { prepared, sole } from '../../infrastructure/database/queries';
 import type { Peer, SocketHub } from '../../infrastructure/sockets/hub';
+import { isActiveStaff } from '../accounts';
 import { users } from '../accounts/tables';
 import { unreadMessages } from '../projects';
-import { followers, isMember } from './access';
+import { isMember } from './access';
 import { chatRooms } from './tables';
 
 /** Long enough for an app that shows the room to report the message as read. */
@@ -14,21 +16,29 @@ const GATHER_MS = 700;
 
 const viewerId = sql`${sql.placeholder('viewerId')}::uuid`;
 
+/** It looks at no more rooms once it has counted the most that a badge shows. */
 const totalWhere = (name: string, scope: SQL) =>
   prepared(db =>
     db
-      .select({
-        count: sql<number>`coalesce(sum(${unreadMessages(viewerId)}), 0)::int`,
-      })
-      .from(chatRooms)
-      .where(scope)
+      .select({ count: count() })
+      .from(
+        sql`(
+          select from chat_rooms
+          left join chat_reads own on own.room_id = chat_rooms.id and own.user_id = ${viewerId}
+          cross join generate_series(1, ${unreadMessages(viewerId)})
+          where last_seq > coalesce(own.seq, 0) and (${scope})
+          limit ${sql.raw(String(MOST_UNREAD))}) counted`,
+      )
       .prepare(name),
   );
 
+// The rooms that have the viewer among their `followers`, found for all rooms at once.
 const staffTotal = totalWhere(
   'unread_of_staff',
-  sql`last_seq > coalesce((select seq from chat_reads where room_id = chat_rooms.id and user_id = ${viewerId}), 0)
-    and ${viewerId} in ${followers}`,
+  sql`project_id in (select project_id from project_staff where user_id = ${viewerId})
+    or project_id not in (
+      select project_id from project_staff join users on users.id = user_id
+      where ${sql`${isActiveStaff}`.inlineParams()})`,
 );
 const customerTotal = totalWhere(
   'unread_of_customer',

@@ -215,6 +215,27 @@ test('read positions move only forwards, and carry the unread counts', async () 
   assert(!office.frames.some(frame => frame.type === 'room.unread'));
 });
 
+test('with nobody assigned a room counts for all staff, and a total stops at 100', async () => {
+  const sites = [await server.site(), await server.site()];
+  const totalOf = async ({ staff }) =>
+    (await staff.call(chatRoutes.unread)).count;
+  for (const { project, customer } of sites) {
+    await fillRoom(server, project.roomId, customer.id, 60);
+  }
+  assert.equal(await totalOf(sites[0]), 60);
+
+  const [, { staff, params }] = sites;
+  const assign = (staffIds: string[]) =>
+    staff.call(projectRoutes.edit, {
+      params,
+      body: { staffIds, managerId: null },
+    });
+  await assign([]);
+  assert.equal(await totalOf(sites[0]), 100);
+  await assign([staff.id]);
+  assert.equal(await totalOf(sites[0]), 60);
+});
+
 test('a room keeps one unread notification for each follower, until they have read it all', async () => {
   const { customer, staff, roomId, home, office, read } = await room();
   const colleague = await server.person('staff');
