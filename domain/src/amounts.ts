@@ -15,6 +15,9 @@ function scaled(value: number, times: number, over: number) {
 export const lineAmount = (qty: number, unitPrice: number) =>
   scaled(unitPrice, Math.round(qty * 100), 100);
 
+export const sumOfAmounts = (rows: { amount: number }[]) =>
+  rows.reduce((sum, { amount }) => sum + amount, 0);
+
 /** VAT of 10%, rounded once, on the subtotal. */
 export function withTaxAdded(subtotal: number): Totals {
   const tax = scaled(subtotal, 1, 10);

@@ -1,12 +1,9 @@
-import { withTaxAdded, withTaxIncluded } from './amounts';
+import { sumOfAmounts, withTaxAdded, withTaxIncluded } from './amounts';
 import {
   hundredthsOf,
   type Contract,
   type InstalmentFields,
 } from './contracts';
-
-export const sumOfAmounts = (rows: { amount: number }[]) =>
-  rows.reduce((sum, { amount }) => sum + amount, 0);
 
 export const totalsOf = (items: { amount: number }[], vat: Contract['vat']) =>
   (vat === 'added' ? withTaxAdded : withTaxIncluded)(sumOfAmounts(items));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { lineAmount, withTaxAdded } from './amounts';
+import { lineAmount, sumOfAmounts, withTaxAdded } from './amounts';
 import { fieldIssue, id, ids, instant, optionalText, text } from './fields';
 import { MAX_WON, signedWon } from './money';
 import { clientId, pageOf, pageQuery, route } from './route';
@@ -95,7 +95,7 @@ export function priceLines<Line extends Pricing>(given: Line[]) {
   }));
   return {
     lines,
-    ...withTaxAdded(lines.reduce((sum, { amount }) => sum + amount, 0)),
+    ...withTaxAdded(sumOfAmounts(lines)),
   };
 }
 

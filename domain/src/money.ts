@@ -2,6 +2,7 @@ import { numberToHangul } from 'es-hangul';
 import { z } from 'zod';
 import { fieldIssue, typedNumber } from './fields';
 import { parseMoney } from './moneyText';
+import { withCommas } from './numbers';
 
 /** 1,000억: far above any interior job, and thousands of them still add up exactly. */
 export const MAX_WON = 100_000_000_000;
@@ -19,6 +20,24 @@ export const amountInFormalWords = (amount: number) =>
     /([일이삼사오육칠팔구]?)([천백십])/g,
     (_, digit, place) => `${digit || '일'}${place}`,
   );
+
+const SCALES = [
+  '',
+  ' thousand',
+  ' million',
+  ' billion',
+  ' trillion',
+  ' quadrillion',
+];
+
+/** 1,650,000 as "1 million 650 thousand". */
+export function amountInEnglish(amount: number) {
+  const groups = withCommas(Math.abs(amount)).split(',').map(Number);
+  const words = groups.flatMap((group, place) =>
+    group ? `${group}${SCALES[groups.length - 1 - place]}` : [],
+  );
+  return `${amount < 0 ? 'minus ' : ''}${words.join(' ') || 'zero'}`;
+}
 
 /** Whole won from `30,000,000`, `₩30000000`, `3천만 원`, `1.2억` or `-5만`, read to the letter. */
 export const readMoney = (typed: string) => parseMoney(typed)?.amount ?? null;

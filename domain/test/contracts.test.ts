@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { instalmentsOf, sumOfAmounts } from '../src/contractAmounts';
+import { sumOfAmounts } from '../src/amounts';
+import { instalmentsOf } from '../src/contractAmounts';
 import { changedItems, changedLines } from '../src/contractChanges';
 import { withCommas } from '../src/numbers';
 import { readPastedItems } from '../src/pastedItems';

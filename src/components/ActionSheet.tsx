@@ -1,8 +1,6 @@
 import { useRef } from 'react';
-import { Pressable } from 'react-native';
 import { Card } from './Card';
 import { Dialog } from './Dialog';
-import { Icon } from './Icon';
 import { Row, type RowProps } from './rows';
 
 interface Props {
@@ -35,20 +33,3 @@ export function ActionSheet({ actions, ...dialog }: Props) {
     </Dialog>
   );
 }
-
-export const FloatingButton = ({
-  label,
-  onPress,
-}: {
-  label: string;
-  onPress(): void;
-}) => (
-  <Pressable
-    role="button"
-    aria-label={label}
-    onPress={() => onPress()}
-    className="absolute bottom-6 right-6 h-14 w-14 items-center justify-center rounded-full bg-primary shadow-md active:opacity-80"
-  >
-    <Icon name="Plus" size={28} color="on-solid" />
-  </Pressable>
-);

@@ -1,15 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  FlatList,
-  View,
-  type FlatListProps,
-} from 'react-native';
-import { usePalette } from '../theme';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import { Button } from './Button';
 import { Failure } from './Notice';
-import { Loaded, type Loadable } from './states';
+import { Loaded, LoadingMore, type Loadable } from './states';
+import { usePullToRefresh } from './usePullToRefresh';
 
 interface PagedQuery<Item> extends Loadable<{ items: Item[] }> {
   hasNextPage: boolean;
@@ -34,8 +29,7 @@ export function PagedList<Item extends { id: string }>({
   ...list
 }: Props<Item>) {
   const { t } = useTranslation();
-  const { subtle } = usePalette();
-  const [pulled, setPulled] = useState(false);
+  const pull = usePullToRefresh(query.refetch);
 
   async function loadMore() {
     const wasReloading = query.isFetching;
@@ -46,22 +40,13 @@ export function PagedList<Item extends { id: string }>({
     }
   }
 
-  function reload() {
-    setPulled(true);
-    query.refetch().finally(() => setPulled(false));
-  }
-
   const footer = query.isFetchNextPageError ? (
     <View className="gap-3">
       <Failure error={query.error} />
       <Button variant="outline" label={t('common.retry')} onPress={loadMore} />
     </View>
   ) : (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={subtle}
-      className="py-4"
-    />
+    <LoadingMore />
   );
 
   return (
@@ -78,8 +63,7 @@ export function PagedList<Item extends { id: string }>({
             keyboardShouldPersistTaps="handled"
             initialNumToRender={4}
             windowSize={5}
-            refreshing={pulled}
-            onRefresh={reload}
+            {...pull}
             onEndReached={
               query.hasNextPage && !query.isFetchNextPageError
                 ? loadMore

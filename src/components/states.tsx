@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useFormat } from '../i18n/format';
 import { isRefusal, useOnline } from '../infrastructure';
+import { usePalette } from '../theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -60,6 +61,19 @@ export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'pictures' }) {
         </Card>
       ))}
     </View>
+  );
+}
+
+/** The end of a list, while its next page is on the way. */
+export function LoadingMore() {
+  const { t } = useTranslation();
+  const { subtle } = usePalette();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={subtle}
+      className="py-4"
+    />
   );
 }
 

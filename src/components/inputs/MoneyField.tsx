@@ -1,34 +1,16 @@
 import { fieldIssue } from '@meokjul/domain/fields';
 import {
   amountIfManMeant,
+  amountInEnglish,
   amountInWords,
   readMoney,
 } from '@meokjul/domain/money';
-import { withCommas } from '@meokjul/domain/numbers';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { Button } from '../Button';
 import { TextField, type TextFieldProps } from './TextField';
-
-const SCALES = [
-  '',
-  ' thousand',
-  ' million',
-  ' billion',
-  ' trillion',
-  ' quadrillion',
-];
-
-/** 1,650,000 as "1 million 650 thousand". */
-export function amountInEnglish(amount: number) {
-  const groups = withCommas(Math.abs(amount)).split(',').map(Number);
-  const words = groups.flatMap((group, place) =>
-    group ? `${group}${SCALES[groups.length - 1 - place]}` : [],
-  );
-  return `${amount < 0 ? 'minus ' : ''}${words.join(' ') || 'zero'}`;
-}
 
 interface Props extends Omit<TextFieldProps, 'echo'> {
   /** The price of a whole job, where `3000` may mean 3,000만. */

@@ -24,7 +24,6 @@ export const contractForm = {
       '발행하면 제{{version}}판을 대신합니다. 고객은 동의와 본인 확인을 처음부터 다시 합니다.',
       'Issuing this replaces version {{version}}. The customer starts consent and the ID check again.',
     ],
-    fillFirm: ['회사 정보 입력', 'Fill in the firm’s profile'],
     signer: ['서명할 고객', 'Customer who signs'],
     signerName: ['서명자 실명', 'Signer’s legal name'],
     signerNameHint: [

@@ -3,13 +3,14 @@ import type { Project } from '@meokjul/domain/projects';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import {
-  ActivityIndicator,
-  FlatList,
-  View,
-  type ListRenderItemInfo,
-} from 'react-native';
-import { Button, EmptyState, Failure, IconButton } from '../../../components';
+  Button,
+  EmptyState,
+  Failure,
+  IconButton,
+  LoadingMore,
+} from '../../../components';
 import {
   useIsStaff,
   useParcels,
@@ -17,7 +18,6 @@ import {
   type Parcel,
 } from '../../../infrastructure';
 import { useScreens } from '../../../routes';
-import { usePalette } from '../../../theme';
 import type { Unsent } from '../client/courier';
 import type { RoomVisit } from '../client/room';
 import { furthestRead, oldestSeq, type Timeline } from '../client/timeline';
@@ -58,7 +58,6 @@ function useLines(projectId: string, messages: Message[]) {
 
 function OlderStatus({ older }: { older: ReturnType<typeof useOlder> }) {
   const { t } = useTranslation();
-  const { subtle } = usePalette();
   return older.error ? (
     <View className="gap-3 pt-3">
       <Failure error={older.error} />
@@ -70,11 +69,7 @@ function OlderStatus({ older }: { older: ReturnType<typeof useOlder> }) {
       />
     </View>
   ) : (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={subtle}
-      className="py-4"
-    />
+    <LoadingMore />
   );
 }
 

@@ -3,7 +3,6 @@ import {
   revisionsOf,
   type Drawing,
 } from '@meokjul/domain/drawings';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
@@ -14,6 +13,7 @@ import {
   Loaded,
   Text,
   useOpen,
+  usePullToRefresh,
 } from '../../../components';
 import { useIsStaff } from '../../../infrastructure';
 import { useScreens, type ProjectTabProps } from '../../../routes';
@@ -31,7 +31,7 @@ export function DrawingsTab({ projectId }: ProjectTabProps) {
   const screens = useScreens();
   const isStaff = useIsStaff();
   const drawings = useDrawings(projectId);
-  const pull = useMutation({ mutationFn: () => drawings.refetch() });
+  const pull = usePullToRefresh(drawings.refetch);
   const menu = useOpen();
   const [chosen, setChosen] = useState<Drawing>();
 
@@ -58,8 +58,7 @@ export function DrawingsTab({ projectId }: ProjectTabProps) {
               keyExtractor={({ latest }) => latest.title}
               stickySectionHeadersEnabled
               windowSize={7}
-              refreshing={pull.isPending}
-              onRefresh={() => pull.mutate()}
+              {...pull}
               renderSectionHeader={({ section }) => (
                 <View className="flex-row items-center gap-2 bg-background px-6 py-3">
                   <Text role="heading" variant="heading" className="shrink">

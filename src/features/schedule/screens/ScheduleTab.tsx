@@ -1,6 +1,5 @@
 import { seoulDay } from '@meokjul/domain/seoul';
 import { timeAxis } from '@meokjul/domain/timeAxis';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import {
@@ -8,6 +7,7 @@ import {
   EmptyState,
   FloatingButton,
   Loaded,
+  usePullToRefresh,
 } from '../../../components';
 import { useIsStaff } from '../../../infrastructure';
 import { useScreens, type ProjectTabProps } from '../../../routes';
@@ -53,7 +53,7 @@ function StageChart({
   const { t } = useTranslation();
   const { navigate } = useScreens();
   const isStaff = useIsStaff();
-  const pull = useMutation({ mutationFn: reload });
+  const pull = usePullToRefresh(reload);
   const projectId = project.id;
   const today = seoulDay(Date.now());
   const axis = timeAxis(stages, today);
@@ -62,12 +62,7 @@ function StageChart({
       <ScrollView
         tabIndex={0}
         stickyHeaderIndices={AXIS_PLACE}
-        refreshControl={
-          <RefreshControl
-            refreshing={pull.isPending}
-            onRefresh={() => pull.mutate()}
-          />
-        }
+        refreshControl={<RefreshControl {...pull} />}
       >
         <ScheduleSummary project={project} stages={stages} />
         <View>

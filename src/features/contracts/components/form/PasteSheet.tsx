@@ -1,4 +1,4 @@
-import { sumOfAmounts } from '@meokjul/domain/contractAmounts';
+import { sumOfAmounts } from '@meokjul/domain/amounts';
 import { MAX_CONTRACT_ITEMS, type ItemFields } from '@meokjul/domain/contracts';
 import { readPastedItems, type LeftOutRow } from '@meokjul/domain/pastedItems';
 import { useMemo } from 'react';

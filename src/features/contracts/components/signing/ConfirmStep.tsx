@@ -1,5 +1,5 @@
 import { contractRoutes } from '@meokjul/domain/contracts';
-import { amountInFormalWords } from '@meokjul/domain/money';
+import { amountInEnglish, amountInFormalWords } from '@meokjul/domain/money';
 import type { Signature } from '@meokjul/domain/signature';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import {
   ActionBar,
-  amountInEnglish,
   Button,
   Card,
   CheckMark,
