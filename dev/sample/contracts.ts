@@ -1,11 +1,11 @@
-import { contractRoutes, type Contract } from '@meokjul/domain/contracts';
+import { contractRoutes } from '@meokjul/domain/contracts';
 import { idCheckRoutes } from '@meokjul/domain/idChecks';
-import { notificationRoutes } from '@meokjul/domain/notifications';
 import type { Project } from '@meokjul/domain/projects';
 import { daysBetween, seoulDay } from '@meokjul/domain/seoul';
 import type { Story } from '.';
 import { handwritingOf } from '../server/handwriting';
 import type { Person } from '../server/people';
+import { readNewsOf } from './news';
 
 /** Invented prices, in won for each square metre of floor. */
 const priceList = {
@@ -35,15 +35,6 @@ const issue = ({ cast }: Story, site: Project, signer: Person) =>
       })),
     },
   });
-
-async function readNewsOf({ id }: Contract, people: Person[]) {
-  for (const person of people) {
-    const { items } = await person.call(notificationRoutes.list);
-    for (const news of items.filter(({ targetId }) => targetId === id)) {
-      await person.call(notificationRoutes.markRead, { params: news });
-    }
-  }
-}
 
 async function addSigned(story: Story, site: Project, signer: Person) {
   const { cast, at } = story;

@@ -1,8 +1,8 @@
-import { notificationRoutes } from '@meokjul/domain/notifications';
 import { seoulDay } from '@meokjul/domain/seoul';
 import { stageRoutes } from '@meokjul/domain/stages';
 import type { Story } from '.';
 import { planAsPdf, planAsPng, type Sheet } from './floorPlans';
+import { readNews } from './news';
 import { drawRoom, type Scene } from './rooms';
 import type { SiteName } from './sites';
 
@@ -17,28 +17,9 @@ async function delayWindows({ cast: { staff }, sites }: Story) {
   });
 }
 
-/** Customers saw their drawings long ago. */
-async function markSeen({ cast }: Story) {
-  for (const customer of [
-    cast.customer,
-    cast.english,
-    cast.signer,
-    cast.past,
-  ]) {
-    const { items } = await customer.call(notificationRoutes.list, {
-      query: { limit: 100 },
-    });
-    for (const notification of items.filter(({ type }) => type === 'drawing')) {
-      await customer.call(notificationRoutes.markRead, {
-        params: notification,
-      });
-    }
-  }
-}
-
 export async function addDrawings(story: Story) {
   const {
-    cast: { designer },
+    cast: { designer, customer, english, signer, past },
     server,
     sites,
     at,
@@ -94,5 +75,8 @@ export async function addDrawings(story: Story) {
   await plan('english', 20, 'Floor plan', 'pdf', { revision: 2 });
   await rendering('english', 20, 'Living room', 'living', 3);
   await rendering('toSign', 4, '1층 주방 시안', 'kitchen', 7);
-  await markSeen(story);
+  await readNews(
+    [customer, english, signer, past],
+    ({ type }) => type === 'drawing',
+  );
 }

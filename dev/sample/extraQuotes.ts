@@ -1,7 +1,7 @@
 import { quoteRoutes } from '@meokjul/domain/extraQuotes';
-import { notificationRoutes } from '@meokjul/domain/notifications';
 import type { Story } from '.';
 import { handwriting } from '../server/handwriting';
+import { readNewsOf } from './news';
 import { drawRoom, type Scene } from './rooms';
 
 export async function addExtraQuotes({
@@ -35,10 +35,7 @@ export async function addExtraQuotes({
     addedDays: 1,
   });
   at(26, '19:42');
-  const { items } = await customer.call(notificationRoutes.list);
-  await customer.call(notificationRoutes.markRead, {
-    params: items.find(({ targetId }) => targetId === pipes.id),
-  });
+  await readNewsOf(pipes, [customer]);
   await customer.call(quoteRoutes.decide, {
     params: pipes,
     body: { decision: 'approve', signature: handwriting },

@@ -1,11 +1,7 @@
 import { notificationRoutes } from '@meokjul/domain/notifications';
 import { projectRoutes } from '@meokjul/domain/projects';
-import {
-  addDays,
-  dayParts,
-  daysBetween,
-  seoulDay,
-} from '@meokjul/domain/seoul';
+import { addDays, daysBetween, seoulDay } from '@meokjul/domain/seoul';
+import { stepWeekdays } from '@meokjul/domain/stagePlan';
 import { stageRoutes } from '@meokjul/domain/stages';
 import { logRoutes } from '@meokjul/domain/workLogs';
 import type { Story } from '.';
@@ -68,16 +64,9 @@ const daysOnSite = trades.flatMap(trade =>
 );
 const today = seoulDay(Date.now());
 
-/** The weekday that lies so many weekdays from today. */
-function weekday(distance: number) {
-  const step = distance < 0 ? -1 : 1;
-  let day = distance < 0 ? today : addDays(today, -1);
-  for (let left = distance < 0 ? -distance : distance + 1; left > 0;) {
-    day = addDays(day, step);
-    left -= dayParts(day).weekday % 6 ? 1 : 0;
-  }
-  return day;
-}
+/** The weekday that lies so many weekdays from today, or at a weekend from Monday. */
+const weekday = (distance: number) =>
+  stepWeekdays(stepWeekdays(addDays(today, -1), 1), distance);
 
 async function addSchedule(
   { cast: { staff } },
