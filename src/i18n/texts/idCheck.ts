@@ -9,8 +9,8 @@ export const idCheck = {
       'Cover the last digits of the resident number. Leave the first six and the hyphen showing.',
     ],
     corners: [
-      '네 모서리가 모두 나오게 바닥에 놓고 찍어 주세요.',
-      'Lay the card flat, with all four corners in the picture.',
+      '어두운 바닥에 신분증만 놓고, 네 모서리가 모두 나오게 찍어 주세요.',
+      'Lay the card alone on a dark surface, with all four corners in the picture.',
     ],
     light: [
       '빛이 반사되지 않는 밝은 곳에서 찍어 주세요.',
