@@ -24,6 +24,8 @@ export function LogsTab({ projectId }: ProjectTabProps) {
         ListHeaderComponent={
           unsent.length > 0 ? <Unsent parcels={unsent} /> : undefined
         }
+        // Each row fetches its photos, so rows are made only one screen ahead.
+        windowSize={3}
         renderItem={({ item, index }) => (
           <LogEntry
             log={item}
