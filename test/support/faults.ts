@@ -54,7 +54,8 @@ export async function openInspector({ environment, storedFiles }) {
     strayFiles,
     async tidied() {
       await until(
-        async () => (await strayFiles()).length === 0,
+        // A folder that goes while it is being listed fails that look.
+        async () => (await strayFiles().catch(() => null))?.length === 0,
         'stray files to go',
       );
       await until(
