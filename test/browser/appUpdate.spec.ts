@@ -5,6 +5,7 @@ import { enter } from '../../server/src/features/chat/test/fixtures';
 import { button, expect, field, fill, shown, tab, tap, test } from './support';
 import { alertsOf, listening, withTray } from './support/alerts';
 
+const installed = '?version=1.0.0';
 const storeUrls = {
   ios: 'https://apps.example/meokjul',
   android: 'https://play.example/meokjul',
@@ -39,7 +40,7 @@ test('acceptance 11: below the minimum, the notice blocks every screen, also wit
 }) => {
   const { customer } = await server.site();
   await setPolicy(server, '1.2.0', '1.10.0');
-  const page = await phone(customer);
+  const page = await phone(customer, { at: installed });
   await expect(page.locator('#root')).toContainText(
     /업데이트가 필요합니다.*1\.0\.0.*1\.2\.0.*1\.10\.0/,
   );
@@ -74,7 +75,7 @@ test('a recommended update can be put off, and a half-filled form survives it', 
   server,
   phone,
 }) => {
-  const page = await phone(undefined, { at: '?store=ios' });
+  const page = await phone(undefined, { at: `${installed}&store=ios` });
   await fill(page, { 이메일: 'half@typed' });
   await setPolicy(server, '1.0.0', '1.1.0');
   await returnToApp(page);
@@ -96,7 +97,9 @@ test('a tapped alert waits behind the notice, and a room under it is not read', 
   const { customer, staff, project } = await server.site();
   const office = await enter(server.url, staff, project.roomId);
   const unread = async () => (await customer.call(chatRoutes.unread)).count;
-  const page = await listening(await phone(customer, withTray));
+  const page = await listening(
+    await phone(customer, { ...withTray, at: installed }),
+  );
   await office.say('내일 뵙겠습니다');
   await expect(alertsOf(page)).toHaveCount(1);
   await setPolicy(server, '2', '2');
