@@ -59,6 +59,7 @@ test('an owner gets from an empty database to a project with a schedule, a drawi
     ),
   ).toMatchObject({ code: 0 });
 
+  await expect(button(owner, '회사 정보 입력')).toBeVisible();
   await tap(owner, '새 현장');
   await fill(owner, {
     현장명: '첫 현장',

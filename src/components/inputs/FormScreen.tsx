@@ -25,8 +25,9 @@ export const InlineForm = <Typed extends FieldValues, Values, Result>({
   form,
   submitLabel,
   blocked,
+  destructive,
   children,
-}: FormProps<Typed, Values, Result>) => (
+}: FormProps<Typed, Values, Result> & { destructive?: boolean }) => (
   <View className="gap-4">
     <FormProvider {...form.fields}>{children}</FormProvider>
     <Failure error={form.failure} />
@@ -36,6 +37,7 @@ export const InlineForm = <Typed extends FieldValues, Values, Result>({
       </Text>
     ) : null}
     <Button
+      variant={destructive ? 'destructive' : 'primary'}
       label={submitLabel}
       busy={form.busy}
       disabled={Boolean(blocked)}

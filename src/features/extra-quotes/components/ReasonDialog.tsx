@@ -56,6 +56,7 @@ export function ReasonDialog({ quote, move, ...dialog }: Props) {
     <Dialog {...dialog} title={t(`quotes.${move}.title`)}>
       <Text color="subtle">{t(`quotes.${move}.body`)}</Text>
       <InlineForm
+        destructive
         form={form}
         blocked={useOfflineReason()}
         submitLabel={t(`quotes.${move}.confirm`, {
