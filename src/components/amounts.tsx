@@ -28,7 +28,7 @@ function AmountLine({
       accessible
       className="flex-row flex-wrap items-center justify-end gap-x-4"
     >
-      <View className="shrink grow basis-2/5">
+      <View className="shrink grow basis-1/2">
         <Text
           variant={strong ? 'strong' : quiet ? 'note' : 'body'}
           color={quiet ? 'subtle' : 'foreground'}
