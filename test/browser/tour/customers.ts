@@ -2,9 +2,23 @@ import { contractAt } from '../../../server/src/features/contracts/test/fixtures
 import { issueQuote } from '../../../server/src/features/extra-quotes/test/fixtures';
 import { photo } from '../../support/photos';
 import { newEmail } from '../../support/server';
-import { goOffline, pickFiles } from '../support';
+import { expect, goOffline, pickFiles } from '../support';
 import { drawSignature, signaturePad } from '../support/signing';
 import { largeItems, LONG_SITE, longNamedSite, type Scene } from './scene';
+
+export async function latecomer({ arrive }: Scene) {
+  const me = await arrive(undefined, '?version=0.0.1');
+  const title = me.find('heading', 'appUpdate.required.title');
+  const isDark = await me.page.evaluate(
+    () => matchMedia('(prefers-color-scheme: dark)').matches,
+  );
+  // Or axe would be judging the same theme twice.
+  await expect(title).toHaveCSS(
+    'color',
+    isDark ? 'rgb(248, 250, 252)' : 'rgb(15, 23, 42)',
+  );
+  await me.look('UpdateNotice blocking');
+}
 
 export async function newcomer({ arrive }: Scene) {
   const me = await arrive(undefined, '?version=0.9');
@@ -12,6 +26,9 @@ export async function newcomer({ arrive }: Scene) {
   await me.look('UpdateNotice');
   await me.open('appUpdate.later', 'SignIn');
   await me.open('account.signIn', 'SignIn with faults');
+  await me.touch('tab', 'account.byPhone');
+  await me.look('SignIn by phone');
+  await me.touch('tab', 'account.byEmail');
   await me.peek('account.forgot', 'ResetPassword');
   await me.press('account.signUp');
   await me.type('account.email', newEmail());
