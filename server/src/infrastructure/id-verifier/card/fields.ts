@@ -66,6 +66,8 @@ export function rowReader(reader: TextReader, face: Raster) {
         await letters(row);
       }
     },
+    /** Whether a row that has been read holds a long number. */
+    showedNumber: (row: Bar) => /\d{6}/.test(lines.get(row)?.text ?? ''),
     wordsSeenIn: (row: Bar) =>
       `${words.get(row)?.text ?? ''} ${lines.get(row)?.text ?? ''}`.replace(
         /\d/g,

@@ -81,7 +81,13 @@ async function readAt(
   const licenceRow = await firstFound(heading, async row =>
     LICENCE_NUMBER.test((await read.letters(row)).text) ? row : undefined,
   );
-  const title = licenceRow ? undefined : await findTitle(read, heading);
+  // A form's label 주민등록번호 reads much like the title, but has a number beside it.
+  const title = licenceRow
+    ? undefined
+    : await findTitle(
+        read,
+        heading.filter(row => !read.showedNumber(row)),
+      );
   const kind = licenceRow
     ? 'licence'
     : (title?.kind ??
@@ -166,6 +172,9 @@ async function readAt(
     secrets: [
       rearDigitsPlace(number.field),
       ...placesBeyond(extent, rows),
+      ...rows
+        .filter(row => row !== number.row && read.showedNumber(row))
+        .map(boxOfBar),
       ...(kind === 'licence' ? [licenceNumberPlace(licenceRow, nameRow)] : []),
     ],
   };

@@ -51,7 +51,7 @@ export function colourAt(
   return [data[at]!, data[at + 1]!, data[at + 2]!];
 }
 
-export const brightnessOf = ([red, green, blue]: Colour) =>
+const brightnessOf = ([red, green, blue]: Colour) =>
   0.3 * red + 0.59 * green + 0.11 * blue;
 
 /** The brightness of each pixel, row by row. */

@@ -3,8 +3,7 @@ import type { Card } from '../card/card';
 import type { IdSubmission } from '../idVerifier';
 import type { Box } from '../pixels/geometry';
 
-export type Evidence = Card &
-  Omit<IdSubmission, 'image'> & { fingerprint: string };
+type Evidence = Card & Omit<IdSubmission, 'image'> & { fingerprint: string };
 
 export interface Finding {
   reason: IdReason;

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { planTestCard, type CardOrder } from '../../../../../dev/id-cards';
+import sharp from 'sharp';
+import { planTestCard } from '../../../../../dev/id-cards';
 import { exposureOf } from '../../../../../dev/id-cards/exposure';
+import { diceOf } from '../../../../../dev/id-cards/dice';
+import { drawFace } from '../../../../../dev/id-cards/face';
+import { paint, rect, setLetters } from '../../../../../dev/id-cards/svg';
 import { photo } from '../../../../../test/support/photos';
 import { createLog } from '../../log';
 import { createThreads } from '../../threads/threads';
@@ -16,6 +20,40 @@ const submission = {
   othersFingerprints: [],
 };
 
+/** A card on a sheet of its own proportions, just under a line with somebody's resident number. */
+function cardOnForm() {
+  const { face, signerName } = planTestCard({
+    seed: 10,
+    face: { kind: 'resident' },
+  });
+  const desk = { x: 0, y: 0, width: 128, height: 96 };
+  const line = setLetters('계약자 홍길동 주민등록번호 700101-1234567', 20, 23, {
+    font: face.font,
+    size: 4.4,
+    fill: 'black',
+  });
+  const shapes = [
+    rect(desk, '#332a22'),
+    rect({ x: 12, y: 15, width: 104, height: 66 }, '#eeeadf'),
+    ...line.map(letter => letter.svg),
+    `<g transform="translate(20 25.5)">${drawFace(face, diceOf(1)).svg}</g>`,
+  ];
+  return {
+    signerName,
+    secrets: line.slice(-7),
+    onCard: (x: number, y: number) => ({
+      x: x * desk.width,
+      y: y * desk.height,
+    }),
+    async draw() {
+      const { data, ...size } = await paint(shapes.join(''), desk, 12);
+      return sharp(data, { raw: { ...size, channels: 4 } })
+        .jpeg()
+        .toBuffer();
+    },
+  };
+}
+
 // The second half mostly waits for a time limit, so the two run side by side.
 describe('the verifier', { concurrency: true }, () => {
   describe('with the release’s signals', { concurrency: 1 }, () => {
@@ -26,8 +64,8 @@ describe('the verifier', { concurrency: true }, () => {
     );
     after(verifier.stop);
 
-    async function check(order: CardOrder) {
-      const card = planTestCard(order);
+    const check = order => checkPhotoOf(planTestCard(order));
+    async function checkPhotoOf(card) {
       const image = await card.draw();
       const verdict = await verifier.check({
         ...submission,
@@ -67,6 +105,11 @@ describe('the verifier', { concurrency: true }, () => {
       const [birth, patch] = [flags[0], flags.at(-1)];
       const middle = patch.left + patch.width / 2;
       assert.ok(middle > birth.left && middle < birth.left + birth.width);
+    });
+
+    test('hides the number on a form whose outline is taken for the card’s', async () => {
+      const { result } = await checkPhotoOf(cardOnForm());
+      assert.notEqual(result, 'error');
     });
 
     test('keeps nothing of a photo where a reflection hides the number', async () => {
