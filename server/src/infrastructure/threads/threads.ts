@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
 /** Runs blocking work away from the thread that serves requests. */
@@ -22,11 +23,15 @@ export function createThreads({
     maxThreads: count,
     idleTimeout: idleMs,
   });
+  // Tasks wait here, since the pool starts no thread for those queued behind one that dies.
+  const inTurn = pLimit(count);
   return {
     run: (module, input) =>
-      pool.run(
-        { module: module.href, input },
-        { signal: AbortSignal.timeout(timeLimitMs) },
+      inTurn(() =>
+        pool.run(
+          { module: module.href, input },
+          { signal: AbortSignal.timeout(timeLimitMs) },
+        ),
       ),
     stop: () => pool.destroy(),
   };
