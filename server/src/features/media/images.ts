@@ -95,7 +95,12 @@ export async function isSrgb(profile: Buffer) {
     return true;
   }
   const png = await openPixels(swatches).png().toBuffer();
-  const converted = await open(withProfile(png, profile)).raw().toBuffer();
+  const tagged = open(withProfile(png, profile));
+  // A PNG's reader drops an irregular profile, which would then seem to change nothing.
+  if (!(await tagged.metadata()).icc) {
+    return false;
+  }
+  const converted = await tagged.raw().toBuffer();
   const same = converted.every(
     (level, place) => Math.abs(level - (swatches.data[place] ?? 0)) <= 2,
   );

@@ -82,12 +82,15 @@ test('a photo that needs no converting keeps its pixels and nothing else', async
 
 test('an sRGB profile is dropped, and any other colours are converted', async () => {
   const brick = () => blank(64, 48, '#c83c28').jpeg({ quality: 95 });
-  for (const [image, untouched] of [
-    [brick().withIccProfile('srgb'), true],
-    [brick().withIccProfile('p3'), false],
-    [brick().withMetadata({ orientation: 3 }), false],
+  const p3 = await brick().withIccProfile('p3').toBuffer();
+  // A rendering intent that does not exist: harmless in a JPEG, but a PNG's reader drops such a profile.
+  const irregularP3 = Buffer.from(p3.with(p3.indexOf('acsp') + 28, 0xff));
+  for (const [sent, untouched] of [
+    [await brick().withIccProfile('srgb').toBuffer(), true],
+    [p3, false],
+    [irregularP3, false],
+    [await brick().withMetadata({ orientation: 3 }).toBuffer(), false],
   ]) {
-    const sent = await image.toBuffer();
     const body = await served(sent);
     assert.equal(sent.includes(body.subarray(2)), untouched);
     assert.equal((await sharp(body).metadata()).icc, undefined);
