@@ -2,17 +2,19 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { errorStatus } from '@meokjul/domain/errors';
 import { mediaRoutes, uploadFields } from '@meokjul/domain/media';
+import { projectRoutes } from '@meokjul/domain/projects';
 import { pathOf } from '@meokjul/domain/route';
 import { clientFrame } from '@meokjul/domain/socket';
 import { diceOf } from '../../dev/id-cards/dice';
 import { uploadForm } from '../../dev/server/client';
 import { codes } from '../../server/src/features/accounts/tables';
-import { openSocket, photo, serverForFile } from '../support';
+import { openSocket, photo, refused, serverForFile } from '../support';
 import { OK, type AccessRow } from '../support/access';
 import { nameOf, table } from '../support/accessTable';
 import { spoilings } from '../support/badInput';
 import { SEED } from '../support/faults';
 import { spawnServer } from '../support/processes';
+import { startTestServer } from '../support/server';
 
 /** The share of each kind of input that one run sends. EVERY_INPUT=1 sends them all, which takes many minutes. */
 const SHARES = { wrong: 0.15, edge: 0.15, flood: 0.05 };
@@ -87,7 +89,11 @@ function attemptsOn(route, args) {
   ];
 }
 
-async function send(route, caller, { path = route.path, params, query, body }) {
+async function send(
+  route,
+  caller,
+  { path = route.path, params, query, body, type = 'application/json' },
+) {
   const isJson = body !== undefined && !(body instanceof FormData);
   const address = pathOf({ ...route, path }, params);
   const response = await fetch(
@@ -96,7 +102,7 @@ async function send(route, caller, { path = route.path, params, query, body }) {
       method: route.method,
       headers: {
         authorization: `Bearer ${await caller.token()}`,
-        ...(isJson && { 'content-type': 'application/json' }),
+        ...(isJson && { 'content-type': type }),
       },
       body: isJson && typeof body !== 'string' ? JSON.stringify(body) : body,
       signal: AbortSignal.timeout(HUNG_MS),
@@ -153,6 +159,36 @@ for (const row of table) {
     assert.deepEqual(faults, []);
   });
 }
+
+test('every route with a JSON body refuses one that is unreadable or past the limit', async () => {
+  const json = 'application/json';
+  const bodies = [
+    [json, '{"text":', 'bad_request'],
+    ['application/xml', '<text/>', 'bad_request'],
+    [json, `"${'a'.repeat(2 ** 20)}"`, 'body_too_large'],
+  ];
+  for (const [route] of table.filter(([{ body }]) => body)) {
+    for (const [type, body, code] of bodies) {
+      const path = route.path.replace(/:\w+/g, admin.id);
+      assert.deepEqual(
+        await send(route, admin, { path, body, type }),
+        { status: errorStatus[code], code },
+        `${nameOf(route)} should answer ${code}`,
+      );
+    }
+  }
+});
+
+test('requests past the rate limit are refused, for that user alone', async t => {
+  const strict = await startTestServer({
+    environment: { RATE_LIMIT_PER_MINUTE: '3' },
+  });
+  t.after(strict.stop);
+  const [hasty, calm] = await Promise.all([strict.person(), strict.person()]);
+  await Promise.all([1, 2, 3].map(() => hasty.call(projectRoutes.list)));
+  await refused(hasty.request(projectRoutes.list), 429, 'rate_limited');
+  await calm.call(projectRoutes.list);
+});
 
 test(`every frame turns bad input down, and the socket stays usable (SEED=${SEED})`, async () => {
   const { customer, project } = await server.site();
