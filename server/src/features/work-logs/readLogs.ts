@@ -1,17 +1,15 @@
 import { found } from '@meokjul/domain/errors';
 import type { Page, PageQuery } from '@meokjul/domain/route';
 import type { WorkLog } from '@meokjul/domain/workLogs';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../infrastructure/context';
 import { isoText } from '../../infrastructure/database/columns';
-import { prepared, toPage } from '../../infrastructure/database/queries';
+import { prepared } from '../../infrastructure/database/queries';
 import type { JsonText } from '../../infrastructure/http/jsonText';
 import { users } from '../accounts/tables';
-import { requireProject, viewerOf, visibleToViewer } from '../projects';
+import { viewerOf, visibleToViewer } from '../projects';
+import { projects } from '../projects/tables';
 import { workLogs } from './tables';
-
-const { date, ordinal } = workLogs;
-const byAuthor = eq(users.id, workLogs.authorId);
 
 /** A row of `work_logs`, joined to its author, as the API shows it. */
 const shownLog = sql<WorkLog>`(select row_to_json(shown) from (
@@ -21,51 +19,54 @@ const shownLog = sql<WorkLog>`(select row_to_json(shown) from (
     ${isoText(sql`edited_at`)} as "editedAt",
     ${isoText(sql`work_logs.created_at`)} as "createdAt") shown)`;
 
+const limit = sql`${sql.placeholder('limit')}::int`;
+
+/** A page of the row's project. One log more is fetched, to tell whether another page follows. */
+const pageText = sql<JsonText<Page<WorkLog>>>`(
+  select json_build_object(
+    'items', coalesce((array_agg(log))[:${limit}], '{}'),
+    'nextCursor', case when count(*) > ${limit} then (array_agg(cursor))[${limit}] end)::text
+  from (
+    select ${shownLog} as log, concat(date, '_', ordinal) as cursor
+    from work_logs join users on users.id = author_id
+    where project_id = projects.id
+      and (date, ordinal) < (${sql.placeholder('beforeDate')}, ${sql.placeholder('beforeOrdinal')})
+    order by date desc, ordinal desc
+    limit ${limit} + 1) fetched)`;
+
 const logPage = prepared(db =>
   db
-    .select({ json: sql<string>`${shownLog}::text`, date, ordinal })
-    .from(workLogs)
-    .innerJoin(users, byAuthor)
+    .select({ pageText })
+    .from(projects)
     .where(
-      and(
-        eq(workLogs.projectId, sql.placeholder('projectId')),
-        visibleToViewer(sql.placeholder('projectId')),
-        sql`(${date}, ${ordinal}) < (${sql.placeholder('beforeDate')}, ${sql.placeholder('beforeOrdinal')})`,
-      ),
+      and(eq(projects.id, sql.placeholder('id')), visibleToViewer(projects.id)),
     )
-    .orderBy(desc(date), desc(ordinal))
-    .limit(sql.placeholder('limit'))
     .prepare('log_page'),
 );
 
 /** The most frequent read of all, so its JSON goes from PostgreSQL to the client unparsed. */
 export async function listLogs(
-  context: Context,
+  { db }: Context,
   actor: Actor,
-  projectId: string,
-  { before, limit }: PageQuery,
-): Promise<JsonText<Page<WorkLog>>> {
-  const [beforeDate, beforeOrdinal] = (before ?? 'infinity_0').split('_');
-  const rows = await logPage(context.db).execute({
-    ...viewerOf(actor),
-    projectId,
+  id: string,
+  query: PageQuery,
+) {
+  const [beforeDate, beforeOrdinal] = (query.before ?? 'infinity_0').split('_');
+  const [row] = await logPage(db).execute({
+    id,
     beforeDate,
     beforeOrdinal,
-    limit: limit + 1,
+    limit: query.limit,
+    ...viewerOf(actor),
   });
-  if (rows.length === 0) {
-    await requireProject(context, actor, projectId);
-  }
-  const page = toPage(rows, limit, row => `${row.date}_${row.ordinal}`);
-  const items = page.items.map(({ json }) => json).join();
-  return `{"items":[${items}],"nextCursor":${JSON.stringify(page.nextCursor)}}`;
+  return found(row).pageText;
 }
 
 const oneLog = prepared(db =>
   db
     .select({ log: shownLog })
     .from(workLogs)
-    .innerJoin(users, byAuthor)
+    .innerJoin(users, eq(users.id, workLogs.authorId))
     .where(
       and(
         eq(workLogs.id, sql.placeholder('id')),
