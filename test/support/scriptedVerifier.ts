@@ -34,7 +34,8 @@ export function scriptedVerifier() {
       results = next;
     },
     async check(submission: IdSubmission): Promise<IdVerdict> {
-      const fingerprint = `print-${submissions.push(submission)}`;
+      // In hexadecimal, since the real verifier may later compare a photo with it.
+      const fingerprint = `face${submissions.push(submission)}`;
       const result = await (results.shift() ?? 'pass');
       const reasons = reasonsFor[result];
       const box = { left: 0.1, top: 0.4, width: 0.2, height: 0.1 };

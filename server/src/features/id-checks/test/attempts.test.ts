@@ -27,10 +27,10 @@ import {
 
 test("the verifier gets the legal name, Seoul's day and only other signers' fingerprints", async () => {
   await (await awaitingId()).get('pass');
-  const theirs = `print-${idVerifier.submissions.length}`;
+  const theirs = `face${idVerifier.submissions.length}`;
   const scene = await awaitingId();
   await scene.get('suspect');
-  const own = `print-${idVerifier.submissions.length}`;
+  const own = `face${idVerifier.submissions.length}`;
   clock.set('2026-03-03T00:10+09:00');
   await scene.get('pass');
   const { signerName, today, othersFingerprints } =
