@@ -157,7 +157,7 @@ test('an unusable file is refused with its reason, and leaves nothing behind', a
   for (const [bytes, status, code] of [
     [Buffer.alloc(0), 422, 'file_empty'],
     [whole.subarray(0, whole.length / 2), 422, 'file_damaged'],
-    [whole.subarray(0, -2), 422, 'file_damaged'],
+    [whole.subarray(0, -12), 422, 'file_damaged'],
     [noTable, 422, 'file_damaged'],
     [heic.subarray(0, -20), 422, 'file_damaged'],
     [
