@@ -124,7 +124,9 @@ test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled
   }
   async function killServer() {
     await servers.shift().stop('SIGKILL');
-    spawned.push(spawnServer(ground.environment));
+    // A server whose connections are ended as it starts gives up, and a supervisor starts it again.
+    const start = () => spawnServer(ground.environment).catch(() => null);
+    spawned.push(until(start, 'another server to start'));
     spawned.at(-1).then(server => servers.push(server));
   }
   const kinds: [times: number, strike: (phone: Phone) => unknown][] = [
@@ -162,6 +164,7 @@ test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled
     phone.visit.markRead(phone.timeline().messages[0]?.seq ?? 0);
     await faults[moments.indexOf(moment)]?.(phone);
   }
+  await Promise.all(spawned);
 
   await until(
     () => phones.every(phone => phone.unsent().length === 0),
