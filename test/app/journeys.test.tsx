@@ -257,8 +257,10 @@ test('an image that fails under an old token is asked for again under a new one'
   fireEvent(cover(), 'error');
   later.mockRestore();
 
-  const [after] = (await waitFor(cover)).props.source;
-  expect(after.headers).not.toEqual(before.headers);
+  await waitFor(() =>
+    expect(cover().props.source[0].headers).not.toEqual(before.headers),
+  );
+  const [after] = cover().props.source;
   expect(answers.filter(line => line.includes('/refresh'))).toHaveLength(1);
   expect(await exchange('GET', after.uri, after.headers).done).toMatchObject({
     status: 200,

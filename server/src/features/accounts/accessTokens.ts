@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '@meokjul/domain/errors';
 import { MINUTE } from '@meokjul/domain/seoul';
 import { sql } from 'drizzle-orm';
@@ -15,6 +16,8 @@ interface Claims {
   sub: string;
   sid: string;
   exp: number;
+  /** Keeps two tokens of one second apart: the app tells that it has a new one by comparing them. */
+  jti: string;
 }
 
 const jwtOf = oncePer((keys: Keys) => {
@@ -42,6 +45,7 @@ export function signAccessToken(
   return jwtOf(keys).sign({
     sub: session.userId,
     sid: session.id,
+    jti: randomUUID(),
     exp: Math.floor(expiresAt / 1000),
   } satisfies Claims);
 }

@@ -37,6 +37,15 @@ test('a refresh whose reply was lost can be repeated, which voids the lost token
   await refused(me(repeat), 401, 'signed_out');
 });
 
+test('a refresh within the same second still gives another access token', async () => {
+  const person = await server.person();
+  const moment = new Date().toISOString().replace(/\.\d+/, '');
+  server.clock.set(moment);
+  const first = await person.signIn();
+  server.clock.set(moment);
+  assert.notEqual((await renewed(first)).accessToken, first.accessToken);
+});
+
 test('a spent token ends its family', async () => {
   const first = await signIn();
   const third = await renewed(await renewed(first));
