@@ -88,7 +88,7 @@ test('an expired token is refreshed once, and an ended sign-in returns to the fo
 }) => {
   const { customer } = await server.site();
   const page = await phone(customer);
-  await tap(page, /망원동/);
+  await expect(button(page, /망원동/)).toBeVisible();
   const refreshes = [];
   page.on(
     'request',
@@ -96,6 +96,7 @@ test('an expired token is refreshed once, and an ended sign-in returns to the fo
       request.url().endsWith('/auth/refresh') && refreshes.push(request),
   );
   server.clock.advance(16 * MINUTE);
+  await tap(page, /망원동/);
   await tab(page, '일지').click();
   await expect(shown(page, '공사가 시작되면')).toBeVisible();
   expect(refreshes).toHaveLength(1);
