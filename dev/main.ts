@@ -23,7 +23,7 @@ import {
 } from './server/databases';
 import { desk, DESK_PATH } from './server/desk';
 import { PASSWORD } from './server/people';
-import { openPostbox } from './server/postbox';
+import { startMessageSink } from './server/messageSink';
 import { browserBuild, proxyTo } from './vite';
 
 const {
@@ -72,9 +72,9 @@ if (!keptSecret) {
   await mkdir(dataFolder, { recursive: true });
 }
 
-const postbox = await openPostbox();
+const messageSink = await startMessageSink();
 const settings = readSettings(serverSettings, {
-  ...postbox.settings,
+  ...messageSink.settings,
   PORT,
   DATABASE_URL: urlOfDatabase(DEV_DATABASE),
   APP_SECRET: keptSecret || randomBytes(32).toString('hex'),
@@ -95,7 +95,7 @@ const preview = await createServer({
     {
       name: 'desk',
       configureServer({ middlewares }) {
-        middlewares.use(DESK_PATH, desk(postbox.letters));
+        middlewares.use(DESK_PATH, desk(messageSink.sentMessages));
         middlewares.use(CARDS_PATH, cardTray());
       },
     },

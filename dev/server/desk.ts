@@ -4,11 +4,16 @@ import escapeHtml from 'escape-html';
 import { logins } from '../sample/cast';
 import { cardTrayHtml } from './cardTray';
 import { PASSWORD } from './people';
-import type { Caught } from './postbox';
+import type { SentMessage } from './messageSink';
 
 export const DESK_PATH = '/desk';
 
-const letterHtml = ({ to, subject = 'SMS', text, attachments }: Caught) => `
+const renderMessage = ({
+  to,
+  subject = 'SMS',
+  text,
+  attachments,
+}: SentMessage) => `
   <article>
     <b>${escapeHtml(subject)}</b> <small>to ${escapeHtml(showAddress(to))}</small>
     <p>${escapeHtml(text.trim())}</p>
@@ -17,7 +22,7 @@ const letterHtml = ({ to, subject = 'SMS', text, attachments }: Caught) => `
 
 /** The page beside the app: test logins, test ID cards, and the mail and SMS that the server has sent. */
 export const desk =
-  (letters: Caught[]): RequestListener =>
+  (sentMessages: SentMessage[]): RequestListener =>
   (_, response) => {
     response.setHeader('content-type', 'text/html; charset=utf-8');
     response.end(`<!doctype html>
@@ -38,5 +43,5 @@ export const desk =
     <p>For 이도윤, who has a contract to sign. Click one to save it, then choose it in the app. The real check reads it.</p>
     <div class="cards">${cardTrayHtml}</div>
     <h2>Mail and SMS</h2>
-    ${letters.slice(-50).reverse().map(letterHtml).join('') || 'Nothing has been sent yet.'}`);
+    ${sentMessages.slice(-50).reverse().map(renderMessage).join('') || 'Nothing has been sent yet.'}`);
   };

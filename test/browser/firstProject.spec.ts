@@ -1,7 +1,7 @@
 import { PASSWORD } from '../../dev/server/people';
 import { planPdf } from '../../server/src/features/drawings/test/fixtures';
 import { runAdmin, spawnServer } from '../support/processes';
-import { openGround } from '../support/server';
+import { createTestResources } from '../support/server';
 import {
   answer,
   button,
@@ -19,13 +19,13 @@ import {
 const test = base.extend({
   /** The release server as its own process, on an empty database, with the app in front of it. */
   async release({}, provide) {
-    const ground = await openGround();
-    const server = await spawnServer(ground.environment);
+    const resources = await createTestResources();
+    const server = await spawnServer(resources.environment);
     const app = await serveApp(server.url);
-    await provide({ ...ground, url: app.url });
+    await provide({ ...resources, url: app.url });
     await server.stop();
     await app.close();
-    await ground.clear();
+    await resources.clear();
   },
 });
 
@@ -85,7 +85,7 @@ test('an owner gets from an empty database to a project with a schedule, a drawi
   await tap(owner, /초대하거나 내보내기/);
   await fill(owner, { '이메일 또는 휴대전화 번호': 'customer@example.com' });
   await tap(owner, '초대 보내기');
-  await release.letterTo('customer@example.com');
+  await release.takeMessageTo('customer@example.com');
   const customer = await signUp('customer@example.com', '김서연');
   await tap(owner, '김서연 님 연결');
   await answer(owner, '김서연 님 연결');

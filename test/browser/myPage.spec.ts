@@ -52,7 +52,9 @@ test('a phone-only customer moves to e-mail: adds one, changes its password and 
   await fill(page, { 인증번호: await server.codeSentTo(email) });
   await tap(page, '번호 삭제');
   await expect(button(page, '휴대전화 번호 등록되지 않음')).toBeVisible();
-  expect((await server.letterTo(email)).text).toContain('번호가 바뀌었습니다');
+  expect((await server.takeMessageTo(email)).text).toContain(
+    '번호가 바뀌었습니다',
+  );
 
   await tap(page, '비밀번호 변경');
   await fill(page, {

@@ -7,11 +7,11 @@ import { createClient, uploadForm } from '../../dev/server/client';
 import type { Person } from '../../dev/server/people';
 import { photo } from './photos';
 import type { TestServer } from './server';
-import { until } from './until';
+import { waitUntil } from './waitUntil';
 
 export const SEED = Number(process.env.SEED ?? 20270107);
 
-/** The same person, calling another process. They stay signed in when the first server is halted. */
+/** The same person, calling another process. They stay signed in when the first server is stopped. */
 export async function personAt(url: () => string, person: Person) {
   const token = await person.token();
   return { ...person, ...createClient(url, async () => token) };
@@ -52,13 +52,13 @@ export async function openInspector({ environment, storedFiles }) {
   return {
     rows,
     strayFiles,
-    async tidied() {
-      await until(
+    async waitForCleanup() {
+      await waitUntil(
         // A folder that goes while it is being listed fails that look.
         async () => (await strayFiles().catch(() => null))?.length === 0,
         'stray files to go',
       );
-      await until(
+      await waitUntil(
         async () => (await unfinishedJobs()).length === 0,
         'every job to finish',
       );
@@ -83,7 +83,7 @@ export async function halfUpload(url: string, token: string, { storedFiles }) {
     sending.on('response', resolve).on('error', resolve),
   );
   sending.write(bytes.subarray(0, -200));
-  await until(
+  await waitUntil(
     async () => (await storedFiles()).some(path => path.includes('/scratch/')),
     'the upload to reach the disk',
   );

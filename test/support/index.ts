@@ -7,7 +7,7 @@ export { PASSWORD } from '../../dev/server/people';
 export { photo } from './photos';
 export { newEmail, newPhone } from './server';
 export { openSocket } from './socket';
-export { until } from './until';
+export { waitUntil } from './waitUntil';
 
 /** One server for all of a test file. Its clock is put right after each test. */
 export async function serverForFile(

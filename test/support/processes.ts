@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { until } from './until';
+import { waitUntil } from './waitUntil';
 
 const root = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -46,7 +46,7 @@ export async function spawnServer(
     ...environment,
     LOG_LEVEL: 'info',
   });
-  const [, url] = await until(() => {
+  const [, url] = await waitUntil(() => {
     if (server.child.exitCode !== null) {
       throw new Error(server.output());
     }

@@ -13,7 +13,7 @@ import {
   urlOfDatabase,
 } from '../../dev/server/databases';
 import { addPerson, type NewPerson } from '../../dev/server/people';
-import { openPostbox } from '../../dev/server/postbox';
+import { startMessageSink } from '../../dev/server/messageSink';
 import { releaseAdapters } from '../../server/src/adapters';
 import {
   readSettings,
@@ -21,7 +21,7 @@ import {
 } from '../../server/src/infrastructure/settings';
 import { startServer } from '../../server/src/server';
 import { scriptedVerifier } from './scriptedVerifier';
-import { until } from './until';
+import { waitUntil } from './waitUntil';
 
 const unique = () => randomBytes(6).toString('hex');
 
@@ -29,61 +29,63 @@ export const newEmail = () => `${unique()}@example.com`;
 export const newPhone = () =>
   `+8210${String(randomBytes(4).readUInt32BE() % 1e8).padStart(8, '0')}`;
 
-/** An empty database, media folder and postbox, and the settings that name them. */
-export async function openGround() {
+/** An empty database, media directory and message sink, and the settings that name them. */
+export async function createTestResources() {
   const database = `meokjul_test_${unique()}`;
-  const [postbox, mediaFolder] = await Promise.all([
-    openPostbox(),
+  const [messageSink, mediaDirectory] = await Promise.all([
+    startMessageSink(),
     mkdtemp(join(tmpdir(), 'meokjul-')),
     createDatabase(database),
   ]);
 
-  /** Takes the oldest letter to an address out of the postbox, waiting for it if need be. */
-  const letterTo = (address: string) =>
-    until(() => {
-      const place = postbox.letters.findIndex(letter => letter.to === address);
-      return place >= 0 && postbox.letters.splice(place, 1)[0];
-    }, `a letter to ${address}`);
+  /** Takes the oldest message to an address out of the sink, waiting for it if need be. */
+  const takeMessageTo = (address: string) =>
+    waitUntil(() => {
+      const index = messageSink.sentMessages.findIndex(
+        message => message.to === address,
+      );
+      return index >= 0 && messageSink.sentMessages.splice(index, 1)[0];
+    }, `a message to ${address}`);
 
   return {
     database,
     environment: {
-      ...postbox.settings,
+      ...messageSink.settings,
       DATABASE_URL: urlOfDatabase(database),
       APP_SECRET: randomBytes(32).toString('hex'),
-      MEDIA_DIR: mediaFolder,
+      MEDIA_DIR: mediaDirectory,
       PORT: '0',
       LOG_LEVEL: 'error',
     },
-    letters: postbox.letters,
-    letterTo,
+    sentMessages: messageSink.sentMessages,
+    takeMessageTo,
     codeSentTo: async (address: string) =>
-      (await letterTo(address)).text.match(/\d{6}/)[0],
+      (await takeMessageTo(address)).text.match(/\d{6}/)[0],
     storedFiles: async () =>
-      (await readdir(mediaFolder, { recursive: true, withFileTypes: true }))
+      (await readdir(mediaDirectory, { recursive: true, withFileTypes: true }))
         .filter(entry => entry.isFile())
         .map(entry => join(entry.parentPath, entry.name))
         .sort(),
     async clear() {
-      postbox.close();
+      messageSink.close();
       await Promise.all([
         dropDatabase(database),
-        rm(mediaFolder, { recursive: true }),
+        rm(mediaDirectory, { recursive: true }),
       ]);
     },
   };
 }
 
-/** The real server in this process, on ground of its own, with a clock that tests can move. */
+/** The real server in this process, on resources of its own, with a clock that tests can move. */
 export async function startTestServer({
   environment = {},
   adapters = {},
 } = {}) {
-  const ground = await openGround();
+  const resources = await createTestResources();
   const clock = movableClock();
   const idVerifier = scriptedVerifier();
   const settings = readSettings(serverSettings, {
-    ...ground.environment,
+    ...resources.environment,
     ...environment,
   });
   const server = await startServer(settings, {
@@ -104,7 +106,7 @@ export async function startTestServer({
 
   return {
     ...server,
-    ...ground,
+    ...resources,
     clock,
     idVerifier,
     nobody: createClient(() => server.url),
@@ -117,7 +119,7 @@ export async function startTestServer({
 
     /** A new project with its own customer and its own member of staff. */
     async site(facts = {}) {
-      // Reminders would land among the letters that a test waits for, and only by day.
+      // Reminders would land among the messages that a test waits for, and only by day.
       const [customer, staff] = await Promise.all([
         person('customer', { reminders: false }),
         person('staff', { reminders: false }),
@@ -144,7 +146,7 @@ export async function startTestServer({
 
     /** Waits until the worker has finished every job that is due. */
     jobsDone: () =>
-      until(
+      waitUntil(
         async () =>
           (
             await server.context.db.execute(
@@ -154,12 +156,12 @@ export async function startTestServer({
         'the jobs to finish',
       ),
 
-    /** Stops the server, and leaves its ground for another. */
-    halt: server.stop,
+    /** Stops the server, and keeps its database and files for another server. */
+    stopKeepingData: server.stop,
 
     async stop() {
       await server.stop();
-      await ground.clear();
+      await resources.clear();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import WebSocket from 'ws';
-import { until } from './until';
+import { waitUntil } from './waitUntil';
 
 /** A bare client of /ws that keeps every frame. With a token, it is signed in when it resolves. */
 export async function openSocket(serverUrl: string, token?: string) {
@@ -15,7 +15,7 @@ export async function openSocket(serverUrl: string, token?: string) {
     send: (frame: unknown) => socket.send(JSON.stringify(frame)),
     /** Takes out the oldest frame of a type that has these fields, waiting for it if need be. */
     next: (type: string, fields = {}) =>
-      until(() => {
+      waitUntil(() => {
         const place = frames.findIndex(frame =>
           Object.entries({ type, ...fields }).every(
             ([name, value]) => frame[name] === value,

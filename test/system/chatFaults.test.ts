@@ -11,7 +11,7 @@ import {
   seqsOf,
   upTo,
 } from '../../server/src/features/chat/test/fixtures';
-import { serverForFile, until } from '../support';
+import { serverForFile, waitUntil } from '../support';
 import { openChatPhone } from '../support/chatPhone';
 import { spawnServer } from '../support/processes';
 
@@ -19,10 +19,12 @@ const SEED = Number(process.env.SEED ?? 20270107);
 const MESSAGES = 1200;
 
 // This one only sets the scene. The phones talk to the two processes.
-const ground = await serverForFile({ environment: { LOG_LEVEL: 'silent' } });
+const setupServer = await serverForFile({
+  environment: { LOG_LEVEL: 'silent' },
+});
 const spawned = [
-  spawnServer(ground.environment),
-  spawnServer(ground.environment),
+  spawnServer(setupServer.environment),
+  spawnServer(setupServer.environment),
 ];
 const servers = await Promise.all(spawned);
 after(() =>
@@ -32,15 +34,17 @@ after(() =>
 const endConnections = () =>
   onPostgres(
     'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1',
-    [ground.database],
+    [setupServer.database],
   );
 
 test('while the database is away sockets stay open and are told so, and afterwards get what they missed', async () => {
-  const { customer, staff, project } = await ground.site();
+  const { customer, staff, project } = await setupServer.site();
   const home = await enter(servers[0].url, customer, project.roomId);
   const office = await enter(servers[1].url, staff, project.roomId);
   const allowConnections = (allow: boolean) =>
-    onPostgres(`alter database ${ground.database} allow_connections ${allow}`);
+    onPostgres(
+      `alter database ${setupServer.database} allow_connections ${allow}`,
+    );
 
   await allowConnections(false);
   await endConnections();
@@ -73,20 +77,20 @@ for (const [missed, held] of [
   [5000, 50],
 ]) {
   test(`a phone that missed ${missed} messages catches up with the newest ${held}, and can page on`, async t => {
-    const { customer, staff, project } = await ground.site();
+    const { customer, staff, project } = await setupServer.site();
     const phone = await openChatPhone(customer, project, () => servers[0].url);
     t.after(phone.quit);
-    await until(
+    await waitUntil(
       () => phone.connection.ready.getState(),
       'the phone to connect',
     );
     await phone.quit();
-    await until(() => !phone.isLoading(), 'the phone to fall quiet');
+    await waitUntil(() => !phone.isLoading(), 'the phone to fall quiet');
     await phone.visit.catchUp();
-    await fillRoom(ground, project.roomId, staff.id, missed);
+    await fillRoom(setupServer, project.roomId, staff.id, missed);
     await phone.restart();
     const seqs = () => seqsOf(phone.timeline().messages).reverse();
-    await until(() => seqs().at(-1) === missed, 'the phone to catch up');
+    await waitUntil(() => seqs().at(-1) === missed, 'the phone to catch up');
     assert.deepEqual(seqs(), upTo(missed, missed - held + 1));
     await phone.visit.loadOlder();
     assert.deepEqual(seqs(), upTo(missed, Math.max(1, missed - held - 99)));
@@ -94,12 +98,12 @@ for (const [missed, held] of [
 }
 
 test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled or out of order (SEED=${SEED})`, async t => {
-  const { customer, staff, project } = await ground.site();
+  const { customer, staff, project } = await setupServer.site();
   const people = [
     customer,
     staff,
-    await ground.person('staff'),
-    await ground.person('admin'),
+    await setupServer.person('staff'),
+    await setupServer.person('admin'),
   ];
   let turn = 0;
   const pickServer = () => servers[turn++ % servers.length].url;
@@ -107,26 +111,26 @@ test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled
     people.map(person => openChatPhone(person, project, pickServer)),
   );
   t.after(() => Promise.all(phones.map(phone => phone.quit())));
-  await until(
+  await waitUntil(
     () => phones.every(phone => phone.connection.ready.getState()),
     'the phones to connect',
   );
 
   type Phone = (typeof phones)[number];
   async function expireToken({ person, session }: Phone) {
-    ground.clock.advance(2000 - 15 * MINUTE);
-    const signIn = await until(
+    setupServer.clock.advance(2000 - 15 * MINUTE);
+    const signIn = await waitUntil(
       () => person.signIn().catch(() => null),
       'a sign-in that is about to expire',
     );
-    ground.clock.reset();
+    setupServer.clock.reset();
     await session.begin(signIn);
   }
   async function killServer() {
     await servers.shift().stop('SIGKILL');
     // A server whose connections are ended as it starts gives up, and a supervisor starts it again.
-    const start = () => spawnServer(ground.environment).catch(() => null);
-    spawned.push(until(start, 'another server to start'));
+    const start = () => spawnServer(setupServer.environment).catch(() => null);
+    spawned.push(waitUntil(start, 'another server to start'));
     spawned.at(-1).then(server => servers.push(server));
   }
   const kinds: [times: number, strike: (phone: Phone) => unknown][] = [
@@ -156,7 +160,7 @@ test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled
   for (const [moment, writer] of writers.entries()) {
     const phone = phones[writer];
     // Keeps pace with the luckiest phone, so that faults strike messages in flight.
-    await until(
+    await waitUntil(
       () => phones.some(other => other.unsent().length < 4),
       'some phone to get through',
     );
@@ -166,11 +170,11 @@ test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled
   }
   await Promise.all(spawned);
 
-  await until(
+  await waitUntil(
     () => phones.every(phone => phone.unsent().length === 0),
     'the outboxes to empty',
   );
-  const stored = await ground.context.db
+  const stored = await setupServer.context.db
     .select()
     .from(chatMessages)
     .where(eq(chatMessages.roomId, project.roomId))
@@ -184,7 +188,7 @@ test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled
       stored.filter(row => row.senderId === person.id).map(row => row.text),
       written,
     );
-    await until(
+    await waitUntil(
       () =>
         timeline().messages[0]?.seq === MESSAGES &&
         timeline().reads.filter(read => read.seq === MESSAGES).length ===
@@ -197,7 +201,7 @@ test(`of ${MESSAGES} messages through every kind of fault, none is lost, doubled
     );
     assert.deepEqual(glitches, []);
   }
-  await until(
+  await waitUntil(
     () => phones.every(phone => !phone.isLoading()),
     'the phones to fall quiet',
   );

@@ -12,7 +12,7 @@ import {
 } from '../../server/src/features/contracts/test/fixtures';
 import { sealCertificate } from '../../server/src/features/documents/certificate';
 import { postLog } from '../../server/src/features/work-logs/test/fixtures';
-import { newEmail, photo, until } from '../support';
+import { newEmail, photo, waitUntil } from '../support';
 import {
   bytesOf,
   halfUpload,
@@ -26,12 +26,12 @@ import { verifySeal } from '../support/seals';
 import { startTestServer } from '../support/server';
 
 // One process is killed in the middle of everything at once. The tests then look at what became of each piece.
-const ground = await startTestServer();
+const setupServer = await startTestServer();
 let server: Awaited<ReturnType<typeof spawnServer>>;
 
 async function siteWith(status?: string) {
-  const site = await ground.site();
-  const contract = status && (await contractAt(ground, site, status));
+  const site = await setupServer.site();
+  const contract = status && (await contractAt(setupServer, site, status));
   return { ...(await siteAt(() => server.url, site)), contract };
 }
 const [held, busy, checking, inking, sealing] = await Promise.all(
@@ -39,18 +39,18 @@ const [held, busy, checking, inking, sealing] = await Promise.all(
     siteWith,
   ),
 );
-await sealCertificate(ground.context);
-await ground.halt();
+await sealCertificate(setupServer.context);
+await setupServer.stopKeepingData();
 
-const smtp = await openRelay(ground.environment.SMTP_URL);
-const inspector = await openInspector(ground);
-server = await spawnServer({ ...ground.environment, SMTP_URL: smtp.url });
+const smtp = await openRelay(setupServer.environment.SMTP_URL);
+const inspector = await openInspector(setupServer);
+server = await spawnServer({ ...setupServer.environment, SMTP_URL: smtp.url });
 const processes = [server];
 after(async () => {
   await Promise.all(processes.map(one => one.stop('SIGKILL')));
   smtp.cut();
   await inspector.close();
-  await ground.clear();
+  await setupServer.clear();
 });
 
 const upload = ({ staff, project }, clientId: string) =>
@@ -105,9 +105,9 @@ test(`the server is killed in the middle of every kind of work, and starts again
   await closeGate();
   const mailing = smtp.stall();
   await askForCode(newcomer);
-  await halfUpload(server.url, await held.customer.token(), ground);
+  await halfUpload(server.url, await held.customer.token(), setupServer);
   await sealing.customer.call(...signing(sealing.contract));
-  await until(waitingAtGate, 'the seal to be written');
+  await waitUntil(waitingAtGate, 'the seal to be written');
   const showing = await showingId(checking.customer, checking.contract);
   const cutShort = Promise.allSettled([
     upload(held, 'unlisted'),
@@ -116,7 +116,7 @@ test(`the server is killed in the middle of every kind of work, and starts again
     inking.customer.call(...signing(inking.contract)),
     checking.customer.call(...showing),
   ]);
-  await until(
+  await waitUntil(
     async () =>
       mailing.length > 0 &&
       (await waitingAtGate()) === 5 &&
@@ -142,11 +142,15 @@ test(`the server is killed in the middle of every kind of work, and starts again
 
   await inspector.rows('select pg_advisory_unlock(1)');
   await smtp.mend();
-  server = await spawnServer({ ...ground.environment, SMTP_URL: smtp.url });
+  server = await spawnServer({
+    ...setupServer.environment,
+    SMTP_URL: smtp.url,
+  });
   processes.push(server);
 });
 
-test('no job stays stuck, and no stray file stays', () => inspector.tidied());
+test('no job stays stuck, and no stray file stays', () =>
+  inspector.waitForCleanup());
 
 test('every acknowledged log is there, and sending all again leaves each once, with its photo', async () => {
   const survivors = (await logsOf(busy)).map(log => log.id);
@@ -171,13 +175,13 @@ test('writes that were cut short can be sent again, whether or not they had been
 });
 
 test('the mail that was being sent goes out', async () => {
-  assert.match(await ground.codeSentTo(newcomer), /^\d{6}$/);
+  assert.match(await setupServer.codeSentTo(newcomer), /^\d{6}$/);
 });
 
 test('the ID check ends as an error that costs no attempt and keeps no image', async () => {
   const { latest, attemptsLeft } = await idProgress();
   assert.deepEqual([latest.result, attemptsLeft], ['error', 3]);
-  const images = (await ground.storedFiles()).filter(path =>
+  const images = (await setupServer.storedFiles()).filter(path =>
     path.includes('id-cards'),
   );
   assert.equal(images.length, [inking, sealing].length);
@@ -185,7 +189,7 @@ test('the ID check ends as an error that costs no attempt and keeps no image', a
 
 test('the signing can be repeated, and both contracts are sealed and mailed once', async () => {
   await inking.customer.call(...signing(inking.contract));
-  await inspector.tidied();
+  await inspector.waitForCleanup();
   for (const { customer, contract, project } of [inking, sealing]) {
     const { signedFileId } = await reread(customer, contract);
     assert(await verifySeal(await bytesOf(customer, signedFileId)));
@@ -196,7 +200,9 @@ test('the signing can be repeated, and both contracts are sealed and mailed once
       files.map(file => file.kind),
       ['document', 'document', 'id_card', 'signature'],
     );
-    const copies = ground.letters.filter(({ to }) => to === customer.email);
+    const copies = setupServer.sentMessages.filter(
+      ({ to }) => to === customer.email,
+    );
     assert.equal(copies.length, 1);
   }
 });
@@ -206,20 +212,20 @@ test("a server that is still running takes over from a dead one, and leaves a li
   const email = newEmail();
   const token = await held.customer.token();
   const [neighbour, bystander] = await Promise.all([
-    spawnServer({ ...ground.environment, SMTP_URL: smtp.url }),
-    spawnServer({ ...ground.environment, SMTP_URL: smtp.url }),
+    spawnServer({ ...setupServer.environment, SMTP_URL: smtp.url }),
+    spawnServer({ ...setupServer.environment, SMTP_URL: smtp.url }),
   ]);
   processes.push(neighbour, bystander);
-  const finish = await halfUpload(bystander.url, token, ground);
+  const finish = await halfUpload(bystander.url, token, setupServer);
 
   // Frozen, they take no job. The bystander stays so, as a server that is alive but very busy.
   [neighbour, bystander].forEach(({ child }) => child.kill('SIGSTOP'));
   await askForCode(email);
-  await until(() => mailing.length > 0, 'the mail to be under way');
+  await waitUntil(() => mailing.length > 0, 'the mail to be under way');
   await server.stop('SIGKILL');
   await smtp.mend();
   neighbour.child.kill('SIGCONT');
-  await ground.letterTo(email);
+  await setupServer.takeMessageTo(email);
 
   bystander.child.kill('SIGCONT');
   assert.equal((await finish()).status, 201);

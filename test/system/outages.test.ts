@@ -25,7 +25,7 @@ import {
   PASSWORD,
   photo,
   refused,
-  until,
+  waitUntil,
   uploadForm,
 } from '../support';
 import { bytesOf, openInspector, siteAt } from '../support/faults';
@@ -45,20 +45,23 @@ const card = planTestCard({
   },
 });
 
-const ground = await startTestServer();
-const [first, second] = await Promise.all([ground.site(), ground.site()]);
+const setupServer = await startTestServer();
+const [first, second] = await Promise.all([
+  setupServer.site(),
+  setupServer.site(),
+]);
 const [toSign, toCheck] = await Promise.all([
-  contractAt(ground, first, 'id_verified'),
-  contractAt(ground, second, 'consented', { signerName: card.signerName }),
+  contractAt(setupServer, first, 'id_verified'),
+  contractAt(setupServer, second, 'consented', { signerName: card.signerName }),
 ]);
 const site = await siteAt(() => server.url, first);
 const { customer: cardHolder } = await siteAt(() => server.url, second);
 const { customer, staff, params } = site;
 const visitor = createClient(() => server.url);
-await sealCertificate(ground.context);
-await ground.halt();
+await sealCertificate(setupServer.context);
+await setupServer.stopKeepingData();
 
-const { DATABASE_URL, SMTP_URL, SMS_URL, MEDIA_DIR } = ground.environment;
+const { DATABASE_URL, SMTP_URL, SMS_URL, MEDIA_DIR } = setupServer.environment;
 const relays = await Promise.all(
   [DATABASE_URL, SMTP_URL, SMS_URL].map(openRelay),
 );
@@ -67,25 +70,25 @@ const FULL_DISK_MARK = `${MEDIA_DIR}.full`;
 const GATEWAY_KEY = 'key-to-the-gateway';
 const server = await spawnServer(
   {
-    ...ground.environment,
+    ...setupServer.environment,
     DATABASE_URL: postgres.url,
     SMTP_URL: smtp.url,
     SMS_URL: `${sms.url}?password=${GATEWAY_KEY}`,
     SMS_TOKEN: GATEWAY_KEY,
     FULL_DISK_MARK,
   },
-  'test/support/crampedServer.ts',
+  'test/support/fullDiskServer.ts',
 );
-const inspector = await openInspector(ground);
+const inspector = await openInspector(setupServer);
 after(async () => {
   await server.stop('SIGKILL');
   relays.forEach(relay => relay.cut());
   await Promise.all([inspector.close(), rm(FULL_DISK_MARK, { force: true })]);
-  await ground.clear();
+  await setupServer.clear();
 });
 
 /** Whatever these tests come to know that the log must not. */
-const secrets = [ground.environment.APP_SECRET, GATEWAY_KEY, PASSWORD];
+const secrets = [setupServer.environment.APP_SECRET, GATEWAY_KEY, PASSWORD];
 
 async function askForCode(address: string) {
   secrets.push(address);
@@ -95,7 +98,7 @@ async function askForCode(address: string) {
         body: { phone: address },
       }));
   return async () => {
-    secrets.push(await ground.codeSentTo(address));
+    secrets.push(await setupServer.codeSentTo(address));
     return secrets.at(-1);
   };
 }
@@ -103,7 +106,7 @@ async function askForCode(address: string) {
 /** Resolves when a job next fails. */
 function jobFailure() {
   const from = server.output().length;
-  return until(
+  return waitUntil(
     () => server.output().includes('job failed', from),
     'a job to fail',
   );
@@ -113,7 +116,7 @@ test('without PostgreSQL requests get 503, and when it returns the server, its s
   const socket = await openSocket(server.url, await customer.token());
   const mailing = smtp.stall();
   const mailedMeanwhile = await askForCode(newEmail());
-  await until(() => mailing.length > 0, 'the mail to be under way');
+  await waitUntil(() => mailing.length > 0, 'the mail to be under way');
 
   postgres.cut();
   await smtp.mend();
@@ -138,15 +141,15 @@ test('without PostgreSQL requests get 503, and when it returns the server, its s
   assert.equal(notification.targetId, log.id);
   const mailedAfterwards = await askForCode(newEmail());
   await mailedAfterwards();
-  await inspector.tidied();
-  assert.deepEqual(ground.letters, []);
+  await inspector.waitForCleanup();
+  assert.deepEqual(setupServer.sentMessages, []);
 });
 
 const HELD_UP = `pg_stat_activity where datname = current_database() and wait_event = 'relation'`;
 
 /** Waits until a statement that begins like this is held up by the inspector's lock, and gives its backend. */
 async function heldUp(beginning: string) {
-  const { pid } = await until(async () => {
+  const { pid } = await waitUntil(async () => {
     await inspector.rows('select pg_stat_clear_snapshot()');
     return (
       await inspector.rows(
@@ -160,7 +163,7 @@ async function heldUp(beginning: string) {
 test('a worker that loses PostgreSQL just as it finishes a job is replaced, and the job is run again', async () => {
   const mailing = smtp.stall();
   const arrival = await askForCode(newEmail());
-  await until(() => mailing.length > 0, 'the mail to be under way');
+  await waitUntil(() => mailing.length > 0, 'the mail to be under way');
   await inspector.rows('begin; lock table graphile_worker.jobs in share mode');
   await smtp.mend();
   await arrival();
@@ -168,19 +171,19 @@ test('a worker that loses PostgreSQL just as it finishes a job is replaced, and 
     `select pg_terminate_backend(${await heldUp('delete from')}, 5000); commit`,
   );
   await arrival();
-  await inspector.tidied();
+  await inspector.waitForCleanup();
 });
 
 test('an upload whose bytes were cleared away, its server being taken for dead, is not acknowledged', async () => {
   const body = uploadForm(photo, { kind: 'reference', clientId: 'once' });
-  const other = await openInspector(ground);
+  const other = await openInspector(setupServer);
   await inspector.rows('begin; lock table first_replies');
   const reply = customer.request(mediaRoutes.upload, { body });
   await heldUp('insert into "first_replies"');
   await other.rows(
     `select graphile_worker.reschedule_jobs(array_agg(id), now()) from graphile_worker.jobs where key ^@ 'undo'`,
   );
-  await until(
+  await waitUntil(
     async () =>
       (await other.strayFiles().catch(() => null))?.every(key =>
         key.startsWith('scratch'),
@@ -199,7 +202,7 @@ test('while mail and SMS are down codes are queued, and go out soon afterwards, 
   smtp.cut();
   sms.cut();
   const arrivals = await Promise.all([newEmail(), newPhone()].map(askForCode));
-  await until(async () => {
+  await waitUntil(async () => {
     const putOff = await inspector.rows(`
       select graphile_worker.reschedule_jobs(array_agg(id), now() + '6 hours')
       from graphile_worker.jobs where task_identifier = 'deliver-letter' and attempts > 0`);
@@ -215,9 +218,9 @@ test('slow mail and SMS hold up neither requests nor other jobs', async () => {
   const arrivals = await Promise.all(
     [1, 2, 3, 4].flatMap(() => [newEmail(), newPhone()]).map(askForCode),
   );
-  await until(() => stalled.flat().length >= 4, 'letters to be under way');
+  await waitUntil(() => stalled.flat().length >= 4, 'letters to be under way');
   await inspector.rows(`select graphile_worker.add_job('prune-events')`);
-  await until(async () => {
+  await waitUntil(async () => {
     const waiting = await inspector.rows(
       `select from graphile_worker.jobs where task_identifier = 'prune-events'`,
     );
@@ -247,7 +250,7 @@ test('a full disk refuses uploads and signing with 507 and keeps no part of them
   await writeFile(FULL_DISK_MARK, '');
   await Promise.all([jobFailure(), inspector.rows('commit')]);
   await rm(FULL_DISK_MARK);
-  await inspector.tidied();
+  await inspector.waitForCleanup();
   assert((await reread(customer, toSign)).signedFileId);
 });
 
@@ -273,7 +276,7 @@ test('after all that and an ID check, the log is JSON with no token, code, passw
   const printed = JSON.stringify(Object.values(card.face.holder));
   secrets.push(...printed.match(/\d{6,}|[가-힣]{2,}/g));
 
-  await until(
+  await waitUntil(
     () => server.output().includes(idCheckRoutes.submit.path),
     'the log to be written',
   );

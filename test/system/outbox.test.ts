@@ -12,7 +12,7 @@ import { deliverLogs } from '../../src/features/work-logs/delivery';
 import { createApi } from '../../src/infrastructure/http/api';
 import { createSend, Unreachable } from '../../src/infrastructure/http/send';
 import { NotSaved, openOutbox } from '../../src/infrastructure/outbox/outbox';
-import { photo, serverForFile, until } from '../support';
+import { photo, serverForFile, waitUntil } from '../support';
 import { phoneMemory } from '../support/phoneMemory';
 
 const server = await serverForFile();
@@ -67,7 +67,7 @@ async function staffPhone(t: TestContext) {
       }),
     waiting: () => phone.outbox.store.getState(),
     settled: () =>
-      until(() => {
+      waitUntil(() => {
         phone.outbox.wake();
         return phone.waiting().every(parcel => parcel.refusal);
       }, 'the outbox to settle'),
@@ -141,7 +141,7 @@ for (const [days, uploadsInAll, title] of [
       return send();
     };
     await phone.write('지하 방수', Array(5).fill(photo));
-    await until(() => phone.waiting()[0].photos[1].id, 'two uploads');
+    await waitUntil(() => phone.waiting()[0].photos[1].id, 'two uploads');
 
     server.clock.advance(days * DAY);
     await server.runJob('sweep-unattached-files');
@@ -181,7 +181,7 @@ test('an upload that hangs holds up only its own lane', async t => {
   await phone.write('사진', [photo]);
   await phone.write('그 뒤');
   await phone.write('다른 줄', [], { lane: 'other' });
-  await until(() => phone.waiting().length === 2, 'one log to leave');
+  await waitUntil(() => phone.waiting().length === 2, 'one log to leave');
   assert.deepEqual(await phone.posted(), [['다른 줄', 0]]);
 });
 
@@ -223,7 +223,7 @@ test('a photo that still waits its turn when the user changes is not sent', asyn
       ),
     ),
   );
-  await until(() => hanging.length === 3, 'three uploads to hang');
+  await waitUntil(() => hanging.length === 3, 'three uploads to hang');
   phone.session.store.setState({ signIn: { user: phone.site.customer } });
   phone.link = (_what, send) => send();
   hanging.forEach(giveUp => giveUp(new Unreachable()));

@@ -27,12 +27,12 @@ import {
   PASSWORD,
   refused,
   serverForFile,
-  until,
+  waitUntil,
 } from '../support';
 import { bytesOf, halfUpload, personAt } from '../support/faults';
 import { spawnServer } from '../support/processes';
 import { verifySeal } from '../support/seals';
-import { openGround } from '../support/server';
+import { createTestResources } from '../support/server';
 
 const server = await serverForFile();
 const readDoc = (name: string) =>
@@ -40,8 +40,8 @@ const readDoc = (name: string) =>
 const manual = await readDoc('running-a-server.md');
 
 const [empty, replacement, shelf] = await Promise.all([
-  openGround(),
-  openGround(),
+  createTestResources(),
+  createTestResources(),
   mkdtemp(join(tmpdir(), 'meokjul-')),
 ]);
 const processes = [];
@@ -137,7 +137,7 @@ test('a restored backup opens every project, photo and sealed contract, and hold
   );
 
   async function allSeenBy(customer, { params, contract }) {
-    const sealedId = await until(
+    const sealedId = await waitUntil(
       async () => (await reread(customer, contract)).signedFileId,
       'the seal',
     );

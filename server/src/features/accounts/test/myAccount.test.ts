@@ -38,7 +38,10 @@ test('a new e-mail replaces the old one, which is told', async () => {
   await person.call(routes.setAddress, {
     body: { ...body, address: ` ${body.address.toUpperCase()}` },
   });
-  assert.match((await server.letterTo(person.email)).text, /이메일이 바뀌었/);
+  assert.match(
+    (await server.takeMessageTo(person.email)).text,
+    /이메일이 바뀌었/,
+  );
   assert.equal((await logIn(body.address)).body.user.id, person.id);
   await refused(logIn(person.email), 401, 'wrong_password');
   await refused(person.request(routes.setAddress, { body }), 422, wrongCode);

@@ -30,7 +30,7 @@ const times = (count, action) =>
 test('a mailed code makes a customer, who can then sign in however they capitalise', async () => {
   const email = newEmail();
   await nobody.call(routes.requestSignUp, { body: { email, language: 'en' } });
-  const { text } = await server.letterTo(email);
+  const { text } = await server.takeMessageTo(email);
   const [, code] = text.match(/Code (\d{6})/);
   const { user } = await nobody.call(routes.signUp, {
     body: { email, code, password: PASSWORD, role: 'admin', ...newcomer },
@@ -118,11 +118,14 @@ test('no reply tells whether an account exists', async () => {
   }
   await server.jobsDone();
   assert(
-    server.letters.some(
+    server.sentMessages.some(
       ({ to, subject }) => to === known && subject.includes('이미 가입된'),
     ),
   );
-  assert.equal(server.letters.filter(({ to }) => to === unknown).length, 1);
+  assert.equal(
+    server.sentMessages.filter(({ to }) => to === unknown).length,
+    1,
+  );
 });
 
 test('ten wrong passwords pause an account until 15 minutes pass or it is reset', async () => {

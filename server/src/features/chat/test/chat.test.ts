@@ -13,7 +13,7 @@ import {
   photo,
   refused,
   serverForFile,
-  until,
+  waitUntil,
 } from '../../../../../test/support';
 import { readProject } from '../../projects/cards';
 import { readHistory } from '../history';
@@ -97,7 +97,7 @@ test('bursts from several sockets are numbered without gaps, each in the order s
   }
   await late.heard(800 - late.joined.lastSeq);
   assert.deepEqual(seqsOf(late.messages()), upTo(800, late.joined.lastSeq + 1));
-  await until(
+  await waitUntil(
     () =>
       home
         .messages()
@@ -265,7 +265,7 @@ test('a room keeps one unread notification for each follower, until they have re
 });
 
 const waitsForLock = (count = 1) =>
-  until(
+  waitUntil(
     async () =>
       (
         await db.execute(

@@ -3,7 +3,7 @@ import type { Message } from '@meokjul/domain/chat';
 import { sql } from 'drizzle-orm';
 import type { Person } from '../../../../../dev/server/people';
 import { openSocket } from '../../../../../test/support/socket';
-import { until } from '../../../../../test/support/until';
+import { waitUntil } from '../../../../../test/support/waitUntil';
 import type { RunningServer } from '../../../server';
 
 /** A person's socket, joined to a room. */
@@ -37,13 +37,13 @@ export async function enter(serverUrl: string, person: Person, roomId: string) {
     /** Sends, and waits for the acknowledgement. */
     say(...content: Parameters<typeof post>) {
       const clientId = post(...content);
-      return until(
+      return waitUntil(
         () => messages().find(message => message.clientId === clientId),
         'an acknowledgement',
       );
     },
     heard: (count: number) =>
-      until(() => messages().length >= count, `${count} messages`),
+      waitUntil(() => messages().length >= count, `${count} messages`),
     /** Resolves once the server has dealt with every frame sent so far. */
     async settled(...frames: object[]) {
       [...frames, { type: 'ping' }].forEach(client.send);

@@ -145,7 +145,9 @@ test('opened one evening and confirmed twice the next, it is signed, sealed and 
     '127.0.0.1',
     contract.documentSha256,
   ]);
-  const letters = server.letters.filter(letter => letter.to === customer.email);
+  const letters = server.sentMessages.filter(
+    letter => letter.to === customer.email,
+  );
   assert.deepEqual(
     letters.map(letter => letter.attachments[0].content),
     [sealed],
@@ -192,7 +194,7 @@ test('a server killed between signing and sealing seals once after its restart',
     () => running.url,
     async () => token,
   );
-  await first.halt();
+  await first.stopKeepingData();
 
   // No seal can get its certificate until this is rolled back.
   await database.connect();
@@ -203,7 +205,7 @@ test('a server killed between signing and sealing seals once after its restart',
   await database.query('rollback');
 
   running = await spawnServer(first.environment);
-  const { attachments } = await first.letterTo(site.customer.email);
+  const { attachments } = await first.takeMessageTo(site.customer.email);
   await verifySeal(attachments[0].content);
   const { documentFileId, signedFileId } = await reread(signer, contract);
   const { rows } = await database.query(

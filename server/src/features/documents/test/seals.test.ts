@@ -12,7 +12,7 @@ import sharp from 'sharp';
 import { sampleFirm } from '../../../../../dev/sample/cast';
 import { createClient } from '../../../../../dev/server/client';
 import { handwriting } from '../../../../../dev/server/handwriting';
-import { serverForFile, until } from '../../../../../test/support';
+import { serverForFile, waitUntil } from '../../../../../test/support';
 import { runEntry, spawnServer } from '../../../../../test/support/processes';
 import { pagesOf, verifySeal } from '../../../../../test/support/seals';
 import { startTestServer } from '../../../../../test/support/server';
@@ -88,9 +88,9 @@ test('an approved quote is sealed as it was issued, with its evidence, and maile
   );
   assert.equal(pdf.toString('latin1').match(/\/Subtype\s*\/Image/g).length, 2);
 
-  const { attachments } = await until(
+  const { attachments } = await waitUntil(
     () =>
-      server.letters.find(
+      server.sentMessages.find(
         letter =>
           letter.to === site.customer.email && letter.attachments.length,
       ),
@@ -147,7 +147,7 @@ test('jobs that race keep one file and send one mail, under the one certificate,
     1,
   );
   assert.equal(
-    server.letters.filter(
+    server.sentMessages.filter(
       ({ to, attachments }) => to === site.customer.email && attachments.length,
     ).length,
     1,
@@ -171,7 +171,7 @@ test('a server killed while it seals leaves the seal to the next, which may name
   const site = await first.site();
   const quote = await issueQuote(site);
   const token = await site.customer.token();
-  await first.halt();
+  await first.stopKeepingData();
 
   running = await spawnServer(first.environment);
   const customer = createClient(
@@ -182,7 +182,7 @@ test('a server killed while it seals leaves the seal to the next, which may name
   await database.connect();
   await database.query('begin; lock table seal_certificates');
   await decide(customer, quote);
-  await until(
+  await waitUntil(
     async () =>
       (
         await database.query(
@@ -197,8 +197,8 @@ test('a server killed while it seals leaves the seal to the next, which may name
   running = await spawnServer({ ...first.environment, ...bought });
   const { certificate } = await verifySeal(await sealedPdf(customer, quote));
   assert.match(certificate.subject, /CN=Bought/);
-  await until(
-    () => first.letters.some(({ attachments }) => attachments.length),
+  await waitUntil(
+    () => first.sentMessages.some(({ attachments }) => attachments.length),
     'the sealed copy',
   );
   assert.equal(

@@ -12,7 +12,7 @@ import {
   photo,
   refused,
   serverForFile,
-  until,
+  waitUntil,
   uploadForm,
 } from '../../../../../test/support';
 import { picture } from '../../../../../test/support/photos';
@@ -194,7 +194,7 @@ test('50 MiB goes to disk as it arrives, while other requests are answered; one 
 
   async function* pausingHalfWay() {
     yield encoded.subarray(0, half);
-    await until(async () => {
+    await waitUntil(async () => {
       const partial = (await server.storedFiles()).find(path =>
         path.includes('scratch'),
       );

@@ -1,7 +1,7 @@
 import { quoteRoutes } from '@meokjul/domain/extraQuotes';
 import { mediaRoutes } from '@meokjul/domain/media';
 import { handwriting } from '../../../../../dev/server/handwriting';
-import { until } from '../../../../../test/support/until';
+import { waitUntil } from '../../../../../test/support/waitUntil';
 
 export const quoteBody = {
   reason: '철거 후 욕실 배관의 누수를 발견했습니다.',
@@ -29,7 +29,7 @@ export const decide = (customer, { id }, body: object = approval) =>
 
 /** Waits for an approved quote's seal, and gives its bytes. */
 export async function sealedPdf(reader, { id }) {
-  const fileId = await until(
+  const fileId = await waitUntil(
     async () =>
       (await reader.call(quoteRoutes.read, { params: { id } })).signedFileId,
     'the seal',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { idCheckRoutes } from '@meokjul/domain/idChecks';
 import { mediaRoutes } from '@meokjul/domain/media';
-import { serverForFile, until } from '../../../../../test/support';
+import { serverForFile, waitUntil } from '../../../../../test/support';
 import { pagesOf } from '../../../../../test/support/seals';
 import {
   contractAt,
@@ -69,7 +69,7 @@ export async function heldCheck(scene) {
   let release;
   idVerifier.script(new Promise(resolve => (release = resolve)));
   const reply = scene.attempt();
-  const check = await until(
+  const check = await waitUntil(
     async () => (await scene.progress()).latest,
     'the check to start',
   );

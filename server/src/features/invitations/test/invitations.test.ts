@@ -15,7 +15,9 @@ test('an invitee gets a message, and sees the project only once staff confirm th
     params,
     body: { address: '010 5550 4321' },
   });
-  assert(!(await server.letterTo('+821055504321')).text.includes(project.name));
+  assert(
+    !(await server.takeMessageTo('+821055504321')).text.includes(project.name),
+  );
 
   const invitee = await server.person('customer', {
     phone: '+821055504321',

@@ -49,7 +49,7 @@ const answerRequest = person =>
 async function lettersTo({ email, phone }) {
   await Promise.all([1, 2, 3].map(() => server.runJob('send-reminders')));
   await server.jobsDone();
-  return server.letters.filter(({ to }) => [email, phone].includes(to));
+  return server.sentMessages.filter(({ to }) => [email, phone].includes(to));
 }
 
 const listOf = person => person.call(notificationRoutes.list);
@@ -139,7 +139,7 @@ test('somebody with no e-mail gets an SMS at once, in their own language', async
     }),
   );
   assert.equal(
-    (await server.letterTo(phone)).text,
+    (await server.takeMessageTo(phone)).text,
     '[Meokjul] Your quote request was answered.',
   );
 });

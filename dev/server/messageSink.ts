@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface Caught {
+export interface SentMessage {
   to: string;
   /** Unset for an SMS. */
   subject?: string;
@@ -13,15 +13,15 @@ export interface Caught {
 }
 
 /** A mail server and an SMS webhook on loopback, which keep what they are sent. */
-export async function openPostbox() {
-  const letters: Caught[] = [];
+export async function startMessageSink() {
+  const sentMessages: SentMessage[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, session, done) {
       const { subject, text = '', attachments } = await simpleParser(stream);
-      letters.push({
+      sentMessages.push({
         to: session.envelope.rcptTo.map(({ address }) => address).join(),
         subject,
         text,
@@ -33,7 +33,7 @@ export async function openPostbox() {
   // A server that is stopped in mid-mail resets its connection.
   smtp.on('error', () => {});
   const sms = createServer(async (request, response) => {
-    letters.push({ ...(await json(request)), attachments: [] });
+    sentMessages.push({ ...(await json(request)), attachments: [] });
     response.end();
   });
   const [smtpPort, smsPort] = await Promise.all(
@@ -43,7 +43,7 @@ export async function openPostbox() {
     }),
   );
   return {
-    letters,
+    sentMessages,
     settings: {
       SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
       MAIL_FROM: '먹줄 <portal@meokjul.example>',

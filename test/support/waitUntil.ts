@@ -1,13 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const PATIENCE_MS = 45_000;
+const TIMEOUT_MS = 45_000;
 
 /** Polls until `check` gives something truthy, and gives that. */
-export async function until<Value>(
+export async function waitUntil<Value>(
   check: () => Value | Promise<Value>,
   what: string,
 ) {
-  const deadline = Date.now() + PATIENCE_MS;
+  const deadline = Date.now() + TIMEOUT_MS;
   while (Date.now() < deadline) {
     const value = await check();
     if (value) {
