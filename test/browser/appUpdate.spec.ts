@@ -3,7 +3,8 @@ import { chatRoutes } from '@meokjul/domain/chat';
 import type { Page } from '@playwright/test';
 import { enter } from '../../server/src/features/chat/test/fixtures';
 import { button, expect, field, fill, shown, tab, tap, test } from './support';
-import { alertsOf, listening, withTray } from './support/alerts';
+import { alertsOf, withTray } from './support/alerts';
+import { waitForFrame } from './support/socketFrames';
 
 const installed = '?version=1.0.0';
 const storeUrls = {
@@ -97,9 +98,8 @@ test('a tapped alert waits behind the notice, and a room under it is not read', 
   const { customer, staff, project } = await server.site();
   const office = await enter(server.url, staff, project.roomId);
   const unread = async () => (await customer.call(chatRoutes.unread)).count;
-  const page = await listening(
-    await phone(customer, { ...withTray, at: installed }),
-  );
+  const page = await phone(customer, { ...withTray, at: installed });
+  await waitForFrame(page, { type: 'ready' });
   await office.say('내일 뵙겠습니다');
   await expect(alertsOf(page)).toHaveCount(1);
   await setPolicy(server, '2', '2');
@@ -114,7 +114,7 @@ test('a tapped alert waits behind the notice, and a room under it is not read', 
   expect(await unread()).toBe(1);
   await tap(page, '나중에');
   await expect(shown(page, /^내일 뵙겠습니다$/)).toBeVisible();
-  await expect.poll(unread).toBe(0);
+  await waitForFrame(page, { type: 'room.unread', count: 0 });
 
   await setPolicy(server, '1', '3');
   await returnToApp(page);

@@ -14,6 +14,8 @@ import {
   expect,
   field,
   fill,
+  goOffline,
+  goOnline,
   pickFiles,
   shown,
   tab,
@@ -31,9 +33,10 @@ test.beforeAll(async ({ server }) => {
 async function openQuote(page) {
   await tap(page, /추가 견적 확인 필요/);
   await tap(page, /추가 견적 1호를 확인해 주세요/);
+  await expect(button(page, '승인')).toBeEnabled();
 }
 
-test('check 9: an extra quote shows its totals, and its buttons go once it is approved with a signature', async ({
+test('acceptance 9: an extra quote shows its totals, and its buttons go once it is approved with a signature', async ({
   server,
   phone,
 }) => {
@@ -153,23 +156,23 @@ test('deciding is disabled offline, keeps its signature through a failure, and s
   await page.routeWebSocket(/\/ws$/, () => {});
   await page.reload();
   await openQuote(page);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(shown(page, '오프라인에서는 할 수 없습니다')).toBeVisible();
   await expect(button(page, '승인')).toBeDisabled();
   await expect(button(page, '거절')).toBeDisabled();
-  await page.context().setOffline(false);
+  await goOnline(page);
   await tap(page, '거절');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(
     page.getByRole('dialog').getByRole('button', { name: '거절' }),
   ).toBeDisabled();
-  await page.context().setOffline(false);
+  await goOnline(page);
   await answer(page, '취소');
   await tap(page, '승인');
   await drawSignature(page);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(button(page, APPROVE)).toBeDisabled();
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   await page.route('**/decision', route => route.abort(), { times: 1 });
   await tap(page, APPROVE);

@@ -9,6 +9,7 @@ import type { Person } from '../../../dev/server/people';
 import { browserBuild, proxyTo } from '../../../dev/vite';
 import { startTestServer, type TestServer } from '../../support/server';
 import { cutSocketsWhileOffline } from './signal';
+import { recordSocketFrames } from './socketFrames';
 
 /** Serves the built app in front of a server. */
 export async function serveApp(serverUrl: string) {
@@ -64,6 +65,7 @@ export const test = base.extend<
       const page = await context.newPage();
       page.on('pageerror', error => crashes.push(error));
       await page.addInitScript(cutSocketsWhileOffline);
+      await page.addInitScript(recordSocketFrames);
       if (person) {
         const saved = JSON.stringify({
           ...(await person.signIn()),
