@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import { versionRoutes } from '@meokjul/domain/appVersion';
 import { fillSampleFirm } from '../../dev/sample';
 import { contractInReview } from '../../server/src/features/inbox/test/fixtures';
@@ -47,11 +47,19 @@ const test = base.extend<{}, { firm: Omit<Scene, 'arrive'> & { url: string } }>(
   },
 );
 
-// With TOUR_PICTURES set to a folder, the tour leaves a picture of every stop there.
-for (const [language, locale, colorScheme] of [
+const CONCURRENT_PAGES = 4;
+const outputDirectory = process.env.TOUR_PICTURES;
+
+// Layout depends on the language and contrast on the theme, so the checks need only two of the four variants.
+const variants = [
   ['ko', 'ko-KR', 'light'],
   ['en', 'en-GB', 'dark'],
-] as const) {
+];
+if (outputDirectory) {
+  variants.push(['ko', 'ko-KR', 'dark'], ['en', 'en-GB', 'light']);
+}
+
+for (const [language, locale, colorScheme] of variants) {
   test(`every screen is accessible, translated and fits a small phone with large text: ${language}, ${colorScheme}`, async ({
     firm,
     phone,
@@ -68,15 +76,19 @@ for (const [language, locale, colorScheme] of [
             locale,
             colorScheme,
           });
-          return visitorOf(page, language, notebook);
+          return visitorOf(
+            page,
+            language,
+            notebook,
+            outputDirectory &&
+              join(outputDirectory, `${language}-${colorScheme}`),
+          );
         }
         await test.step(name, () => walk({ ...firm, arrive }));
         await page.close();
       }
     }
-    await Promise.all(
-      Array.from({ length: availableParallelism() }, takeWalks),
-    );
+    await Promise.all(Array.from({ length: CONCURRENT_PAGES }, takeWalks));
     expect(notebook.faults).toEqual([]);
     expect(screens.filter(name => !notebook.seen.has(name))).toEqual([]);
   });

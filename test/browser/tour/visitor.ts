@@ -12,9 +12,10 @@ const { sideOf } = require('../../../src/i18n/pairs');
 const texts = require('../../../src/i18n/texts');
 
 const sizes = {
-  small: { width: 320, height: 640, text: '200%' },
-  usual: { width: 390, height: 844, text: '100%' },
+  small: { width: 320, height: 640, fontSize: '200%' },
+  standard: { width: 390, height: 844, fontSize: '100%' },
 };
+type SizeName = keyof typeof sizes;
 
 const untranslated = new RegExp(
   `\\b(${Object.keys(texts).join('|')})\\.[a-z]\\w+|{{|\\bundefined\\b|\\bNaN\\b`,
@@ -46,6 +47,7 @@ export function visitorOf(
   page: Page,
   language: Language,
   notebook = newNotebook(),
+  screenshotDirectory?: string,
 ) {
   const words = createInstance();
   words.init({
@@ -91,25 +93,42 @@ export function visitorOf(
     touch('button', key, values);
   const back = () => press('common.back');
 
-  /** Inspects what is in front. A stop is a screen's name, then any words for its state. */
-  async function look(stop: string) {
-    const note = (faults: string[], where = stop) =>
-      notebook.faults.push(...faults.map(fault => `${where}: ${fault}`));
-    for (const [size, { text, ...viewport }] of Object.entries(sizes)) {
-      await page.setViewportSize(viewport);
-      await page.evaluate(fontSize => {
-        document.documentElement.style.fontSize = fontSize;
-      }, text);
-      await settle();
-      note(await page.evaluate(layoutFaults), `${stop} (${size})`);
-      if (process.env.TOUR_PICTURES) {
-        await page.screenshot({
-          path: join(process.env.TOUR_PICTURES, language, size, `${stop}.jpg`),
-        });
-      }
+  let sizeName: SizeName = 'standard';
+  async function toggleSize() {
+    sizeName = sizeName === 'standard' ? 'small' : 'standard';
+    const { fontSize, ...viewport } = sizes[sizeName];
+    await page.setViewportSize(viewport);
+    await page.evaluate(value => {
+      document.documentElement.style.fontSize = value;
+    }, fontSize);
+  }
+
+  async function inspectAtCurrentSize(stop: string) {
+    await settle();
+    const faults = await page.evaluate(layoutFaults);
+    if (sizeName === 'standard') {
+      const pageText = await page.evaluate(wordsOnPage);
+      faults.push(...(pageText.match(untranslated) ?? []));
+      faults.push(...(await axeFaults(page)));
     }
-    note(await axeFaults(page));
-    note((await page.evaluate(wordsOnPage)).match(untranslated) ?? []);
+    notebook.faults.push(
+      ...faults.map(fault => `${stop} (${sizeName}): ${fault}`),
+    );
+    if (screenshotDirectory) {
+      await page.screenshot({
+        path: join(screenshotDirectory, sizeName, `${stop}.jpg`),
+      });
+    }
+  }
+
+  /**
+   * Inspects the visible screen at both sizes. `stop` is its route name, then any words for its state.
+   * A resize renders the whole app again, so the page is left at the second size.
+   */
+  async function look(stop: string) {
+    await inspectAtCurrentSize(stop);
+    await toggleSize();
+    await inspectAtCurrentSize(stop);
     notebook.seen.add(stop.split(' ')[0]);
   }
 
