@@ -10,7 +10,7 @@ import {
   showingId,
   signing,
 } from '../../server/src/features/contracts/test/fixtures';
-import { sealCertificate } from '../../server/src/features/documents/certificate';
+import { getSealCertificate } from '../../server/src/features/documents/certificate';
 import { postLog } from '../../server/src/features/work-logs/test/fixtures';
 import { newEmail, photo, waitUntil } from '../support';
 import {
@@ -39,7 +39,7 @@ const [held, busy, checking, inking, sealing] = await Promise.all(
     siteWith,
   ),
 );
-await sealCertificate(setupServer.context);
+await getSealCertificate(setupServer.context);
 await setupServer.stopKeepingData();
 
 const smtp = await openRelay(setupServer.environment.SMTP_URL);

@@ -13,7 +13,7 @@ import {
   reread,
   signing,
 } from '../../server/src/features/contracts/test/fixtures';
-import { sealCertificate } from '../../server/src/features/documents/certificate';
+import { getSealCertificate } from '../../server/src/features/documents/certificate';
 import {
   logBody,
   postLog,
@@ -58,7 +58,7 @@ const site = await siteAt(() => server.url, first);
 const { customer: cardHolder } = await siteAt(() => server.url, second);
 const { customer, staff, params } = site;
 const visitor = createClient(() => server.url);
-await sealCertificate(setupServer.context);
+await getSealCertificate(setupServer.context);
 await setupServer.stopKeepingData();
 
 const { DATABASE_URL, SMTP_URL, SMS_URL, MEDIA_DIR } = setupServer.environment;

@@ -2,7 +2,13 @@ import { CONTRACT_TITLE, contractFileName } from '@meokjul/domain/contracts';
 import { statusAfter } from '@meokjul/domain/contractStatus';
 import { Refusal } from '@meokjul/domain/errors';
 import type { Actor, Context, Transaction } from '../../infrastructure/context';
-import { freezeDocument, refuseUnprintable, requireFirm } from '../documents';
+import { enqueue } from '../../infrastructure/jobs';
+import {
+  freezeDocument,
+  prepareCertificate,
+  refuseUnprintable,
+  requireFirm,
+} from '../documents';
 import { toMediaFile, withNewFile } from '../media';
 import { ATTACHMENT_FIELD, attachmentOf, holdAttachment } from './attachment';
 import { saveDraft } from './drafts';
@@ -120,6 +126,7 @@ export async function withNewVersion<Result>(
         },
       });
       await advanceProject(tx, projectId, 'contracting');
+      await enqueue(tx, prepareCertificate, undefined);
       await tellSigner(tx, 'contract_issued', draft, reply);
     }),
   );

@@ -6,6 +6,7 @@ import {
   firmParty,
   printDay,
   printWon,
+  printWonInFull,
   type Fact,
   type Paper,
 } from '../documents';
@@ -41,7 +42,11 @@ export function paperOf(wording: Wording, attachmentName?: string): Paper {
     reference: referenceOf(wording),
     blocks: [
       { type: 'facts', rows: facts },
-      { type: 'amount', label: `계약 금액\n(${VAT_NOTE})`, won: total },
+      {
+        type: 'amount',
+        label: `계약 금액\n(${VAT_NOTE})`,
+        text: printWonInFull(total),
+      },
       {
         type: 'parties',
         parties: [

@@ -59,18 +59,19 @@ export async function makePdf(
   paper: Paper,
   attachment?: Attachment,
 ) {
-  const made = await threads.run<typeof compose>(
+  const result = await threads.run<typeof compose>(
     new URL('./pdf/compose.ts', import.meta.url),
     {
       paper,
       at: clock.now(),
       attachmentPath: attachment && files.pathOf(keyOf(attachment.file)),
     },
+    { preload: attachment ? ['pdfkit', '@libpdf/core'] : ['pdfkit'] },
   );
-  if (typeof made === 'string') {
-    throw invalidField(attachment?.field ?? '', made);
+  if (typeof result === 'string') {
+    throw invalidField(attachment?.field ?? '', result);
   }
-  return made;
+  return result;
 }
 
 /** A name made of users' words, such as a project's, that every file system takes. */

@@ -1,6 +1,7 @@
 import type { Feature } from '../../infrastructure/feature';
-import { boughtCertificate } from './certificate';
+import { loadConfiguredCertificate, prepareCertificate } from './certificate';
 
+export { prepareCertificate };
 export { witnessOf, type TrailEntry } from './evidence';
 export { freezeDocument, refuseUnprintable } from './freeze';
 export {
@@ -10,8 +11,11 @@ export {
   type Fact,
   type Paper,
 } from './paper';
-export { printDay, printWon } from './print';
+export { printDay, printWon, printWonInFull } from './print';
 export { defineSeal, storedBytes } from './seal';
 export { withSignatureFile } from './signatureFile';
 
-export const documents: Feature = { checkSettings: boughtCertificate };
+export const documents: Feature = {
+  checkSettings: loadConfiguredCertificate,
+  jobs: [prepareCertificate],
+};

@@ -23,8 +23,8 @@ export type Block =
   | { type: 'paragraph'; text: string }
   | { type: 'footnote'; text: string }
   | { type: 'facts'; rows: Fact[] }
-  /** The sum that the document is about, in words and in digits. */
-  | { type: 'amount'; label: string; won: number }
+  /** The sum that the document is about. `text` comes from `printWonInFull`. */
+  | { type: 'amount'; label: string; text: string }
   /** The last of `totals` is set as the grand total. */
   | {
       type: 'table';

@@ -5,8 +5,12 @@ import { dayParts, seoulDay, seoulTime } from '@meokjul/domain/seoul';
 export const printWon = (won: number) => `${withCommas(won)}원`;
 
 /** As on a cheque: with no gap where a word could be added. */
-export const printWonInWords = (won: number) =>
+const printWonInWords = (won: number) =>
   `${won < 0 ? '감액 ' : ''}일금 ${amountInFormalWords(Math.abs(won)).replace(/ /g, '')}원정`;
+
+/** In words, then in digits. */
+export const printWonInFull = (won: number) =>
+  `${printWonInWords(won)} (${printWon(won)})`;
 
 export function printDay(day: string) {
   const { year, month, date } = dayParts(day);

@@ -11,7 +11,7 @@ import {
   withNewFile,
 } from '../media';
 import { mediaFiles } from '../media/tables';
-import { sealCertificate } from './certificate';
+import { getSealCertificate } from './certificate';
 import { evidencePaper, type Evidence } from './evidence';
 import { makePdf, safeFileName, sha256Of } from './freeze';
 import { mailCopy } from './mailCopy';
@@ -63,7 +63,7 @@ async function sealRecord(context: Context, kind: Sealable, id: string) {
   const [original, signature, certificate] = await Promise.all([
     originalOf(context, order),
     storedBytes(context, order.signatureFileId),
-    sealCertificate(context),
+    getSealCertificate(context),
   ]);
   const sealed = await context.threads.run<typeof applySeal>(
     new URL('./pdf/applySeal.ts', import.meta.url),
@@ -73,6 +73,7 @@ async function sealRecord(context: Context, kind: Sealable, id: string) {
       certificate,
       at: context.clock.now(),
     },
+    { preload: ['pdfkit', '@libpdf/core'] },
   );
   await withNewFile(
     context,

@@ -3,8 +3,14 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/context';
 import { sole, takeTurn } from '../../infrastructure/database/queries';
 import type { Call } from '../../infrastructure/http/router';
+import { enqueue } from '../../infrastructure/jobs';
 import { readUser } from '../accounts';
-import { refuseUnprintable, requireFirm, witnessOf } from '../documents';
+import {
+  prepareCertificate,
+  refuseUnprintable,
+  requireFirm,
+  witnessOf,
+} from '../documents';
 import { attachFiles } from '../media';
 import { notify } from '../notifications';
 import { customersOf, requireProject } from '../projects';
@@ -59,6 +65,7 @@ export async function issueQuote(
       })
       .returning(quoteColumns),
   );
+  await enqueue(tx, prepareCertificate, undefined);
   await notify(tx, await customersOf(tx.db, projectId), {
     event: 'quote_issued',
     targetId: quote.id,

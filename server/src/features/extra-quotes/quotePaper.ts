@@ -4,6 +4,7 @@ import {
   firmParty,
   printDay,
   printWon,
+  printWonInFull,
   type Block,
   type Paper,
 } from '../documents';
@@ -35,7 +36,11 @@ export function quotePaper(
           ],
         ],
       },
-      { type: 'amount', label: '합계 (부가세 포함)', won: quote.total },
+      {
+        type: 'amount',
+        label: '합계 (부가세 포함)',
+        text: printWonInFull(quote.total),
+      },
       { type: 'heading', text: '변경 사유' },
       { type: 'paragraph', text: quote.reason },
       { type: 'heading', text: '내역' },

@@ -1,7 +1,13 @@
-// Plain JavaScript, because a new thread cannot load TypeScript until this has run.
+// Plain JavaScript, because a new thread cannot load TypeScript until tsx is registered.
 import { register } from 'tsx/esm/api';
 
-register();
+let isTsxRegistered = false;
 
-export default async ({ module, input }) =>
-  (await import(module)).default(input);
+export default async function runTask({ module, input, preload }) {
+  await Promise.all(preload.map(packageName => import(packageName)));
+  if (!isTsxRegistered) {
+    register();
+    isTsxRegistered = true;
+  }
+  return (await import(module)).default(input);
+}

@@ -3,10 +3,15 @@ import { Piscina } from 'piscina';
 
 /** Runs blocking work away from the thread that serves requests. */
 export interface Threads {
-  /** Calls the default export of `module`. Input and result are copied; Buffers arrive as Uint8Array. */
+  /**
+   * Calls the default export of `module`. Input and result are copied; Buffers arrive as Uint8Array.
+   * `preload` lists large packages that `module` imports. A new thread loads them before it registers tsx, whose hooks
+   * triple their load time.
+   */
   run<Task extends (input: never) => unknown>(
     module: URL,
     input: Parameters<Task>[0],
+    options?: { preload?: string[] },
   ): Promise<Awaited<ReturnType<Task>>>;
   stop(): Promise<void>;
 }
@@ -24,12 +29,12 @@ export function createThreads({
     idleTimeout: idleMs,
   });
   // Tasks wait here, since the pool starts no thread for those queued behind one that dies.
-  const inTurn = pLimit(count);
+  const limitConcurrency = pLimit(count);
   return {
-    run: (module, input) =>
-      inTurn(() =>
+    run: (module, input, { preload = [] } = {}) =>
+      limitConcurrency(() =>
         pool.run(
-          { module: module.href, input },
+          { module: module.href, input, preload },
           { signal: AbortSignal.timeout(timeLimitMs) },
         ),
       ),

@@ -1,5 +1,4 @@
 import type { Block } from '../paper';
-import { printWon, printWonInWords } from '../print';
 import { LEFT, WIDTH, type Sheet } from './sheet';
 import { inks, widthOf } from './type';
 
@@ -91,14 +90,13 @@ const setters: {
     });
   },
 
-  amount(sheet, { label: name, won }) {
+  amount(sheet, { label: name, text }) {
     const look = { ...body, bold: true, shaded: true };
     const width = Math.max(LABEL_WIDTH, widthOf(name, look) + 2 * GAP);
-    const sum = `${printWonInWords(won)} (${printWon(won)})`;
     const row = sheet.row(
       [
         { ...look, text: name, width },
-        { ...look, size: 13, text: sum, width: WIDTH - width },
+        { ...look, size: 13, text, width: WIDTH - width },
       ],
       9,
     );

@@ -1,72 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { PDF, PdfNumber } from '@libpdf/core';
 import type { FieldCode } from '@meokjul/domain/errors';
 import type { Paper } from '../paper';
-import { insertPages } from './insertPages';
 import { typeset } from './typeset';
 
-// What decides how pages look. Scripts, bookmarks, embedded files and the like are left behind.
-const KEPT_IN_CATALOG = [
-  'Type',
-  'Version',
-  'Pages',
-  'AcroForm',
-  'OCProperties',
-  'OutputIntents',
-];
-const READ_ONLY = 1;
-
-/** Stops a PDF from changing as it is read. A form is locked rather than flattened, which can erase its values. */
-function makeInert(pdf: PDF) {
-  const catalog = pdf.getCatalog();
-  for (const [{ value: key }] of [...catalog]) {
-    if (!KEPT_IN_CATALOG.includes(key)) {
-      catalog.delete(key);
-    }
-  }
-  catalog.getDict('AcroForm', ref => pdf.getObject(ref))?.delete('XFA');
-  pdf.getPages().forEach(page => page.dict.delete('AA'));
-  for (const field of pdf.getForm()?.getFields() ?? []) {
-    field.getDict().delete('AA');
-    if (!field.isReadOnly()) {
-      field.getDict().set('Ff', PdfNumber.of(field.flags + READ_ONLY));
-    }
-  }
-}
-
-/** Our pages go into the attachment, not its pages into ours, since a page alone loses its form values and layers. */
-async function joined(
-  own: Uint8Array,
-  attachment: Uint8Array,
-): Promise<Uint8Array | FieldCode> {
-  const pdf = await PDF.load(attachment);
-  if (pdf.isEncrypted) {
-    return 'attachment_encrypted';
-  }
-  if (
-    pdf
-      .getForm()
-      ?.getSignatureFields()
-      .some(field => field.isSigned())
-  ) {
-    return 'attachment_signed';
-  }
-  if (pdf.getPageCount() === 0) {
-    return 'attachment_unreadable';
-  }
-  makeInert(pdf);
-  const front = await insertPages(pdf, own, 0);
-  pdf.setMetadata({
-    ...front.getMetadata(),
-    author: '',
-    subject: '',
-    keywords: [],
-  });
-  pdf.upgradeVersion(front.version);
-  return pdf.save();
-}
-
-/** A thread's task: the paper followed by the attachment's pages, or what is wrong with the attachment. */
+/** A thread's task: returns `paper` followed by the attachment's pages, or the attachment's error code. */
 export default async function compose({
   paper,
   at,
@@ -76,10 +13,13 @@ export default async function compose({
   at: Date;
   attachmentPath?: string;
 }) {
-  const own = await typeset(paper, at);
-  return attachmentPath
-    ? joined(own, await readFile(attachmentPath)).catch(
-        (): FieldCode => 'attachment_unreadable',
-      )
-    : own;
+  const document = await typeset(paper, at);
+  if (!attachmentPath) {
+    return document;
+  }
+  // Imported lazily: most documents have no attachment, and @libpdf/core is slow to load.
+  const { appendAttachment } = await import('./appendAttachment');
+  return appendAttachment(document, await readFile(attachmentPath)).catch(
+    (): FieldCode => 'attachment_unreadable',
+  );
 }

@@ -16,7 +16,7 @@ import { serverForFile, waitUntil } from '../../../../../test/support';
 import { runEntry, spawnServer } from '../../../../../test/support/processes';
 import { pagesOf, verifySeal } from '../../../../../test/support/seals';
 import { startTestServer } from '../../../../../test/support/server';
-import { fetching, fillFirm } from '../../contracts/test/fixtures';
+import { fetching, fillFirm, issue } from '../../contracts/test/fixtures';
 import {
   decide,
   issueQuote,
@@ -24,6 +24,7 @@ import {
 } from '../../extra-quotes/test/fixtures';
 import { sitePhoto } from '../../work-logs/test/fixtures';
 import makeCertificate from '../pdf/makeCertificate';
+import { sealCertificates } from '../tables';
 
 const server = await serverForFile();
 await fillFirm(server);
@@ -158,6 +159,22 @@ test('jobs that race keep one file and send one mail, under the one certificate,
     !Buffer.from(stored[0].encrypted, 'base64').includes(certificate.raw),
   );
 });
+
+for (const [documentType, issueDocument] of Object.entries({
+  contract: issue,
+  'extra quote': issueQuote,
+})) {
+  test(`issuing a firm's first ${documentType} creates its certificate`, async t => {
+    const newServer = await startTestServer();
+    t.after(newServer.stop);
+    await fillFirm(newServer);
+
+    await issueDocument(await newServer.site());
+    await newServer.jobsDone();
+
+    assert.equal(await newServer.context.db.$count(sealCertificates), 1);
+  });
+}
 
 test('a server killed while it seals leaves the seal to the next, which may name a bought certificate', async t => {
   const first = await startTestServer();
