@@ -4,10 +4,10 @@ import { MINUTE } from '@meokjul/domain/seoul';
 import { sql } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
 import type { Actor, Context, Identify } from '../../infrastructure/context';
+import { createBatchLoader } from '../../infrastructure/database/batchLoader';
 import { prepared } from '../../infrastructure/database/queries';
 import type { Keys } from '../../infrastructure/keys';
 import { oncePer } from '../../infrastructure/oncePer';
-import { together } from '../../infrastructure/together';
 import type { sessions } from './tables';
 
 const LIFETIME_MS = 15 * MINUTE;
@@ -72,7 +72,7 @@ const signedInUser = prepared(db => {
     )
     .orderBy(sql`ordinality`)
     .prepare('signed_in_users');
-  return together(async (sids: string[]) => {
+  return createBatchLoader(async (sids: string[]) => {
     const rows = await query.execute({ sids: JSON.stringify(sids) });
     return rows.map(({ user }) => user);
   });

@@ -7,7 +7,8 @@ import { projects } from './tables';
 
 type Viewer = Pick<Actor, 'id' | 'role'>;
 
-const seesProject = (
+/** `visibleTo` for a viewer given as SQL expressions. */
+export const seesProject = (
   staff: unknown,
   userId: unknown,
   projectId: SQLWrapper | string,

@@ -2,7 +2,13 @@ import type { Feature } from '../../infrastructure/feature';
 import { live } from './live';
 import { routes } from './routes';
 
-export { requireProject, viewerOf, visibleTo, visibleToViewer } from './access';
+export {
+  requireProject,
+  seesProject,
+  viewerOf,
+  visibleTo,
+  visibleToViewer,
+} from './access';
 export {
   addCustomers,
   customersOf,
