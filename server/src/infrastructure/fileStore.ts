@@ -4,60 +4,74 @@ import { dirname, join, parse } from 'node:path';
 import type { Readable } from 'node:stream';
 import { PROCESS_NAME } from './presence';
 
+type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
+
 /** Files by key. A key is a relative path that the server made up, never a user's text. */
 export interface FileStore {
   /** For libraries that read from disk themselves. */
   pathOf(key: string): string;
-  /** The key holds either all of the content, safely on disk, or nothing. */
-  write(
-    key: string,
-    content: Uint8Array | AsyncIterable<Uint8Array>,
-  ): Promise<void>;
+  /** Writes atomically and durably. A scratch key is written in place with no fsync, and its caller removes it. */
+  write(key: string, content: FileContent): Promise<void>;
+  /** Writes atomically into an existing directory. A power cut may lose the file, so it must be reproducible. */
+  writeDerived(key: string, content: Uint8Array): Promise<void>;
   read(key: string): Promise<{ stream: Readable; size: number }>;
-  /** Removes a file, or a folder with all that is in it. */
+  /** Removes a file, or a directory recursively. */
   remove(key: string): Promise<void>;
 }
 
-/** Holds files on their way in. Whatever lingers here was left by a crash. */
-export const SCRATCH_FOLDER = 'scratch';
+/** Holds temporary files. Whatever lingers here was left by a crash. */
+export const SCRATCH_DIRECTORY = 'scratch';
 
-export const scratchKey = () =>
-  `${SCRATCH_FOLDER}/${PROCESS_NAME}.${randomUUID()}`;
+export const createScratchKey = () =>
+  `${SCRATCH_DIRECTORY}/${PROCESS_NAME}.${randomUUID()}`;
 
-/** The process that a file in the scratch folder belongs to. */
-export const scratchOwner = (fileName: string) => parse(fileName).name;
+/** The name of the process that created a scratch file. */
+export const getScratchOwner = (fileName: string) => parse(fileName).name;
 
-/** A rename outlasts a power cut only once its folder is flushed. */
-async function flushFolder(path: string) {
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
+const FILE_MODE = 0o600;
+
+const makeDirectory = (path: string) =>
+  mkdir(path, { recursive: true, mode: 0o700 });
+
+/** A rename survives a power cut only after an fsync of its directory. */
+async function syncDirectory(path: string) {
+  const directory = await open(path);
+  await directory.sync().finally(() => directory.close());
 }
 
 export async function openDiskStore(root: string): Promise<FileStore> {
   const pathOf = (key: string) => join(root, key);
-  const makeFolder = (path: string) =>
-    mkdir(path, { recursive: true, mode: 0o700 });
   const remove = (key: string) =>
     rm(pathOf(key), { recursive: true, force: true });
-  await makeFolder(pathOf(SCRATCH_FOLDER));
+
+  async function writeAtomically(key: string, content: FileContent) {
+    const scratchKey = createScratchKey();
+    try {
+      await writeFile(pathOf(scratchKey), content, {
+        flush: true,
+        mode: FILE_MODE,
+      });
+      await rename(pathOf(scratchKey), pathOf(key));
+    } catch (error) {
+      await remove(scratchKey);
+      throw error;
+    }
+  }
+
+  await makeDirectory(pathOf(SCRATCH_DIRECTORY));
   return {
     pathOf,
     remove,
     async write(key, content) {
-      const partial = scratchKey();
-      const flush = dirname(key) !== SCRATCH_FOLDER;
-      try {
-        await writeFile(pathOf(partial), content, { flush, mode: 0o600 });
-        await makeFolder(dirname(pathOf(key)));
-        await rename(pathOf(partial), pathOf(key));
-        if (flush) {
-          await flushFolder(dirname(pathOf(key)));
-        }
-      } catch (error) {
-        await remove(partial);
-        throw error;
+      const directory = dirname(key);
+      if (directory === SCRATCH_DIRECTORY) {
+        return writeFile(pathOf(key), content, { mode: FILE_MODE });
       }
+      await makeDirectory(pathOf(directory));
+      await writeAtomically(key, content);
+      await syncDirectory(pathOf(directory));
     },
+    writeDerived: writeAtomically,
     async read(key) {
       const file = await open(pathOf(key));
       return {

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import type pg from 'pg';
 import type { Context } from './context';
-import { SCRATCH_FOLDER, scratchOwner } from './fileStore';
+import { SCRATCH_DIRECTORY, getScratchOwner } from './fileStore';
 import { UNDO_KEY } from './jobs';
 import type { WhoIsGone } from './presence';
 
@@ -27,10 +27,12 @@ export async function clearUpAfterTheDead(
 ) {
   const { rows: jobs } = await link.query<JobInHand>(JOBS_IN_HAND);
   // Trouble with the disk must not cost this process its presence. The scheduled sweep reports it.
-  const scratch = await readdir(files.pathOf(SCRATCH_FOLDER)).catch(() => []);
+  const scratch = await readdir(files.pathOf(SCRATCH_DIRECTORY)).catch(
+    () => [],
+  );
   const gone = await whoIsGone([
     ...jobs.map(job => job.owner),
-    ...scratch.map(scratchOwner),
+    ...scratch.map(getScratchOwner),
   ]);
 
   const left = jobs.filter(job => job.overdue || gone.includes(job.owner));
@@ -47,7 +49,7 @@ export async function clearUpAfterTheDead(
   }
   await Promise.allSettled(
     scratch
-      .filter(name => gone.includes(scratchOwner(name)))
-      .map(name => files.remove(`${SCRATCH_FOLDER}/${name}`)),
+      .filter(name => gone.includes(getScratchOwner(name)))
+      .map(name => files.remove(`${SCRATCH_DIRECTORY}/${name}`)),
   );
 }

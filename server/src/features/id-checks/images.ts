@@ -40,7 +40,7 @@ export const idCardKinds: KindRules = {
     uploaders: 'user',
     inProject: true,
     limit: photoRule.limit,
-    folder: 'id-cards',
+    directory: 'id-cards',
 
     async prepare(context, received) {
       const { sizes, ...facts } = await photoRule.prepare(context, received);

@@ -5,7 +5,12 @@ import {
   MAX_IMAGE_PIXELS,
   type ImageSize,
 } from '@meokjul/domain/media';
-import sharp, { type JpegOptions, type Metadata, type Sharp } from 'sharp';
+import sharp, {
+  type JpegOptions,
+  type Metadata,
+  type Sharp,
+  type SharpOptions,
+} from 'sharp';
 import type { Context } from '../../infrastructure/context';
 import type decodeHeic from './decodeHeic';
 
@@ -21,6 +26,8 @@ sharp.cache(false);
 /** A path, or encoded bytes. */
 type Source = string | Uint8Array;
 
+type DecodeOptions = Pick<SharpOptions, 'ignoreIcc'>;
+
 /** Decoded RGBA. */
 interface Pixels {
   data: Uint8Array | Uint8ClampedArray;
@@ -32,8 +39,8 @@ const openPixels = ({ data, width, height }: Pixels) =>
   sharp(data, { raw: { width, height, channels: 4 } });
 
 // The default, 'warning', refuses ordinary Samsung photos; 'none' would accept half a file.
-const open = (source: Source) =>
-  sharp(source, { failOn: 'error', autoOrient: true });
+const open = (source: Source, options?: DecodeOptions) =>
+  sharp(source, { failOn: 'error', autoOrient: true, ...options });
 
 const damaged = (): never => {
   throw new Refusal('file_damaged');
@@ -110,20 +117,23 @@ export async function isSrgb(profile: Buffer) {
   return same;
 }
 
-/** Something that sharp can decode. It reads a HEIC's facts, but not its pixels. */
-export async function readableImage(
+/** Returns what `toJpeg` needs to decode the file at `path`. sharp reads a HEIC's metadata, but not its pixels. */
+export async function prepareDecoding(
   { threads }: Context,
   path: string,
-): Promise<Source> {
-  const { format, icc } = await inspectImage(path);
+): Promise<{ source: Source; options?: DecodeOptions }> {
+  const { format, icc, channels } = await inspectImage(path);
   if (format !== 'heif') {
-    return path;
+    // Converting from sRGB to sRGB would take a quarter of the time.
+    const ignoreIcc =
+      icc !== undefined && channels === 3 && (await isSrgb(icc));
+    return { source: path, options: { ignoreIcc } };
   }
   const pixels = await threads
     .run<typeof decodeHeic>(new URL('./decodeHeic.ts', import.meta.url), path)
     .catch(damaged);
   const png = await openPixels(pixels).png({ compressionLevel: 0 }).toBuffer();
-  return icc ? withProfile(png, icc) : png;
+  return { source: icc ? withProfile(png, icc) : png };
 }
 
 const compression: Record<ImageSize, JpegOptions> = {
@@ -148,8 +158,11 @@ const encode = (image: Sharp, size: ImageSize) =>
     .catch(damaged);
 
 /** Upright, in sRGB, on white, no larger than the size, and with no metadata. */
-export const toJpeg = (source: Source, size: ImageSize) =>
-  encode(open(source), size);
+export const toJpeg = (
+  source: Source,
+  size: ImageSize,
+  options?: DecodeOptions,
+) => encode(open(source, options), size);
 
 export const pixelsToJpeg = (pixels: Pixels, size: ImageSize) =>
   encode(openPixels(pixels), size);

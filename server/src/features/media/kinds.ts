@@ -11,13 +11,9 @@ export interface Content {
   sizeBytes: number;
   width?: number;
   height?: number;
-  /** A size may still be in the making. Should it fail, the file is not kept. */
-  sizes: Partial<
-    Record<
-      ImageSize,
-      Uint8Array | AsyncIterable<Uint8Array> | Promise<Uint8Array>
-    >
-  >;
+  sizes: Partial<Record<ImageSize, Uint8Array | AsyncIterable<Uint8Array>>>;
+  /** A thumbnail that is still being generated. Only the COMMIT waits for it; if it rejects, the file is not kept. */
+  pendingThumbnail?: Promise<Uint8Array>;
 }
 
 /** An upload as it arrived, on disk. */
@@ -32,8 +28,8 @@ export interface KindRule {
   uploaders: Access;
   inProject: boolean;
   limit: { bytes: number; refusal: ErrorCode };
-  /** The top folder in the file store; `files` unless set. */
-  folder?: string;
+  /** The top-level directory in the file store; `files` unless set. */
+  directory?: string;
   /** Refuses bytes that are not usable as this kind. */
   prepare(context: Context, received: Received): Promise<Content>;
   /** For a kind that its upload publishes. Runs in the upload's transaction, one at a time in a project and in the order that they are listed. */

@@ -1,21 +1,21 @@
 import { readFile } from 'node:fs/promises';
 import { imageEdge, MAX_IMAGE_BYTES } from '@meokjul/domain/media';
-import { bareJpeg } from './bareJpeg';
 import { asJpegName } from './fileNames';
-import { inspectImage, isSrgb, readableImage, toJpeg } from './images';
+import { inspectImage, isSrgb, prepareDecoding, toJpeg } from './images';
 import type { Content, KindRule, KindRules, Received } from './kinds';
+import { stripJpegMetadata } from './stripJpegMetadata';
 
 /** A heavier photo is worth compressing again, for those who download it. */
-const MOST_BYTES_AS_SENT = 3_000_000;
+const MAX_PASSTHROUGH_BYTES = 3_000_000;
 
 /** Any photo that we take, decoded and written afresh. */
 export const photoRule = {
   limit: { bytes: MAX_IMAGE_BYTES, refusal: 'image_too_large' },
   async prepare(context, { path, fileName }) {
-    const source = await readableImage(context, path);
+    const { source, options } = await prepareDecoding(context, path);
     const [full, thumb] = await Promise.all([
-      toJpeg(source, 'full'),
-      toJpeg(source, 'thumb'),
+      toJpeg(source, 'full', options),
+      toJpeg(source, 'thumb', options),
     ]);
     return {
       mime: 'image/jpeg',
@@ -29,7 +29,7 @@ export const photoRule = {
 } satisfies Partial<KindRule>;
 
 /** A JPEG that is already small, upright and sRGB keeps its pixels, and loses all else. */
-async function asSent({
+async function preparePassthrough({
   path,
   sizeBytes,
   fileName,
@@ -37,7 +37,8 @@ async function asSent({
   const [{ width, height, orientation = 1, channels, icc }, full] =
     await Promise.all([
       inspectImage(path),
-      sizeBytes <= MOST_BYTES_AS_SENT && readFile(path).then(bareJpeg),
+      sizeBytes <= MAX_PASSTHROUGH_BYTES &&
+        readFile(path).then(stripJpegMetadata),
     ]);
   if (
     !full ||
@@ -54,20 +55,22 @@ async function asSent({
     sizeBytes: full.length,
     width,
     height,
+    sizes: { full },
     // Making the thumbnail decodes the whole picture, and so refuses a damaged one.
-    sizes: { full, thumb: toJpeg(full, 'thumb').then(({ data }) => data) },
+    pendingThumbnail: toJpeg(full, 'thumb').then(({ data }) => data),
   };
 }
 
-const shownPhoto = {
+const passthroughRule = {
   ...photoRule,
   prepare: async (context, received) =>
-    (await asSent(received)) ?? photoRule.prepare(context, received),
+    (await preparePassthrough(received)) ??
+    photoRule.prepare(context, received),
 } satisfies Partial<KindRule>;
 
 export const photoKinds: KindRules = {
-  site_photo: { ...shownPhoto, uploaders: 'staff', inProject: true },
-  chat_image: { ...shownPhoto, uploaders: 'user', inProject: true },
-  reference: { ...shownPhoto, uploaders: 'user', inProject: false },
-  portfolio: { ...shownPhoto, uploaders: 'staff', inProject: false },
+  site_photo: { ...passthroughRule, uploaders: 'staff', inProject: true },
+  chat_image: { ...passthroughRule, uploaders: 'user', inProject: true },
+  reference: { ...passthroughRule, uploaders: 'user', inProject: false },
+  portfolio: { ...passthroughRule, uploaders: 'staff', inProject: false },
 };

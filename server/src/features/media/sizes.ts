@@ -6,14 +6,14 @@ import { keyOf } from './store';
 import type { MediaRow } from './tables';
 
 /** By key, so that a family opening one drawing together has it decoded once. */
-const underWay = new Map<string, Promise<void>>();
+const pendingWrites = new Map<string, Promise<void>>();
 
 async function makeSize(context: Context, file: MediaRow, size: ImageSize) {
   const path = context.files.pathOf(keyOf(file));
   const { data } = await (file.mime === PDF_MIME
     ? firstPageJpeg(context, path, size)
     : toJpeg(path, size));
-  await context.files.write(keyOf(file, size), data);
+  await context.files.writeDerived(keyOf(file, size), data);
 }
 
 /** A smaller size that the upload did not make is made when first asked for. */
@@ -23,13 +23,13 @@ export function readSize(context: Context, file: MediaRow, size: ImageSize) {
     if (error.code !== 'ENOENT' || size === 'full') {
       throw error;
     }
-    if (!underWay.has(key)) {
-      underWay.set(
+    if (!pendingWrites.has(key)) {
+      pendingWrites.set(
         key,
-        makeSize(context, file, size).finally(() => underWay.delete(key)),
+        makeSize(context, file, size).finally(() => pendingWrites.delete(key)),
       );
     }
-    await underWay.get(key);
+    await pendingWrites.get(key);
     return context.files.read(key);
   });
 }

@@ -7,6 +7,7 @@ import {
 } from '@meokjul/domain/media';
 import { HOUR } from '@meokjul/domain/seoul';
 import { eq, type SQL } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Context, Transaction } from '../../infrastructure/context';
 import { sole } from '../../infrastructure/database/queries';
 import { transact } from '../../infrastructure/database/transact';
@@ -37,70 +38,105 @@ export const removeUnlistedBytes = defineJob({
   },
 });
 
-type Listing = Pick<
+type RowValues = Pick<
   typeof mediaFiles.$inferInsert,
   'kind' | 'projectId' | 'title' | 'audience' | 'uploadedBy'
 >;
 
+/** A transaction that waits for a thumbnail holds a pool connection, so few may do so at once. */
+const limitThumbnailTransactions = pLimit(3);
+
+async function writeSizes(
+  { files }: Context,
+  location: Pick<MediaRow, 'storageKey'>,
+  sizes: Content['sizes'],
+) {
+  const writes = Object.entries(sizes).map(([size, content]) =>
+    files.write(keyOf(location, size as ImageSize), content),
+  );
+  // Every write must have ended before a failure makes the caller remove the directory.
+  await Promise.allSettled(writes);
+  await Promise.all(writes);
+}
+
 /**
- * Writes a file's bytes, then runs `work` in a transaction, where `list` gives the file its row.
+ * Writes a file's bytes, then runs `work` in a transaction, where `insertRow` gives the file its row.
  * Bytes that end up with no row are removed: at once, or by a job if the server dies first.
  * Call it outside any transaction.
  */
 export async function withNewFile<Result>(
   context: Context,
-  { sizes, folder = 'files', ...facts }: Content & { folder?: string },
+  content: Content & { directory?: string },
   work: (
     tx: Transaction,
-    list: (listing: Listing) => Promise<MediaRow>,
+    insertRow: (values: RowValues) => Promise<MediaRow>,
   ) => Promise<Result>,
 ) {
+  const { files, log } = context;
+  const { sizes, pendingThumbnail, directory = 'files', ...metadata } = content;
+  // Prevents an unhandled rejection until the transaction awaits it.
+  pendingThumbnail?.catch(() => {});
   const id = randomUUID();
-  const place = { id, storageKey: `${folder}/${id.slice(0, 2)}/${id}` };
-  const undoQueued = enqueueUndo(context, removeUnlistedBytes, place, HOUR);
-  const writes = Object.entries(sizes).map(async ([size, content]) => {
-    const [bytes] = await Promise.all([content, undoQueued]);
-    await context.files.write(keyOf(place, size as ImageSize), bytes);
-  });
-  // No write may still be under way when a failed one has the folder removed.
-  await Promise.allSettled(writes);
-  // A commit that fails may still have happened, so from that point on only the job may remove.
-  let mayBeListed = false;
-  try {
-    const [keepBytes] = await Promise.all([undoQueued, ...writes]);
-    return await transact(context, async tx => {
-      let listed = false;
-      const result = await work(tx, async listing => {
-        // A server that was cut off from the database may have been taken for dead.
-        if (!(await keepBytes(tx))) {
-          throw new Refusal('unavailable');
-        }
-        listed = true;
-        const createdAt = tx.clock.now().toISOString();
-        return sole(
-          await tx.db
-            .insert(mediaFiles)
-            .values({ ...facts, ...place, ...listing, createdAt })
-            .returning(),
-        );
-      });
-      mayBeListed = listed;
+  const location = { id, storageKey: `${directory}/${id.slice(0, 2)}/${id}` };
+  const cancelRemoval = await enqueueUndo(
+    context,
+    removeUnlistedBytes,
+    location,
+    HOUR,
+  );
+  let isInserted = false;
+  // A COMMIT that reports failure may still have happened, so once it is sent only the job may remove the bytes.
+  let mayBeCommitted = false;
+  let thumbnailWrite: Promise<void> | undefined;
+
+  async function insertRow(tx: Transaction, values: RowValues) {
+    // Another process may have run the job while this one was disconnected from the database.
+    if (!(await cancelRemoval(tx))) {
+      throw new Refusal('unavailable');
+    }
+    isInserted = true;
+    const createdAt = tx.clock.now().toISOString();
+    return sole(
+      await tx.db
+        .insert(mediaFiles)
+        .values({ ...metadata, ...location, ...values, createdAt })
+        .returning(),
+    );
+  }
+
+  const runTransaction = () =>
+    transact(context, async tx => {
+      const result = await work(tx, values => insertRow(tx, values));
+      if (pendingThumbnail) {
+        // Written concurrently with the COMMIT. `readSize` regenerates a thumbnail that is missing.
+        thumbnailWrite = files
+          .writeDerived(keyOf(location, 'thumb'), await pendingThumbnail)
+          .catch(err => log.warn({ err }, 'thumbnail write failed'));
+      }
+      mayBeCommitted = isInserted;
       return result;
     });
+
+  try {
+    await writeSizes(context, location, sizes);
+    return await (pendingThumbnail
+      ? limitThumbnailTransactions(runTransaction)
+      : runTransaction());
   } finally {
-    if (!mayBeListed) {
-      await context.files.remove(place.storageKey);
+    await thumbnailWrite;
+    if (!mayBeCommitted) {
+      await files.remove(location.storageKey);
     }
   }
 }
 
 /** Deletes files' rows now, and their bytes once that is committed. */
 export async function discardFiles(tx: Transaction, which: SQL) {
-  const gone = await tx.db
+  const deleted = await tx.db
     .delete(mediaFiles)
     .where(which)
     .returning({ id: mediaFiles.id, storageKey: mediaFiles.storageKey });
-  for (const place of gone) {
-    await enqueue(tx, removeUnlistedBytes, place);
+  for (const location of deleted) {
+    await enqueue(tx, removeUnlistedBytes, location);
   }
 }

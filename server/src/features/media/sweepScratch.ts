@@ -1,6 +1,6 @@
 import { readdir, stat } from 'node:fs/promises';
 import { later, MINUTE } from '@meokjul/domain/seoul';
-import { SCRATCH_FOLDER } from '../../infrastructure/fileStore';
+import { SCRATCH_DIRECTORY } from '../../infrastructure/fileStore';
 import { defineJob } from '../../infrastructure/jobs';
 
 /** Longer than any request may last. */
@@ -11,8 +11,8 @@ export const sweepScratch = defineJob({
   name: 'sweep-scratch',
   cron: '*/10 * * * *',
   async run({ files, clock }) {
-    for (const name of await readdir(files.pathOf(SCRATCH_FOLDER))) {
-      const key = `${SCRATCH_FOLDER}/${name}`;
+    for (const name of await readdir(files.pathOf(SCRATCH_DIRECTORY))) {
+      const key = `${SCRATCH_DIRECTORY}/${name}`;
       const facts = await stat(files.pathOf(key)).catch(() => null);
       if (facts && facts.mtime < later(clock.now(), -ABANDONED_AFTER_MS)) {
         await files.remove(key);

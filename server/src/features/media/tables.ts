@@ -26,7 +26,7 @@ export const mediaFiles = pgTable(
     ordinal: ordinal(),
     projectId: uuid().references(() => projects.id),
     kind: text({ enum: mediaKinds }).notNull(),
-    /** A folder in the file store, with one file for each size. */
+    /** A directory in the file store, with one file for each size. */
     storageKey: text().notNull(),
     mime: text().notNull(),
     sizeBytes: integer().notNull(),

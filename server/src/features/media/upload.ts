@@ -10,7 +10,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { Actor, Context } from '../../infrastructure/context';
 import { takeTurn } from '../../infrastructure/database/queries';
-import { scratchKey } from '../../infrastructure/fileStore';
+import { createScratchKey } from '../../infrastructure/fileStore';
 import { once } from '../../infrastructure/http/once';
 import { validatedPairs } from '../../infrastructure/http/refusals';
 import { requireProject } from '../projects';
@@ -18,18 +18,22 @@ import { cleanFileName } from './fileNames';
 import type { KindRule, KindRules } from './kinds';
 import { toMediaFile, withNewFile } from './store';
 
-const partLimits = {
-  files: 1,
-  fields: 10,
-  fieldSize: 2000,
-  fileSize: MAX_DOCUMENT_BYTES + 1,
+const multipartOptions = {
+  limits: {
+    files: 1,
+    fields: 10,
+    fieldSize: 2000,
+    fileSize: MAX_DOCUMENT_BYTES + 1,
+  },
+  // The socket is read during each disk write, up to this many bytes, which then go in one write.
+  fileHwm: 256 * 1024,
 };
 
-const brokenOff = (): never => {
+const throwBadRequest = (): never => {
   throw new Refusal('bad_request');
 };
 
-const fieldsBefore = (part: MultipartFile) =>
+const parseLeadingFields = (part: MultipartFile) =>
   validatedPairs(
     uploadFields,
     Object.entries(part.fields).flatMap(([name, field]) =>
@@ -37,7 +41,7 @@ const fieldsBefore = (part: MultipartFile) =>
     ),
   );
 
-async function admit(
+async function authorizeUpload(
   context: Context,
   actor: Actor,
   rule: KindRule | undefined,
@@ -56,7 +60,7 @@ async function admit(
 }
 
 /** Streams the part to disk and gives its size, refusing as soon as it passes the limit. */
-async function receive(
+async function receiveFile(
   { files }: Context,
   key: string,
   { file }: MultipartFile,
@@ -73,7 +77,7 @@ async function receive(
         yield chunk;
       }
     } catch {
-      brokenOff();
+      throwBadRequest();
     }
     if (size === 0 || size > limit.bytes) {
       throw new Refusal(size ? limit.refusal : 'file_empty');
@@ -89,32 +93,42 @@ export async function upload(
   request: FastifyRequest,
   rules: KindRules,
 ) {
-  const key = scratchKey();
+  const key = createScratchKey();
+  let scratchRemoval: Promise<void> | undefined;
+  const removeScratchFile = () =>
+    (scratchRemoval ??= context.files.remove(key));
   try {
-    const part = await request.file({ limits: partLimits }).catch(brokenOff);
+    const part = await request.file(multipartOptions).catch(throwBadRequest);
     if (!part) {
       throw invalidField('file', 'required');
     }
-    const fields = fieldsBefore(part);
-    const rule = await admit(context, actor, rules[fields.kind], fields);
+    const fields = parseLeadingFields(part);
+    const rule = await authorizeUpload(
+      context,
+      actor,
+      rules[fields.kind],
+      fields,
+    );
     const content = await rule.prepare(context, {
-      sizeBytes: await receive(context, key, part, rule),
+      sizeBytes: await receiveFile(context, key, part, rule),
       path: context.files.pathOf(key),
       fileName: cleanFileName(fields.fileName ?? part.filename),
     });
     const { kind, projectId, title, clientId } = fields;
     return await withNewFile(
       context,
-      { ...content, folder: rule.folder },
-      (tx, list) =>
-        once(
+      { ...content, directory: rule.directory },
+      async (tx, insertRow) => {
+        // The content is stored by now, so this can overlap with the thumbnail.
+        await removeScratchFile();
+        return once(
           tx,
           { userId: actor.id, path: mediaRoutes.upload.path, clientId },
           async () => {
             if (rule.publish) {
               await takeTurn(tx.db, `${kind} uploads of ${projectId}`);
             }
-            const file = await list({
+            const file = await insertRow({
               kind,
               projectId,
               title,
@@ -122,11 +136,12 @@ export async function upload(
             });
             return toMediaFile((await rule.publish?.(tx, file)) ?? file);
           },
-        ),
+        );
+      },
     );
   } finally {
     // Phones read no reply until they have sent everything, so what is left of a refused body is let through.
     request.raw.unpipe().resume();
-    await context.files.remove(key);
+    await removeScratchFile();
   }
 }

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import { test } from 'node:test';
 import { MAX_IMAGE_BYTES, mediaRoutes as routes } from '@meokjul/domain/media';
 import { DAY } from '@meokjul/domain/seoul';
 import { parse } from 'content-disposition';
+import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import {
@@ -11,9 +12,12 @@ import {
   refused,
   serverForFile,
   uploadForm,
+  waitUntil,
 } from '../../../../../test/support';
 import { picture } from '../../../../../test/support/photos';
 import { postLog, sitePhoto } from '../../work-logs/test/fixtures';
+import { fileRow, keyOf, withNewFile } from '../store';
+import { mediaFiles } from '../tables';
 
 const server = await serverForFile();
 const site = await server.site();
@@ -183,6 +187,68 @@ test('an unusable file is refused with its reason, and leaves nothing behind', a
     (await staff.upload(Buffer.concat([whole], MAX_IMAGE_BYTES), fields)).width,
     600,
   );
+});
+
+test('a missing thumbnail is regenerated', async () => {
+  const file = await staff.upload(photo, fields);
+  const expected = (await fetchAs(staff, file, 'thumb')).body;
+  const row = await fileRow(server.context, file.id);
+
+  await rm(server.context.files.pathOf(keyOf(row, 'thumb')));
+
+  assert.deepEqual((await fetchAs(staff, file, 'thumb')).body, expected);
+});
+
+const storePhoto = (fileName: string, pendingThumbnail: Promise<Uint8Array>) =>
+  withNewFile(
+    server.context,
+    {
+      mime: 'image/jpeg',
+      fileName,
+      sizeBytes: photo.length,
+      sizes: { full: photo },
+      pendingThumbnail,
+    },
+    (_, insertRow) => insertRow({ kind: 'reference', uploadedBy: staff.id }),
+  );
+
+test('a thumbnail that fails rolls back the row and removes the bytes', async () => {
+  const filesBefore = await server.storedFiles();
+  const error = new Error('decoding failed');
+
+  await assert.rejects(storePhoto('damaged.jpg', Promise.reject(error)), error);
+
+  const rowCount = await server.context.db.$count(
+    mediaFiles,
+    eq(mediaFiles.fileName, 'damaged.jpg'),
+  );
+  assert.equal(rowCount, 0);
+  assert.deepEqual(await server.storedFiles(), filesBefore);
+});
+
+test('uploads that wait for their thumbnails do not exhaust the connection pool', async () => {
+  const uploadCount = 30;
+  const countFullSizes = async () =>
+    (await server.storedFiles()).filter(path => path.endsWith('/full')).length;
+  const expectedCount = (await countFullSizes()) + uploadCount;
+  let resolveThumbnail;
+  const pendingThumbnail = new Promise<Uint8Array>(resolve => {
+    resolveThumbnail = resolve;
+  });
+  const uploads = Array.from({ length: uploadCount }, () =>
+    storePhoto('slow.jpg', pendingThumbnail),
+  );
+
+  try {
+    await waitUntil(
+      async () => (await countFullSizes()) === expectedCount,
+      'every photo to be written',
+    );
+    assert.ok((await postLog(site)).id);
+  } finally {
+    resolveThumbnail(photo);
+    await Promise.all(uploads);
+  }
 });
 
 test('a repeated upload keeps one file', async () => {

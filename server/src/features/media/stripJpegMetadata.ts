@@ -15,7 +15,7 @@ const isMetadata = (marker: number) =>
  * The same picture without metadata, comments or anything after its end, and with no pixel touched.
  * Gives nothing unless the file is a baseline JPEG of one scan that runs up to its end marker.
  */
-export function bareJpeg(file: Buffer) {
+export function stripJpegMetadata(file: Buffer) {
   if (file.length < 2 || file.readUInt16BE() !== START_OF_IMAGE) {
     return undefined;
   }
