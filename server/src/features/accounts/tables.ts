@@ -14,6 +14,7 @@ import {
   ordinal,
   primaryId,
 } from '../../infrastructure/database/columns';
+import { createSearchIndex } from '../../infrastructure/database/search';
 
 export const users = pgTable(
   'users',
@@ -36,6 +37,7 @@ export const users = pgTable(
     index('users_staff')
       .on(table.id)
       .where(sql`${table.role} <> 'customer'`),
+    createSearchIndex('users_search', table.displayName),
   ],
 );
 

@@ -10,10 +10,11 @@ import {
   prepared,
   toPage,
 } from '../../infrastructure/database/queries';
+import { containsWord } from '../../infrastructure/database/search';
 import { chatRooms } from '../chat/tables';
 import { viewerOf, visibleToViewer } from './access';
 import { pendingActions } from './pendingActions';
-import { projects } from './tables';
+import { joinNameAndSite, projects } from './tables';
 import { unreadMessages } from './unreadMessages';
 
 /** All that a project's card shows, so that Home takes one query. */
@@ -60,34 +61,38 @@ const selectCards = (db: Database) =>
     .from(projects)
     .innerJoin(chatRooms, eq(chatRooms.projectId, projects.id));
 
-// Spaces are dropped from what is searched, since Korean spacing varies: 래미안 퍼스티지, 래미안퍼스티지.
-const hasEveryWord = sql`not exists (
-  select from unnest(${sql.placeholder('words')}::text[]) word
-  where strpos(
-    lower(replace(concat_ws(E'\n', projects.name, projects.site_label, array_to_string(${cardColumns.customerNames}, E'\n')), ' ', '')),
-    lower(word)) = 0)`;
+const matchesWord = (word: string) => sql`(
+  ${containsWord(joinNameAndSite(projects), word)}
+  or projects.id = any(array(
+    select project_id from users join project_customers member on member.user_id = users.id
+    where ${containsWord(sql`users.display_name`, word)})))`;
 
-const cardPage = (name: string, scope?: SQL) =>
-  prepared(db =>
-    selectCards(db)
-      .where(
-        and(
-          scope,
-          lt(projects.ordinal, sql.placeholder('before')),
-          eq(
-            projects.status,
-            sql`coalesce(${sql.placeholder('status')}, ${projects.status})`,
-          ),
-          hasEveryWord,
-        ),
-      )
-      .orderBy(desc(projects.ordinal))
-      .limit(sql.placeholder('limit'))
-      .prepare(name),
-  );
+const matchesStatus = sql`(
+  ${sql.placeholder('status')}::text is null or ${projects.status} = ${sql.placeholder('status')})`;
 
-const staffPage = cardPage('project_cards');
-const customerPage = cardPage(
+const selectCardPage = (db: Database, filter?: SQL) =>
+  selectCards(db)
+    .where(
+      and(
+        filter,
+        lt(projects.ordinal, sql.placeholder('before')),
+        matchesStatus,
+      ),
+    )
+    .orderBy(desc(projects.ordinal))
+    .limit(sql.placeholder('limit'));
+
+/** A search is not prepared: its plan uses the search indexes for a rare word, and stops at a full page for a common one. */
+function definePageQuery(name: string, scope?: SQL) {
+  const unfiltered = prepared(db => selectCardPage(db, scope).prepare(name));
+  return (db: Database, words: string[]) =>
+    words.length === 0
+      ? unfiltered(db)
+      : selectCardPage(db, and(scope, ...words.map(matchesWord)));
+}
+
+const getStaffPageQuery = definePageQuery('project_cards');
+const getCustomerPageQuery = definePageQuery(
   'own_project_cards',
   sql`projects.id in (select project_id from project_customers where user_id = ${sql.placeholder('viewerId')})`,
 );
@@ -97,11 +102,11 @@ export async function listProjects(
   actor: Actor,
   query: Query<typeof projectRoutes.list>,
 ) {
-  const rows = await (isStaff(actor) ? staffPage : customerPage)(db).execute({
+  const getQuery = isStaff(actor) ? getStaffPageQuery : getCustomerPageQuery;
+  const rows = await getQuery(db, query.q?.match(/\S+/g) ?? []).execute({
     ...viewerOf(actor),
     before: ordinalBefore(query.before),
     status: query.status ?? null,
-    words: query.q?.match(/\S+/g) ?? [],
     limit: query.limit + 1,
   });
   return toPage(rows, query.limit);

@@ -1,5 +1,5 @@
 import { projectStatuses } from '@meokjul/domain/projects';
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import {
   check,
   date,
@@ -16,7 +16,13 @@ import {
   primaryId,
   squareMetres,
 } from '../../infrastructure/database/columns';
+import { createSearchIndex } from '../../infrastructure/database/search';
 import { users } from '../accounts/tables';
+
+/** The line break keeps a search word from matching across the two columns. */
+export const joinNameAndSite = (
+  table: Record<'name' | 'siteLabel', SQLWrapper>,
+) => sql`${table.name} || chr(10) || ${table.siteLabel}`;
 
 export const projects = pgTable(
   'projects',
@@ -35,6 +41,7 @@ export const projects = pgTable(
   table => [
     enumCheck('projects_status', table.status, projectStatuses),
     check('projects_dates', sql`${table.startDate} <= ${table.endDate}`),
+    createSearchIndex('projects_search', joinNameAndSite(table)),
   ],
 );
 

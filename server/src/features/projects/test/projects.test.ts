@@ -6,6 +6,12 @@ import { refused, serverForFile } from '../../../../../test/support';
 import { postLog, sitePhoto } from '../../work-logs/test/fixtures';
 
 const server = await serverForFile();
+const searched = await server.site({
+  name: '합정 Loft',
+  siteLabel: '부산 해운대',
+});
+const searchProjectIds = async (q: string, person = searched.staff) =>
+  (await person.call(routes.list, { query: { q } })).items.map(({ id }) => id);
 
 test('a customer lists only their own projects, each with all that its card shows', async () => {
   const [site] = await Promise.all([server.site(), server.site()]);
@@ -52,6 +58,33 @@ test('search finds words in any spacing, and takes wildcards as text', async () 
     assert.deepEqual(await idsFor(q), [project.id], q);
   }
   assert.deepEqual(await idsFor("_' or 1=1"), []);
+});
+
+test('search finds two syllables inside a word', async () => {
+  assert.deepEqual(await searchProjectIds('운대'), [searched.project.id]);
+});
+
+test('search ignores case', async () => {
+  assert.deepEqual(await searchProjectIds('lOFT'), [searched.project.id]);
+});
+
+test("search needs a word's characters in order", async () => {
+  assert.deepEqual(await searchProjectIds('대운'), []);
+});
+
+test('search needs every word', async () => {
+  assert.deepEqual(await searchProjectIds('합정 제주'), []);
+});
+
+test('a search word does not match across the name and the site', async () => {
+  assert.deepEqual(await searchProjectIds('Loft부산'), []);
+});
+
+test("a customer's search finds only their own projects", async () => {
+  await server.site();
+  assert.deepEqual(await searchProjectIds('김고객', searched.customer), [
+    searched.project.id,
+  ]);
 });
 
 test('an edit is checked against what is stored', async () => {

@@ -1,0 +1,2 @@
+CREATE INDEX "users_search" ON "users" USING gin (string_to_array(lower("display_name"), null)) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "projects_search" ON "projects" USING gin (string_to_array(lower("name" || chr(10) || "site_label"), null)) WITH (fastupdate=false);
