@@ -36,12 +36,18 @@ function statusAfter(change: Partial<Progress>, before: Progress): StageStatus {
     : before.status;
 }
 
-/** Applies a change so that a stage's status, percent and actual dates agree. */
+/** Applies a change so that a stage's status, percent and actual dates agree. Refuses an actual date after `today`. */
 export function settleProgress(
   before: Progress,
   change: Partial<Progress>,
   today: string,
 ): Progress {
+  for (const field of ['actualStart', 'actualEnd'] as const) {
+    const date = change[field];
+    if (date && date > today) {
+      throw invalidField(field, 'date_in_future');
+    }
+  }
   const status = statusAfter(change, before);
   const [least, most] = pctRange[status];
   const pct = change.pct ?? Math.min(most, Math.max(least, before.pct));

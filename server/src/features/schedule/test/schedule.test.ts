@@ -84,6 +84,21 @@ test('the project shows the rounded mean and the current stage, and actual dates
   ]);
 });
 
+for (const field of ['actualStart', 'actualEnd']) {
+  test(`${field} may be today in Seoul, but no later`, async () => {
+    const { staff, stages } = await planned();
+    server.clock.set(new Date('2026-03-02T15:10:00Z'));
+    const setDate = (date: string) =>
+      staff.request(routes.edit, {
+        params: stages[0],
+        body: { [field]: date },
+      });
+
+    await refused(setDate('2026-03-04'), 422, { [field]: 'date_in_future' });
+    assert.equal((await setDate('2026-03-03')).body[field], '2026-03-03');
+  });
+}
+
 test('a shift moves the unfinished stages after one, over weekends, once for each clientId', async () => {
   const { staff, stages } = await planned();
   await staff.call(routes.edit, { params: stages[2], body: { pct: 100 } });
