@@ -3,7 +3,7 @@ import { accountDeletion } from './account-deletion';
 import { accounts } from './accounts';
 import { appUpdate } from './app-update';
 import { chat } from './chat';
-import { contracts } from './contracts';
+import { contracts, supersedeIfSignerRemoved } from './contracts';
 import { documents } from './documents';
 import { drawingKinds, drawings } from './drawings';
 import { extraQuotes } from './extra-quotes';
@@ -37,7 +37,7 @@ export const features: Feature[] = [
   media({ ...photoKinds, ...documentKinds, ...drawingKinds, ...idCardKinds }),
   notifications,
   portfolio,
-  projects,
+  projects(supersedeIfSignerRemoved),
   quoteRequests,
   schedule,
   workLogs,

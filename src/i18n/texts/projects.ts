@@ -101,8 +101,8 @@ export const projects = {
     remove: ['{{name}} 님 내보내기', 'Remove {{name}}'],
     removeTitle: ['현장에서 내보낼까요?', 'Remove from the project?'],
     removeBody: [
-      '{{name}} 님은 지금부터 이 현장을 볼 수 없습니다.',
-      '{{name}} loses access to this project at once.',
+      '{{name}} 님은 지금부터 이 현장을 볼 수 없습니다. 이 고객의 서명을 기다리는 계약서가 있다면 무효가 됩니다.',
+      '{{name}} loses access to this project at once. Any contract that awaits their signature is voided.',
     ],
   },
 } as const;

@@ -4,7 +4,7 @@ import { routes } from './routes';
 import { contractSeal } from './seal';
 
 export { contractRow, readContract } from './readContracts';
-export { endUnsignedContracts } from './signerLeft';
+export { endUnsignedContracts, supersedeIfSignerRemoved } from './signerLeft';
 export {
   announceChange,
   asSigner,

@@ -1,13 +1,47 @@
 import { DELETED_USER } from '@meokjul/domain/accounts';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/context';
 import { discardFiles } from '../media';
 import { mediaFiles } from '../media/tables';
 import { staffToTell } from '../projects';
 import { discardDraft } from './drafts';
 import { supersede } from './issue';
-import { lockContract, tellOfContract } from './steps';
-import { contracts, rewriteRequests } from './tables';
+import { lockContract, takeProjectTurn, tellOfContract } from './steps';
+import { contracts, rewriteRequests, type ContractRow } from './tables';
+import { latestIssued } from './wording';
+
+/** Supersedes a locked, unsigned contract, deletes its open rewrite request and notifies staff. */
+async function supersedeWithoutSigner(tx: Transaction, contract: ContractRow) {
+  if (!(await supersede(tx, contract))) {
+    return;
+  }
+  await tx.db
+    .delete(rewriteRequests)
+    .where(
+      and(
+        eq(rewriteRequests.contractId, contract.id),
+        eq(rewriteRequests.status, 'open'),
+      ),
+    );
+  const staff = await staffToTell(tx.db, contract.projectId);
+  await tellOfContract(tx, staff, 'contract_signer_left', contract);
+}
+
+/**
+ * Supersedes the project's unsigned contract if `isRemoved` is true for its signer.
+ * Call it before locking the project's row: issuing and signing take the two locks in that order.
+ */
+export async function supersedeIfSignerRemoved(
+  tx: Transaction,
+  projectId: string,
+  isRemoved: (userId: string) => boolean,
+) {
+  await takeProjectTurn(tx, projectId);
+  const contract = await latestIssued(tx, projectId);
+  if (contract && isRemoved(contract.signerId)) {
+    await supersedeWithoutSigner(tx, contract);
+  }
+}
 
 /** Ends a departing user's unsigned contracts, and erases their name from them. Signed ones stay whole. */
 export async function endUnsignedContracts(tx: Transaction, userId: string) {
@@ -18,10 +52,7 @@ export async function endUnsignedContracts(tx: Transaction, userId: string) {
     .orderBy(contracts.projectId);
   for (const { id } of theirs) {
     const contract = await lockContract(tx, id);
-    if (await supersede(tx, contract)) {
-      const staff = await staffToTell(tx.db, contract.projectId);
-      await tellOfContract(tx, staff, 'contract_signer_left', contract);
-    }
+    await supersedeWithoutSigner(tx, contract);
     if (contract.status === 'draft') {
       await discardDraft(tx, id);
     } else if (contract.status !== 'signed' && contract.documentFileId) {

@@ -3,6 +3,7 @@ import { DONE } from '@meokjul/domain/route';
 import { eq } from 'drizzle-orm';
 import type { Router } from '../../infrastructure/http/router';
 import { users } from '../accounts/tables';
+import { supersedeIfSignerRemoved } from '../contracts';
 import { removeCustomers, requireProject } from '../projects';
 import { projectCustomers } from '../projects/tables';
 import { closeInvitation, confirmInvitation } from './decide';
@@ -38,6 +39,11 @@ export function routes(router: Router) {
     invitationRoutes.removeCustomer,
     async (tx, { actor, params }) => {
       await requireProject(tx, actor, params.id);
+      await supersedeIfSignerRemoved(
+        tx,
+        params.id,
+        userId => userId === params.userId,
+      );
       await removeCustomers(tx, params.id, [params.userId]);
       tx.emit({
         type: 'project.changed',

@@ -1,6 +1,6 @@
 import type { Feature } from '../../infrastructure/feature';
 import { live } from './live';
-import { routes } from './routes';
+import { routes, type BeforeCustomersChange } from './routes';
 
 export {
   requireProject,
@@ -19,4 +19,9 @@ export {
 export { openProject } from './saveProject';
 export { unreadMessages } from './unreadMessages';
 
-export const projects: Feature = { routes, live };
+export const projects = (
+  beforeCustomersChange: BeforeCustomersChange,
+): Feature => ({
+  routes: router => routes(router, beforeCustomersChange),
+  live,
+});
