@@ -9,6 +9,7 @@ import {
   readSettings,
   serverSettings,
 } from '../server/src/infrastructure/settings';
+import { createThreads } from '../server/src/infrastructure/threads/threads';
 import { startServer } from '../server/src/server';
 import { verifierOfTestCards } from './id-cards/verifier';
 import { fillSampleFirm } from './sample';
@@ -130,7 +131,7 @@ if (keptSecret) {
   const clock = movableClock();
   const past = await startServer(
     { ...settings, PORT: 0 },
-    { ...adapters, clock },
+    { ...adapters, clock, threads: createThreads() },
   );
   await fillSampleFirm(past, clock, () =>
     console.log(`${welcome}\n\nAdding its drawings, contracts and chat…`),

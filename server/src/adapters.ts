@@ -7,6 +7,7 @@ import { createLog } from './infrastructure/log';
 import { createSmtpMailer } from './infrastructure/messages/mail';
 import { createSmsSender } from './infrastructure/messages/sms';
 import { blameSetting, type Settings } from './infrastructure/settings';
+import { createThreads } from './infrastructure/threads/threads';
 
 /** The adapters of the release server. */
 export async function releaseAdapters(settings: Settings): Promise<Adapters> {
@@ -23,5 +24,6 @@ export async function releaseAdapters(settings: Settings): Promise<Adapters> {
     log,
     mailer: createSmtpMailer(settings),
     sms: createSmsSender(settings),
+    threads: createThreads(),
   };
 }

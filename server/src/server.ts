@@ -12,7 +12,6 @@ import { deliverLetter } from './infrastructure/messages/deliver';
 import { blameSetting, type Settings } from './infrastructure/settings';
 import { serveSockets } from './infrastructure/sockets/endpoint';
 import { createHub } from './infrastructure/sockets/hub';
-import { createThreads } from './infrastructure/threads/threads';
 import { startWorkers, workerLogger } from './infrastructure/workers';
 
 /** Migrates the database, then runs HTTP, sockets and the job worker until `stop`. */
@@ -23,7 +22,6 @@ export async function startServer(settings: Settings, adapters: Adapters) {
     settings,
     db,
     keys: deriveKeys(settings.APP_SECRET),
-    threads: createThreads(),
   };
   await applyMigrations(pool, workerLogger(context)).catch(
     blameSetting('DATABASE_URL'),

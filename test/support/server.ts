@@ -19,6 +19,7 @@ import {
   readSettings,
   serverSettings,
 } from '../../server/src/infrastructure/settings';
+import { createThreads } from '../../server/src/infrastructure/threads/threads';
 import { startServer } from '../../server/src/server';
 import { scriptedVerifier } from './scriptedVerifier';
 import { waitUntil } from './waitUntil';
@@ -76,6 +77,9 @@ export async function createTestResources() {
   };
 }
 
+/** One pool for all test servers of this process, since a new thread takes seconds to load the PDF libraries. Idle threads do not keep the process alive. */
+const sharedThreads = { ...createThreads(), async stop() {} };
+
 /** The real server in this process, on resources of its own, with a clock that tests can move. */
 export async function startTestServer({
   environment = {},
@@ -92,6 +96,7 @@ export async function startTestServer({
     ...(await releaseAdapters(settings)),
     clock,
     idVerifier,
+    threads: sharedThreads,
     ...adapters,
   });
 

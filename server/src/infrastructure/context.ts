@@ -20,6 +20,7 @@ export interface Adapters {
   mailer: Mailer;
   /** Null where the firm has set up no SMS. */
   sms: SmsSender | null;
+  threads: Threads;
 }
 
 /** What every use case works with. */
@@ -27,7 +28,6 @@ export interface Context extends Adapters {
   settings: Settings;
   db: Database;
   keys: Keys;
-  threads: Threads;
 }
 
 /** A context inside a transaction. Its events go out if, and when, it commits. */

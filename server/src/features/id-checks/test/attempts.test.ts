@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@meokjul/domain/seoul';
-import { refused } from '../../../../../test/support';
+import { refused, serverForFile } from '../../../../../test/support';
+import { downloadFile } from '../../../../../test/support/media';
+import { pagesOf } from '../../../../../test/support/seals';
 import {
   askingRewrite,
   consenting,
@@ -13,26 +15,28 @@ import {
   signing,
   withSpouse,
 } from '../../contracts/test/fixtures';
-import {
-  admin,
-  awaitingId,
-  clock,
-  dossierOf,
-  evidenceAfterSigning,
-  heldCheck,
-  idVerifier,
-  server,
-  storedCopies,
-} from './scenes';
+import { listStoredCopies, prepareIdCheck, readDossier } from './fixtures';
+
+const server = await serverForFile();
+const { clock, idVerifier } = server;
+const admin = await server.person('admin');
+
+/** Signs the contract, and returns the text of its sealed PDF. */
+async function signAndReadEvidence({ customer, contract, readContract }) {
+  await customer.call(...signing(contract));
+  await server.jobsDone();
+  const { signedFileId } = await readContract();
+  return (await pagesOf(await downloadFile(customer, signedFileId))).join(' ');
+}
 
 test("the verifier gets the legal name, Seoul's day and only other signers' fingerprints", async () => {
-  await (await awaitingId()).get('pass');
+  await (await prepareIdCheck(server)).runChecks('pass');
   const theirs = `face${idVerifier.submissions.length}`;
-  const scene = await awaitingId();
-  await scene.get('suspect');
+  const fixture = await prepareIdCheck(server);
+  await fixture.runChecks('suspect');
   const own = `face${idVerifier.submissions.length}`;
   clock.set('2026-03-03T00:10+09:00');
-  await scene.get('pass');
+  await fixture.runChecks('pass');
   const { signerName, today, othersFingerprints } =
     idVerifier.submissions.at(-1);
   assert.deepEqual([signerName, today], ['홍길동', '2026-03-03']);
@@ -43,15 +47,15 @@ test("the verifier gets the legal name, Seoul's day and only other signers' fing
 });
 
 test("the day's third failure waits for review, whatever the signer does, until an admin passes the image", async () => {
-  const scene = await awaitingId();
-  const { customer, staff, contract } = scene;
-  const [, , third] = await scene.get('suspect', 'fail', 'suspect');
-  await refused(scene.attempt(), 429, 'id_awaiting_review');
+  const fixture = await prepareIdCheck(server);
+  const { customer, staff, contract } = fixture;
+  const [, , third] = await fixture.runChecks('suspect', 'fail', 'suspect');
+  await refused(fixture.submitPhoto(), 429, 'id_awaiting_review');
   await refused(customer.request(...signing(contract)), 409, 'wrong_state');
   clock.advance(DAY);
   await customer.call(...consenting(contract, 0));
   await customer.call(...consenting(contract));
-  await refused(scene.attempt(), 429, 'id_awaiting_review');
+  await refused(fixture.submitPhoto(), 429, 'id_awaiting_review');
   for (const person of [staff, admin]) {
     assert.deepEqual((await newsOf(person))[0], [
       'id_review_needed',
@@ -65,7 +69,7 @@ test("the day's third failure waits for review, whatever the signer does, until 
     ['id_verified', third.fileId, null],
   );
   assert.deepEqual(
-    (await dossierOf(contract)).checks.map(
+    (await readDossier(admin, contract)).checks.map(
       ({ method, result }) => `${method} ${result}`,
     ),
     ['review pass', 'automatic suspect', 'automatic fail', 'automatic suspect'],
@@ -74,56 +78,61 @@ test("the day's third failure waits for review, whatever the signer does, until 
     'id_review_passed',
     contract.id,
   ]);
-  assert.equal((await scene.progress()).latest.note, null);
-  assert.match(await evidenceAfterSigning(scene), /사진을 검토하여 확인/);
+  assert.equal((await fixture.readProgress()).latest.note, null);
+  assert.match(await signAndReadEvidence(fixture), /사진을 검토하여 확인/);
 });
 
 test('a rejection reopens capture, and attempts count across versions from midnight in Seoul', async () => {
-  const first = await awaitingId();
-  await first.get('suspect', 'suspect');
-  const scene = await awaitingId(first);
-  await scene.get('suspect');
+  const first = await prepareIdCheck(server);
+  await first.runChecks('suspect', 'suspect');
+  const fixture = await prepareIdCheck(server, first);
+  await fixture.runChecks('suspect');
   await refused(
-    admin.request(...reviewing(scene.contract, 'reject', { note: '' })),
+    admin.request(...reviewing(fixture.contract, 'reject', { note: '' })),
     422,
     { note: 'required' },
   );
   await admin.call(
-    ...reviewing(scene.contract, 'reject', { note: '밝은 곳에서 찍어 주세요' }),
+    ...reviewing(fixture.contract, 'reject', {
+      note: '밝은 곳에서 찍어 주세요',
+    }),
   );
-  assert.equal((await scene.progress()).latest.note, '밝은 곳에서 찍어 주세요');
+  assert.equal(
+    (await fixture.readProgress()).latest.note,
+    '밝은 곳에서 찍어 주세요',
+  );
   clock.set('2026-03-02T23:59+09:00');
-  await refused(scene.attempt(), 429, 'id_attempts_used');
+  await refused(fixture.submitPhoto(), 429, 'id_attempts_used');
   clock.set('2026-03-03T00:00+09:00');
-  assert.equal((await scene.progress()).attemptsLeft, 3);
-  await scene.get('pass');
+  assert.equal((await fixture.readProgress()).attemptsLeft, 3);
+  await fixture.runChecks('pass');
 });
 
 test('an error keeps no image and uses no attempt; three in a row call an admin, and twenty end the day', async () => {
-  const scene = await awaitingId();
-  const [{ fileId }] = await scene.get(
+  const fixture = await prepareIdCheck(server);
+  const [{ fileId }] = await fixture.runChecks(
     'error',
     'error',
     'suspect',
     'error',
     'error',
   );
-  assert.deepEqual(await storedCopies(fileId), []);
-  assert.equal((await scene.progress()).attemptsLeft, 2);
-  assert.equal((await scene.now()).reviewCause, null);
-  await scene.get('error');
-  assert.equal((await scene.now()).reviewCause, 'unreadable');
-  await scene.get(...Array(14).fill('error'));
-  await refused(scene.attempt(), 429, 'id_attempts_used');
-  assert.deepEqual(await newsOf(scene.staff), [
-    ['id_review_needed', scene.contract.id],
+  assert.deepEqual(await listStoredCopies(server, fileId), []);
+  assert.equal((await fixture.readProgress()).attemptsLeft, 2);
+  assert.equal((await fixture.readContract()).reviewCause, null);
+  await fixture.runChecks('error');
+  assert.equal((await fixture.readContract()).reviewCause, 'unreadable');
+  await fixture.runChecks(...Array(14).fill('error'));
+  await refused(fixture.submitPhoto(), 429, 'id_attempts_used');
+  assert.deepEqual(await newsOf(fixture.staff), [
+    ['id_review_needed', fixture.contract.id],
   ]);
 });
 
 test('parallel attempts, on two projects at once, never exceed three', async () => {
-  const one = await awaitingId();
+  const one = await prepareIdCheck(server);
   const { customer } = one;
-  const other = await awaitingId({
+  const other = await prepareIdCheck(server, {
     ...(await server.site({ customerIds: [customer.id] })),
     customer,
   });
@@ -143,19 +152,19 @@ test('parallel attempts, on two projects at once, never exceed three', async () 
 });
 
 test('a photo is submitted once, and only by its uploader', async () => {
-  const scene = await awaitingId(await withSpouse(server));
-  const { customer, spouse, contract } = scene;
-  const [{ fileId }] = await scene.get('suspect');
+  const fixture = await prepareIdCheck(server, await withSpouse(server));
+  const { customer, spouse, contract } = fixture;
+  const [{ fileId }] = await fixture.runChecks('suspect');
   const [route, spouses] = await showingId(spouse, contract);
   for (const args of [spouses, { ...spouses, body: { fileId } }]) {
     await refused(customer.request(route, args), 422, 'validation');
   }
-  assert.equal((await scene.progress()).attemptsLeft, 2);
+  assert.equal((await fixture.readProgress()).attemptsLeft, 2);
 });
 
 test('a check in person needs no photo, takes no resident number, and is named as such in the evidence', async () => {
-  const scene = await awaitingId();
-  const { contract } = scene;
+  const fixture = await prepareIdCheck(server);
+  const { contract } = fixture;
   await refused(
     admin.request(...reviewing(contract, 'reject')),
     409,
@@ -175,21 +184,25 @@ test('a check in person needs no photo, takes no resident number, and is named a
     (await admin.call(...reviewing(contract, 'pass'))).idCardFileId,
     null,
   );
-  assert.match(await evidenceAfterSigning(scene), /대면하여/);
+  assert.match(await signAndReadEvidence(fixture), /대면하여/);
 });
 
 test('a pass lapses after 30 days: by the job, at signing, and when a declined rewrite restores it', async () => {
-  const scenes = [await awaitingId(), await awaitingId(), await awaitingId()];
-  const [byJob, atSigning, afterRewrite] = scenes;
-  for (const scene of scenes) {
-    await scene.get('pass');
+  const fixtures = [
+    await prepareIdCheck(server),
+    await prepareIdCheck(server),
+    await prepareIdCheck(server),
+  ];
+  const [byJob, atSigning, afterRewrite] = fixtures;
+  for (const fixture of fixtures) {
+    await fixture.runChecks('pass');
   }
   const { rewriteRequest } = await afterRewrite.customer.call(
     ...askingRewrite(afterRewrite.contract),
   );
   clock.advance(29 * DAY);
   await server.runJob('lapse-id-passes');
-  assert.equal((await byJob.now()).status, 'id_verified');
+  assert.equal((await byJob.readContract()).status, 'id_verified');
 
   clock.advance(DAY);
   await refused(
@@ -197,18 +210,18 @@ test('a pass lapses after 30 days: by the job, at signing, and when a declined r
     409,
     'wrong_state',
   );
-  assert.equal((await atSigning.now()).status, 'consented');
+  assert.equal((await atSigning.readContract()).status, 'consented');
   await afterRewrite.staff.call(...deciding(rewriteRequest, DECLINE));
-  assert.equal((await afterRewrite.now()).status, 'consented');
+  assert.equal((await afterRewrite.readContract()).status, 'consented');
   await server.runJob('lapse-id-passes');
-  assert.equal((await byJob.now()).status, 'consented');
+  assert.equal((await byJob.readContract()).status, 'consented');
 });
 
 test('a pass that arrives after a rewrite request moves nothing', async () => {
-  const scene = await awaitingId();
-  const { finish } = await heldCheck(scene);
-  await scene.customer.call(...askingRewrite(scene.contract));
+  const fixture = await prepareIdCheck(server);
+  const { finish } = await fixture.startPendingCheck();
+  await fixture.customer.call(...askingRewrite(fixture.contract));
   await finish('pass');
-  const { status, idCheckId } = await scene.now();
+  const { status, idCheckId } = await fixture.readContract();
   assert.deepEqual([status, idCheckId], ['rewrite_requested', null]);
 });

@@ -1,0 +1,3 @@
+import { runTestFiles } from '../support/runTestFiles';
+
+await runTestFiles('test/system');
