@@ -26,9 +26,6 @@ export const siteAt = async (
   staff: await personAt(url, site.staff),
 });
 
-export const bytesOf = (person: Person, id: string, size?: string) =>
-  person.call(mediaRoutes.fetch, { params: { id }, query: { size } });
-
 /** Looks at a server's database and files over a connection of its own. */
 export async function openInspector({ environment, storedFiles }) {
   const client = new pg.Client(environment.DATABASE_URL);

@@ -13,13 +13,8 @@ import {
 import { getSealCertificate } from '../../server/src/features/documents/certificate';
 import { postLog } from '../../server/src/features/work-logs/test/fixtures';
 import { newEmail, photo, waitUntil } from '../support';
-import {
-  bytesOf,
-  halfUpload,
-  openInspector,
-  SEED,
-  siteAt,
-} from '../support/faults';
+import { halfUpload, openInspector, SEED, siteAt } from '../support/faults';
+import { downloadFile } from '../support/media';
 import { spawnServer } from '../support/processes';
 import { openRelay } from '../support/relay';
 import { verifySeal } from '../support/seals';
@@ -159,7 +154,9 @@ test('every acknowledged log is there, and sending all again leaves each once, w
   await Promise.all(clientIds.map(postWithPhoto));
   const logs = await logsOf(busy);
   assert.deepEqual(logs.map(log => log.summary).sort(), clientIds.toSorted());
-  await Promise.all(logs.map(log => bytesOf(busy.customer, log.photoIds[0])));
+  await Promise.all(
+    logs.map(log => downloadFile(busy.customer, log.photoIds[0])),
+  );
   const photos = await inspector.rows(
     `select from media_files where kind = 'site_photo'`,
   );
@@ -172,7 +169,7 @@ test('writes that were cut short can be sent again, whether or not they had been
   await post(held, 'unanswered');
   await post(held, 'uncommitted');
   assert.deepEqual(await summaries(), ['uncommitted', 'unanswered']);
-  await bytesOf(held.staff, (await upload(held, 'unlisted')).id);
+  await downloadFile(held.staff, (await upload(held, 'unlisted')).id);
 });
 
 test('the mail that was being sent goes out', async () => {
@@ -193,7 +190,7 @@ test('the signing can be repeated, and both contracts are sealed and mailed once
   await inspector.waitForCleanup();
   for (const { customer, contract, project } of [inking, sealing]) {
     const { signedFileId } = await reread(customer, contract);
-    assert(await verifySeal(await bytesOf(customer, signedFileId)));
+    assert(await verifySeal(await downloadFile(customer, signedFileId)));
     const files = await inspector.rows(
       `select kind from media_files where project_id = '${project.id}' order by kind`,
     );

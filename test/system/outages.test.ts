@@ -28,7 +28,8 @@ import {
   waitUntil,
   uploadForm,
 } from '../support';
-import { bytesOf, openInspector, siteAt } from '../support/faults';
+import { openInspector, siteAt } from '../support/faults';
+import { downloadFile } from '../support/media';
 import { spawnServer } from '../support/processes';
 import { openRelay } from '../support/relay';
 import { startTestServer } from '../support/server';
@@ -192,7 +193,7 @@ test('an upload whose bytes were cleared away, its server being taken for dead, 
   ).finally(other.close);
   await inspector.rows('commit');
   await refused(reply, 503, 'unavailable');
-  await bytesOf(
+  await downloadFile(
     customer,
     (await customer.call(mediaRoutes.upload, { body })).id,
   );

@@ -7,7 +7,6 @@ import { after, test } from 'node:test';
 import { promisify } from 'node:util';
 import { accountRoutes } from '@meokjul/domain/accounts';
 import { healthRoute } from '@meokjul/domain/health';
-import { mediaRoutes } from '@meokjul/domain/media';
 import { projectRoutes } from '@meokjul/domain/projects';
 import { logRoutes } from '@meokjul/domain/workLogs';
 import { describeApi } from '../../dev/openapi/describeApi';
@@ -29,7 +28,8 @@ import {
   serverForFile,
   waitUntil,
 } from '../support';
-import { bytesOf, halfUpload, personAt } from '../support/faults';
+import { halfUpload, personAt } from '../support/faults';
+import { downloadFile, requestFile } from '../support/media';
 import { spawnServer } from '../support/processes';
 import { verifySeal } from '../support/seals';
 import { createTestResources } from '../support/server';
@@ -141,12 +141,12 @@ test('a restored backup opens every project, photo and sealed contract, and hold
       async () => (await reread(customer, contract)).signedFileId,
       'the seal',
     );
-    const sealed = await bytesOf(customer, sealedId);
+    const sealed = await downloadFile(customer, sealedId);
     await verifySeal(sealed);
     const { items: logs } = await customer.call(logRoutes.list, { params });
     const photos = await Promise.all(
       logs[0].photoIds.flatMap(id =>
-        ['full', 'thumb'].map(size => bytesOf(customer, id, size)),
+        ['full', 'thumb'].map(size => downloadFile(customer, id, size)),
       ),
     );
     const project = await customer.call(projectRoutes.read, { params });
@@ -176,9 +176,7 @@ test('a restored backup opens every project, photo and sealed contract, and hold
     const customer = await personAt(() => url, site.customer);
     assert.deepEqual(await allSeenBy(customer, site), before[place]);
     await refused(
-      customer.request(mediaRoutes.fetch, {
-        params: { id: site.contract.idCardFileId },
-      }),
+      requestFile(customer, site.contract.idCardFileId),
       404,
       'not_found',
     );

@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { accountRoutes, DELETED_USER } from '@meokjul/domain/accounts';
 import { chatRoutes } from '@meokjul/domain/chat';
 import { invitationRoutes } from '@meokjul/domain/invitations';
-import { mediaRoutes } from '@meokjul/domain/media';
 import { myAccountRoutes as routes } from '@meokjul/domain/myAccount';
 import { projectRoutes } from '@meokjul/domain/projects';
 import { CLOSE_SIGNED_OUT } from '@meokjul/domain/socket';
@@ -15,6 +14,7 @@ import {
   refused,
   serverForFile,
 } from '../../../../../test/support';
+import { downloadFile } from '../../../../../test/support/media';
 import { runAdmin } from '../../../../../test/support/processes';
 import { enter } from '../../chat/test/fixtures';
 import { contractAt, newsOf, reread } from '../../contracts/test/fixtures';
@@ -187,11 +187,7 @@ test('signed documents are offered to their own customers first, and then kept',
   }
 
   const fetchAll = person =>
-    Promise.all(
-      items.map(({ fileId: id }) =>
-        person.call(mediaRoutes.fetch, { params: { id } }),
-      ),
-    );
+    Promise.all(items.map(({ fileId }) => downloadFile(person, fileId)));
   const downloaded = await fetchAll(customer);
   await customer.call(routes.deleteMe, withPassword);
   assert.deepEqual(await fetchAll(staff), downloaded);

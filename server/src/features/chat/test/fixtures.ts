@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Message } from '@meokjul/domain/chat';
+import { chatRoutes, type Message } from '@meokjul/domain/chat';
+import { notificationRoutes } from '@meokjul/domain/notifications';
 import { sql } from 'drizzle-orm';
 import type { Person } from '../../../../../dev/server/people';
+import type { TestServer } from '../../../../../test/support/server';
 import { openSocket } from '../../../../../test/support/socket';
 import { waitUntil } from '../../../../../test/support/waitUntil';
 import type { RunningServer } from '../../../server';
@@ -51,6 +53,43 @@ export async function enter(serverUrl: string, person: Person, roomId: string) {
     },
   };
 }
+
+/** A new site whose room is joined by the customer's socket, `home`, and the staff member's, `office`. */
+export async function openRoom(server: TestServer) {
+  const site = await server.site();
+  const { roomId } = site.project;
+  const [home, office] = await Promise.all(
+    [site.customer, site.staff].map(person =>
+      enter(server.url, person, roomId),
+    ),
+  );
+  return {
+    ...site,
+    roomId,
+    home,
+    office,
+    getHistory: (query = {}) =>
+      site.staff.call(chatRoutes.history, { params: { id: roomId }, query }),
+    createReadFrame: (seq: number) => ({ type: 'message.read', roomId, seq }),
+  };
+}
+
+/** The `[excerpt, read]` of each chat notification, newest first. */
+export const listChatNotifications = async (person: Person) =>
+  (await person.call(notificationRoutes.list)).items
+    .filter(item => item.type === 'chat')
+    .map(({ excerpt, read }) => [excerpt, read]);
+
+export const waitForBlockedStatements = (
+  { context }: TestServer,
+  count: number,
+) =>
+  waitUntil(async () => {
+    const { rowCount } = await context.db.execute(
+      sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    );
+    return rowCount >= count;
+  }, `${count} statements to block on a lock`);
 
 /** Fills an empty room with messages of one timestamp, whose text is `#` and their seq. */
 export const fillRoom = (

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { contractRoutes, type Contract } from '@meokjul/domain/contracts';
 import type { ContractStatus } from '@meokjul/domain/contractStatus';
 import { idCheckRoutes } from '@meokjul/domain/idChecks';
-import { mediaRoutes } from '@meokjul/domain/media';
 import { notificationRoutes } from '@meokjul/domain/notifications';
 import { projectRoutes } from '@meokjul/domain/projects';
 import { sampleFirm } from '../../../../../dev/sample/cast';
@@ -19,6 +18,9 @@ export const REASON = '타일 금액이 다릅니다.';
 
 export const fillFirm = ({ context }: TestServer) =>
   context.db.insert(firmProfile).values(sampleFirm).onConflictDoNothing();
+
+export const clearFirm = ({ context }: TestServer) =>
+  context.db.delete(firmProfile);
 
 /** A contract for 48,000,000 won. */
 export const contractBody = ({ customer }: Site, fields = {}) => ({
@@ -134,9 +136,6 @@ export async function newsOf(person: Person) {
   const { items } = await person.call(notificationRoutes.list);
   return items.map(({ event, targetId }) => [event, targetId]);
 }
-
-export const fetching = (id: string) =>
-  [mediaRoutes.fetch, { params: { id } }] as const;
 
 export const tryIssuing = (site, fields = {}) =>
   site.staff.request(contractRoutes.issue, {

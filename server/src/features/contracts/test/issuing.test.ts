@@ -6,12 +6,17 @@ import { contractRoutes } from '@meokjul/domain/contracts';
 import { DEFAULT_TERMS } from '@meokjul/domain/contractTerms';
 import { projectRoutes } from '@meokjul/domain/projects';
 import { refused, serverForFile } from '../../../../../test/support';
+import {
+  downloadFile,
+  getFileStatus,
+  requestFile,
+} from '../../../../../test/support/media';
 import { pagesOf } from '../../../../../test/support/seals';
 import {
   assertHolds,
+  clearFirm,
   consenting,
   contractBody,
-  fetching,
   fillFirm,
   issue,
   listed,
@@ -22,9 +27,10 @@ import {
 } from './fixtures';
 
 const server = await serverForFile();
+await fillFirm(server);
 
 const textOf = async (person, fileId: string) =>
-  (await pagesOf(await person.call(...fetching(fileId)))).join(' ');
+  (await pagesOf(await downloadFile(person, fileId))).join(' ');
 async function uploadPdf({ staff, project }, words: string) {
   const pdf = PDF.create();
   pdf.addPage().drawText(words, { x: 50, y: 700 });
@@ -35,11 +41,12 @@ async function uploadPdf({ staff, project }, words: string) {
   );
 }
 
-test("issuing waits for the firm's profile, and a draft does not", async () => {
+test("issuing waits for the firm's profile, and a draft does not", async t => {
+  await clearFirm(server);
+  t.after(() => fillFirm(server));
   const site = await server.site();
   await refused(tryIssuing(site), 409, 'firm_unfilled');
   assert.equal((await issue(site, { draft: true })).status, 'draft');
-  await fillFirm(server);
 });
 
 test('issuing freezes a PDF that says what the contract says, and tells the signer once', async () => {
@@ -83,7 +90,7 @@ test('issuing freezes a PDF that says what the contract says, and tells the sign
     body: { name: '다른 이름' },
   });
   assert.deepEqual(await reread(site.customer, contract), contract);
-  const pdf = await site.customer.call(...fetching(contract.documentFileId));
+  const pdf = await downloadFile(site.customer, contract.documentFileId);
   assert.equal(
     createHash('sha256').update(pdf).digest('hex'),
     contract.documentSha256,
@@ -155,7 +162,7 @@ test('a draft and a preview reach no customer, and a colleague can issue the dra
   });
   assertHolds(await textOf(site.staff, preview.id), ['미리보기', '철거 공사']);
   for (const id of [preview.id, attachmentFileId]) {
-    await refused(site.customer.request(...fetching(id)), 404, 'not_found');
+    await refused(requestFile(site.customer, id), 404, 'not_found');
   }
   await refused(site.customer.request(...consenting(draft)), 404, 'not_found');
   assert.deepEqual(await listed(site.customer, site), [first]);
@@ -193,7 +200,7 @@ test('deleting a draft deletes its attachment, unless another contract carries i
   const statuses = [];
   for (const draft of [await issue(site, fields), await issue(site, fields)]) {
     await site.staff.call(contractRoutes.discardDraft, { params: draft });
-    statuses.push((await site.staff.request(...fetching(id))).status);
+    statuses.push(await getFileStatus(site.staff, id));
   }
   assert.deepEqual(statuses, [200, 404]);
 });

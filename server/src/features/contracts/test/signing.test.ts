@@ -6,6 +6,7 @@ import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import { createClient } from '../../../../../dev/server/client';
 import { refused, serverForFile } from '../../../../../test/support';
+import { downloadFile } from '../../../../../test/support/media';
 import { spawnServer } from '../../../../../test/support/processes';
 import { startTestServer } from '../../../../../test/support/server';
 import { pagesOf, verifySeal } from '../../../../../test/support/seals';
@@ -17,7 +18,6 @@ import {
   contractBody,
   deciding,
   DECLINE,
-  fetching,
   fillFirm,
   issue,
   listed,
@@ -136,7 +136,7 @@ test('opened one evening and confirmed twice the next, it is signed, sealed and 
   assert.deepEqual(await newsOf(staff), [['contract_signed', contract.id]]);
   assert.equal(await statusOfProject(site), 'in_progress');
 
-  const sealed = await spouse.call(...fetching(signedFileId));
+  const sealed = await downloadFile(spouse, signedFileId);
   await verifySeal(sealed);
   assertHolds((await pagesOf(sealed)).at(-1), [
     '홍길동(洪吉童)',

@@ -13,10 +13,11 @@ import { sampleFirm } from '../../../../../dev/sample/cast';
 import { createClient } from '../../../../../dev/server/client';
 import { handwriting } from '../../../../../dev/server/handwriting';
 import { serverForFile, waitUntil } from '../../../../../test/support';
+import { downloadFile } from '../../../../../test/support/media';
 import { runEntry, spawnServer } from '../../../../../test/support/processes';
 import { pagesOf, verifySeal } from '../../../../../test/support/seals';
 import { startTestServer } from '../../../../../test/support/server';
-import { fetching, fillFirm, issue } from '../../contracts/test/fixtures';
+import { fillFirm, issue } from '../../contracts/test/fixtures';
 import {
   decide,
   issueQuote,
@@ -127,7 +128,7 @@ test('a signature shows in its image, whatever pad it claims to be drawn on', as
       signature: { ...handwriting, width: 1, height: 1 },
     },
   );
-  const image = await site.customer.call(...fetching(id));
+  const image = await downloadFile(site.customer, id);
   const { channels } = await sharp(image).stats();
   assert.ok(channels[0].min < 50);
 });

@@ -15,6 +15,7 @@ import {
   waitUntil,
   uploadForm,
 } from '../../../../../test/support';
+import { downloadFile, requestFile } from '../../../../../test/support/media';
 import { picture } from '../../../../../test/support/photos';
 import { createThreads } from '../../../infrastructure/threads/threads';
 import { pdfContent, withNewFile } from '../../media';
@@ -22,8 +23,6 @@ import { planPdf, uploadPlan } from './fixtures';
 
 const server = await serverForFile();
 const pdf = await planPdf();
-const fetchAs = (person, { id }, size?) =>
-  person.request(mediaRoutes.fetch, { params: { id }, query: { size } });
 const tryUpload = ({ staff, project }, bytes, kind = 'floor_plan') =>
   staff.request(mediaRoutes.upload, {
     body: uploadForm(bytes, { kind, projectId: project.id }, '도면.pdf'),
@@ -31,7 +30,7 @@ const tryUpload = ({ staff, project }, bytes, kind = 'floor_plan') =>
 
 async function sizeOf(person, file, size) {
   const { format, width, height } = await sharp(
-    (await fetchAs(person, file, size)).body,
+    await downloadFile(person, file.id, size),
   ).metadata();
   assert.equal(format, 'jpeg');
   return [width, height];
@@ -49,7 +48,7 @@ test('a drawing reaches the customer byte for byte, under its own name, with a n
   );
   assert.deepEqual([file.title, file.revision], ['안방 평면도', 1]);
 
-  const { body, headers } = await fetchAs(site.customer, file);
+  const { body, headers } = await requestFile(site.customer, file.id);
   assert(body.equals(pdf));
   assert.equal(headers.get('content-type'), 'application/pdf');
   assert.equal(
@@ -57,14 +56,14 @@ test('a drawing reaches the customer byte for byte, under its own name, with a n
     '안방 평면도.pdf',
   );
   const { dominant } = await sharp(
-    (await fetchAs(site.customer, file, 'thumb')).body,
+    await downloadFile(site.customer, file.id, 'thumb'),
   ).stats();
   assert(
     dominant.r > 240 && dominant.b < 16,
     'the thumbnail is the red first page',
   );
   await refused(
-    fetchAs(await server.person(), file, 'thumb'),
+    requestFile(await server.person(), file.id, 'thumb'),
     404,
     'not_found',
   );
@@ -140,7 +139,7 @@ test('whatever opens is kept whole, typed by its bytes, with an upright thumbnai
       [file.mime, await sizeOf(site.customer, file, 'thumb')],
       [mime, thumb],
     );
-    assert((await fetchAs(site.customer, file)).body.equals(bytes));
+    assert((await downloadFile(site.customer, file.id)).equals(bytes));
   }
   const [widest] = (await site.customer.call(routes.list, site)).items;
   assert.deepEqual(await sizeOf(site.customer, widest, 'large'), [4096, 17]);
@@ -213,9 +212,8 @@ test('50 MiB goes to disk as it arrives, while other requests are answered; one 
     },
   });
   assert.equal(reply.status, 201);
-  assert(
-    (await fetchAs(site.customer, await reply.json())).body.equals(largest),
-  );
+  const file = await reply.json();
+  assert((await downloadFile(site.customer, file.id)).equals(largest));
 
   const before = await server.storedFiles();
   await refused(tryUpload(site, tooLarge), 413, 'file_too_large');
@@ -235,7 +233,7 @@ test('a deleted revision is gone with its bytes and its notification, and nothin
     ),
     [kept.id],
   );
-  await refused(fetchAs(site.customer, mistake), 404, 'not_found');
+  await refused(requestFile(site.customer, mistake.id), 404, 'not_found');
   assert(!(await server.storedFiles()).join().includes(mistake.id));
 
   const document = await uploadPlan(site, pdf, '시방서.pdf', {
@@ -246,7 +244,7 @@ test('a deleted revision is gone with its bytes and its notification, and nothin
     404,
     'not_found',
   );
-  await refused(fetchAs(site.customer, document), 404, 'not_found');
+  await refused(requestFile(site.customer, document.id), 404, 'not_found');
 });
 
 test('a PDF that the server made gets its thumbnail when first asked', async () => {

@@ -1,7 +1,8 @@
 import { quoteRoutes } from '@meokjul/domain/extraQuotes';
-import { mediaRoutes } from '@meokjul/domain/media';
 import { handwriting } from '../../../../../dev/server/handwriting';
+import { downloadFile } from '../../../../../test/support/media';
 import { waitUntil } from '../../../../../test/support/waitUntil';
+import { newsOf } from '../../contracts/test/fixtures';
 
 export const quoteBody = {
   reason: '철거 후 욕실 배관의 누수를 발견했습니다.',
@@ -10,6 +11,12 @@ export const quoteBody = {
     { label: '방수 보강', qty: 2, unitPrice: 250_000 },
   ],
 };
+
+export const createLine = (
+  qty: unknown,
+  unitPrice: unknown,
+  label = '항목',
+) => ({ label, qty, unitPrice });
 
 export const approval = {
   decision: 'approve',
@@ -27,6 +34,10 @@ export const issueQuote = ({ staff, params }, fields = {}) =>
 export const decide = (customer, { id }, body: object = approval) =>
   customer.call(quoteRoutes.decide, { params: { id }, body });
 
+/** Newest first. */
+export const listNotificationEvents = async person =>
+  (await newsOf(person)).map(([event]) => event);
+
 /** Waits for an approved quote's seal, and gives its bytes. */
 export async function sealedPdf(reader, { id }) {
   const fileId = await waitUntil(
@@ -34,5 +45,5 @@ export async function sealedPdf(reader, { id }) {
       (await reader.call(quoteRoutes.read, { params: { id } })).signedFileId,
     'the seal',
   );
-  return reader.call(mediaRoutes.fetch, { params: { id: fileId } });
+  return downloadFile(reader, fileId);
 }

@@ -1,15 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { mediaRoutes } from '@meokjul/domain/media';
 import { portfolioRoutes as routes } from '@meokjul/domain/portfolio';
 import { photo, refused, serverForFile } from '../../../../../test/support';
+import { getFileStatus } from '../../../../../test/support/media';
 import { addItem, itemBody, portfolioPhoto } from './fixtures';
 
 const server = await serverForFile();
 const { staff, customer, project } = await server.site();
-
-const fetchStatus = async (person, id) =>
-  (await person.request(mediaRoutes.fetch, { params: { id } })).status;
 
 test('the list filters and counts by space type, and pages newest first', async () => {
   const shops = [];
@@ -45,7 +42,7 @@ test('customers get an item and its photos exactly while it is published', async
     await staff.call(routes.edit, { params, body });
     return [
       (await customer.request(routes.read, { params })).status,
-      await fetchStatus(customer, photoId),
+      await getFileStatus(customer, photoId),
     ];
   };
   assert.deepEqual(await seenAfter({}), [404, 404]);
@@ -54,7 +51,7 @@ test('customers get an item and its photos exactly while it is published', async
   assert.deepEqual(await seenAfter({ published: false }), [404, 404]);
 
   await staff.call(routes.remove, { params });
-  assert.equal(await fetchStatus(staff, photoId), 404);
+  assert.equal(await getFileStatus(staff, photoId), 404);
 });
 
 test("an edit deletes the photos that it drops, and keeps a colleague's new one", async () => {
@@ -74,7 +71,7 @@ test("an edit deletes the photos that it drops, and keeps a colleague's new one"
 
   assert.deepEqual(item, { ...params, photoIds: [kept, added] });
   assert.deepEqual(
-    [await fetchStatus(staff, dropped), await fetchStatus(customer, added)],
+    [await getFileStatus(staff, dropped), await getFileStatus(customer, added)],
     [404, 200],
   );
 });

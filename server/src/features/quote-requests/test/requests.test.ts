@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { mediaRoutes } from '@meokjul/domain/media';
 import { notificationRoutes } from '@meokjul/domain/notifications';
 import { portfolioRoutes } from '@meokjul/domain/portfolio';
 import { projectRoutes } from '@meokjul/domain/projects';
@@ -12,6 +11,7 @@ import {
   refused,
   serverForFile,
 } from '../../../../../test/support';
+import { getFileStatus } from '../../../../../test/support/media';
 import { transact } from '../../../infrastructure/database/transact';
 import { addItem } from '../../portfolio/test/fixtures';
 import { projectBody, requestBody, sendRequest } from './fixtures';
@@ -21,8 +21,6 @@ const staff = await server.person('staff');
 
 const reference = async person =>
   (await person.upload(photo, { kind: 'reference' })).id;
-const fetchStatus = async (person, id) =>
-  (await person.request(mediaRoutes.fetch, { params: { id } })).status;
 const newsOf = async (person, { id }) =>
   (await person.call(notificationRoutes.list)).items
     .filter(({ targetId }) => targetId === id)
@@ -51,7 +49,7 @@ test('a request is received once, and only its sender and staff see it and its p
   assert.deepEqual(await newsOf(staff, request), ['request_received']);
   assert.deepEqual(
     await Promise.all(
-      [prospect, staff, stranger].map(person => fetchStatus(person, photoId)),
+      [prospect, staff, stranger].map(person => getFileStatus(person, photoId)),
     ),
     [200, 200, 404],
   );
@@ -219,7 +217,7 @@ test("erasing a user's requests takes their photos and the notifications, and no
   await transact(server.context, tx => eraseRequestsOf(tx, leaver.id));
   const remainsOf = async params => [
     (await staff.request(routes.read, { params })).status,
-    await fetchStatus(staff, params.referenceFileIds[0]),
+    await getFileStatus(staff, params.referenceFileIds[0]),
     await newsOf(staff, params),
   ];
   assert.deepEqual(await remainsOf(erased), [404, 404, []]);
