@@ -115,7 +115,7 @@ test('any amount reads back from each way of writing it', () => {
   );
 });
 
-test('any jumble of money signs gives whole won or nothing', () => {
+test('a random string of money signs gives whole won or nothing', () => {
   const unit = fc.constantFrom(...'01259,. -()₩원조억만천백십일오');
   fc.assert(
     fc.property(fc.string({ unit, maxLength: 8 }), typed => {

@@ -51,7 +51,7 @@ function edgesOf(node, good) {
       ];
     case 'array':
       return atAndPast(node.maxItems, 1).map(length =>
-        Array(length).fill(good?.[0] ?? plausible(node.items)),
+        Array(length).fill(good?.[0] ?? createValidValue(node.items)),
       );
     default:
       return [];
@@ -84,30 +84,33 @@ const branchesOf = node =>
   [node.type].flat().map(type => ({ ...node, type }));
 
 /** A likely good value, for a part that the good request leaves out. */
-function plausible(schema) {
+function createValidValue(schema) {
   const [node] = branchesOf(schema);
   const byType = {
     string: () =>
       ({ uuid: UNKNOWN_ID, date: '2026-03-02' })[node.format] ??
       '열두 글자를 적어 둡니다',
-    array: () => (node.prefixItems ?? [node.items]).map(plausible),
+    array: () => (node.prefixItems ?? [node.items]).map(createValidValue),
     object: () =>
       Object.fromEntries(
-        node.required?.map(key => [key, plausible(node.properties[key])]) ?? [],
+        node.required?.map(key => [
+          key,
+          createValidValue(node.properties[key]),
+        ]) ?? [],
       ),
     boolean: () => true,
   };
   return node.const ?? node.enum?.[0] ?? byType[node.type]?.() ?? 1;
 }
 
-/** Each place in a schema, with a way to put a value there in an otherwise good whole. */
-function* placesIn(schema, good, path = '', put = value => value) {
+/** Each node of `schema`, with a function `put` that sets its value in an otherwise valid input. */
+function* walkSchema(schema, good, path = '', put = value => value) {
   for (const node of branchesOf(schema)) {
     yield { node, good, path, put };
     if (node.type === 'array') {
-      const [first, ...rest] = good ?? plausible(node);
+      const [first, ...rest] = good ?? createValidValue(node);
       const item = node.prefixItems?.[0] ?? node.items;
-      yield* placesIn(item, first, `${path}.0`, one => put([one, ...rest]));
+      yield* walkSchema(item, first, `${path}.0`, one => put([one, ...rest]));
     }
     const fields = Object.entries(node.properties ?? {});
     const tags = fields.flatMap(([key, field]) =>
@@ -115,11 +118,11 @@ function* placesIn(schema, good, path = '', put = value => value) {
     );
     for (const [key, field] of fields) {
       const whole = {
-        ...plausible(node),
+        ...createValidValue(node),
         ...good,
         ...Object.fromEntries(tags),
       };
-      yield* placesIn(field, whole[key], `${path}.${key}`, one =>
+      yield* walkSchema(field, whole[key], `${path}.${key}`, one =>
         put({ ...whole, [key]: one }),
       );
     }
@@ -128,14 +131,14 @@ function* placesIn(schema, good, path = '', put = value => value) {
 
 const RAW_MARK = 'raw goes here';
 
-/** The good input as JSON, spoilt at one place at a time. A flood takes up about `floodBytes`. */
-export function* spoilings(
+/** The valid input `good` as JSON, with one node replaced at a time. An input of kind `flood` has about `floodBytes` bytes. */
+export function* generateBadInputs(
   schema: z.ZodType,
   good: unknown,
   floodBytes: number,
 ) {
   const described = z.toJSONSchema(schema, { io: 'input' });
-  for (const { node, path, put, ...place } of placesIn(described, good)) {
+  for (const { node, path, put, ...location } of walkSchema(described, good)) {
     const jsonWith = (value: unknown) =>
       value instanceof Raw
         ? JSON.stringify(put(RAW_MARK)).replace(`"${RAW_MARK}"`, value.json)
@@ -143,7 +146,7 @@ export function* spoilings(
     if (node.type === 'null') {
       continue;
     }
-    for (const value of [...anywhere, ...edgesOf(node, place.good)]) {
+    for (const value of [...anywhere, ...edgesOf(node, location.good)]) {
       const json = jsonWith(value);
       const fits = json && schema.safeParse(JSON.parse(json)).success;
       yield { path, json, kind: fits || !json ? 'edge' : 'wrong' };

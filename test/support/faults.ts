@@ -51,8 +51,7 @@ export async function openInspector({ environment, storedFiles }) {
     strayFiles,
     async waitForCleanup() {
       await waitUntil(
-        // A folder that goes while it is being listed fails that look.
-        async () => (await strayFiles().catch(() => null))?.length === 0,
+        async () => (await strayFiles()).length === 0,
         'stray files to go',
       );
       await waitUntil(

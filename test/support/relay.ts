@@ -3,43 +3,47 @@ import { connect, createServer, type Socket } from 'node:net';
 
 const POSTGRES_PORT = 5432;
 
-/** Stands on loopback between a server and one of its services, so that a test can take that service away. */
+/** A TCP proxy on loopback in front of `serviceUrl`, with which a test causes an outage of that service. */
 export async function openRelay(serviceUrl: string) {
   const service = new URL(serviceUrl);
-  const callers = new Set<Socket>();
-  let kept: Socket[] | undefined;
+  const clients = new Set<Socket>();
+  let stalledClients: Socket[] | undefined;
 
-  function putThrough(caller: Socket) {
-    const far = connect({
+  function forwardConnection(client: Socket) {
+    const upstream = connect({
       host: service.hostname,
       port: Number(service.port || POSTGRES_PORT),
       noDelay: true,
     });
-    far.on('error', () => caller.destroy());
-    caller.on('close', () => far.destroy());
-    caller.pipe(far).pipe(caller);
+    upstream.on('error', () => client.destroy());
+    client.on('close', () => upstream.destroy());
+    client.pipe(upstream).pipe(client);
   }
 
-  const relay = createServer({ noDelay: true }, caller => {
-    callers.add(caller);
-    caller.on('error', () => {}).on('close', () => callers.delete(caller));
-    return kept ? kept.push(caller) : putThrough(caller);
+  const relay = createServer({ noDelay: true }, client => {
+    clients.add(client);
+    client.on('error', () => {}).on('close', () => clients.delete(client));
+    return stalledClients
+      ? stalledClients.push(client)
+      : forwardConnection(client);
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   const { port } = relay.address();
 
   return {
     url: Object.assign(new URL(service), { host: `127.0.0.1:${port}` }).href,
-    /** Breaks every connection, and refuses new ones. */
-    cut() {
+    /** Destroys every connection, and refuses new ones. */
+    disconnect() {
       relay.close();
-      callers.forEach(caller => caller.destroy());
+      clients.forEach(client => client.destroy());
     },
-    /** Takes new connections and says nothing on them. Gives the growing list of those. */
-    stall: () => (kept = []),
-    async mend() {
-      kept?.filter(caller => !caller.destroyed).forEach(putThrough);
-      kept = undefined;
+    /** Accepts new connections without forwarding them. Returns the live array of those connections. */
+    stall: () => (stalledClients = []),
+    async restore() {
+      stalledClients
+        ?.filter(client => !client.destroyed)
+        .forEach(forwardConnection);
+      stalledClients = undefined;
       if (!relay.listening) {
         await once(relay.listen(port, '127.0.0.1'), 'listening');
       }

@@ -15,6 +15,8 @@ import {
 import { addPerson, type NewPerson } from '../../dev/server/people';
 import { startMessageSink } from '../../dev/server/messageSink';
 import { releaseAdapters } from '../../server/src/adapters';
+import type { Command } from '../../server/src/infrastructure/command';
+import { transact } from '../../server/src/infrastructure/database/transact';
 import {
   readSettings,
   serverSettings,
@@ -29,6 +31,20 @@ const unique = () => randomBytes(6).toString('hex');
 export const newEmail = () => `${unique()}@example.com`;
 export const newPhone = () =>
   `+8210${String(randomBytes(4).readUInt32BE() % 1e8).padStart(8, '0')}`;
+
+/** The sorted paths of all files under `directory`. A subdirectory that the server deletes meanwhile counts as empty. */
+async function listFiles(directory: string): Promise<string[]> {
+  const entries = await readdir(directory, { withFileTypes: true }).catch(
+    error => (error.code === 'ENOENT' ? [] : Promise.reject(error)),
+  );
+  const paths = await Promise.all(
+    entries.map(entry => {
+      const path = join(directory, entry.name);
+      return entry.isDirectory() ? listFiles(path) : path;
+    }),
+  );
+  return paths.flat().sort();
+}
 
 /** An empty database, media directory and message sink, and the settings that name them. */
 export async function createTestResources() {
@@ -62,11 +78,7 @@ export async function createTestResources() {
     takeMessageTo,
     codeSentTo: async (address: string) =>
       (await takeMessageTo(address)).text.match(/\d{6}/)[0],
-    storedFiles: async () =>
-      (await readdir(mediaDirectory, { recursive: true, withFileTypes: true }))
-        .filter(entry => entry.isFile())
-        .map(entry => join(entry.parentPath, entry.name))
-        .sort(),
+    storedFiles: () => listFiles(mediaDirectory),
     async clear() {
       messageSink.close();
       await Promise.all([
@@ -148,6 +160,10 @@ export async function startTestServer({
     /** Runs a job now, as its schedule would. */
     runJob: (name: string, payload?: unknown) =>
       server.jobs.find(job => job.name === name).run(server.context, payload),
+
+    /** Runs an admin command in this process. `runAdmin` runs one through the real entry point, which takes seconds. */
+    runCommand: (command: Command, ...args: string[]) =>
+      transact(server.context, tx => command.run(tx, args)),
 
     /** Waits until the worker has finished every job that is due. */
     jobsDone: () =>

@@ -16,12 +16,12 @@ export async function openSocket(serverUrl: string, token?: string) {
     /** Takes out the oldest frame of a type that has these fields, waiting for it if need be. */
     next: (type: string, fields = {}) =>
       waitUntil(() => {
-        const place = frames.findIndex(frame =>
+        const index = frames.findIndex(frame =>
           Object.entries({ type, ...fields }).every(
             ([name, value]) => frame[name] === value,
           ),
         );
-        return place >= 0 && frames.splice(place, 1)[0];
+        return index >= 0 && frames.splice(index, 1)[0];
       }, `a ${type} frame`),
   };
   await once(socket, 'open');

@@ -1,19 +1,24 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const TIMEOUT_MS = 45_000;
+const MAX_POLL_INTERVAL_MS = 16;
 
-/** Polls until `check` gives something truthy, and gives that. */
+/** Polls `check` until it returns a truthy value, and returns that value. `description` names the condition in the timeout error. */
 export async function waitUntil<Value>(
   check: () => Value | Promise<Value>,
-  what: string,
+  description: string,
 ) {
-  const deadline = Date.now() + TIMEOUT_MS;
-  while (Date.now() < deadline) {
+  const deadline = performance.now() + TIMEOUT_MS;
+  let pollIntervalMs = 1;
+  while (performance.now() < deadline) {
     const value = await check();
     if (value) {
       return value;
     }
-    await sleep(15);
+    await sleep(pollIntervalMs);
+    pollIntervalMs = Math.min(2 * pollIntervalMs, MAX_POLL_INTERVAL_MS);
   }
-  throw new Error(`Gave up waiting for ${what}`);
+  throw new Error(
+    `Timed out after ${TIMEOUT_MS} ms waiting for ${description}`,
+  );
 }

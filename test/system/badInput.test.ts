@@ -11,7 +11,7 @@ import { codes } from '../../server/src/features/accounts/tables';
 import { openSocket, photo, refused, serverForFile } from '../support';
 import { OK, type AccessRow } from '../support/access';
 import { nameOf, table } from '../support/accessTable';
-import { spoilings } from '../support/badInput';
+import { generateBadInputs } from '../support/badInput';
 import { SEED } from '../support/faults';
 import { spawnServer } from '../support/processes';
 import { startTestServer } from '../support/server';
@@ -19,7 +19,7 @@ import { startTestServer } from '../support/server';
 /** The share of each kind of input that one run sends. EVERY_INPUT=1 sends them all, which takes many minutes. */
 const SHARES = { wrong: 0.15, edge: 0.15, flood: 0.05 };
 /** Only a request that hangs takes this long. */
-const HUNG_MS = 60_000;
+const REQUEST_TIMEOUT_MS = 60_000;
 const BYTES = { body: 1_000_000, address: 4000, frame: 60_000 };
 const USED_UP = [401, 404, 409, 429];
 const BAD_SEGMENTS = [
@@ -52,11 +52,11 @@ const pairsOf = (json: string) =>
       : [[name, String(value)]],
   );
 
-/** Each way to spoil a good request, as the parts of the request that it replaces. */
+/** Each invalid variant of a valid request, as the parts of the request that it replaces. */
 function attemptsOn(route, args) {
   const labelOf = ({ path, json }) => `${path} in ${json.slice(0, 400)}`;
   const of = (schema, good, bytes, make) =>
-    Array.from(schema ? spoilings(schema, good, bytes) : [], input => ({
+    Array.from(schema ? generateBadInputs(schema, good, bytes) : [], input => ({
       kind: input.kind,
       make: () => ({ label: labelOf(input), ...make(input) }),
     }));
@@ -105,7 +105,7 @@ async function send(
         ...(isJson && { 'content-type': type }),
       },
       body: isJson && typeof body !== 'string' ? JSON.stringify(body) : body,
-      signal: AbortSignal.timeout(HUNG_MS),
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     },
   );
   const text = await response.text();
@@ -134,21 +134,21 @@ for (const row of table) {
     let attempts = attemptsOn(route, scene.args);
     let used = false;
     const faults = [];
-    for (const place of attempts.keys()) {
+    for (const index of attempts.keys()) {
       if (
         !process.env.EVERY_INPUT &&
-        !dice.chance(SHARES[attempts[place].kind])
+        !dice.chance(SHARES[attempts[index].kind])
       ) {
         continue;
       }
-      const { label, mustFail, ...parts } = attempts[place].make();
+      const { label, mustFail, ...parts } = attempts[index].make();
       let { status, code } = await scene.send(parts);
       // An edge that was taken may have used the scene up, and would hide the rest behind that refusal.
       if (used && USED_UP.includes(status)) {
         scene = await stage(row);
         attempts = attemptsOn(route, scene.args);
         used = false;
-        ({ status, code } = await scene.send(attempts[place].make()));
+        ({ status, code } = await scene.send(attempts[index].make()));
       }
       used ||= status < 300 && route.method !== 'GET';
       const isRefusal = status < 500 && errorStatus[code] === status;
@@ -195,7 +195,7 @@ test(`every frame turns bad input down, and the socket stays usable (SEED=${SEED
   const token = await customer.token();
   const good = { token, roomId: project.roomId, text: '안녕하세요' };
   const faults = [];
-  const inputs = spoilings(
+  const inputs = generateBadInputs(
     clientFrame,
     { ...good, clientId: 'ID' },
     BYTES.frame,

@@ -83,7 +83,7 @@ const server = await spawnServer(
 const inspector = await openInspector(setupServer);
 after(async () => {
   await server.stop('SIGKILL');
-  relays.forEach(relay => relay.cut());
+  relays.forEach(relay => relay.disconnect());
   await Promise.all([inspector.close(), rm(FULL_DISK_MARK, { force: true })]);
   await setupServer.clear();
 });
@@ -119,8 +119,8 @@ test('without PostgreSQL requests get 503, and when it returns the server, its s
   const mailedMeanwhile = await askForCode(newEmail());
   await waitUntil(() => mailing.length > 0, 'the mail to be under way');
 
-  postgres.cut();
-  await smtp.mend();
+  postgres.disconnect();
+  await smtp.restore();
   await mailedMeanwhile();
   const attempts = [
     () => visitor.request(healthRoute),
@@ -136,7 +136,7 @@ test('without PostgreSQL requests get 503, and when it returns the server, its s
     await refused(attempt(), 503, 'unavailable');
   }
 
-  await postgres.mend();
+  await postgres.restore();
   const log = await postLog(site);
   const { notification } = await socket.next('notification.new');
   assert.equal(notification.targetId, log.id);
@@ -166,7 +166,7 @@ test('a worker that loses PostgreSQL just as it finishes a job is replaced, and 
   const arrival = await askForCode(newEmail());
   await waitUntil(() => mailing.length > 0, 'the mail to be under way');
   await inspector.rows('begin; lock table graphile_worker.jobs in share mode');
-  await smtp.mend();
+  await smtp.restore();
   await arrival();
   await inspector.rows(
     `select pg_terminate_backend(${await heldUp('delete from')}, 5000); commit`,
@@ -186,9 +186,7 @@ test('an upload whose bytes were cleared away, its server being taken for dead, 
   );
   await waitUntil(
     async () =>
-      (await other.strayFiles().catch(() => null))?.every(key =>
-        key.startsWith('scratch'),
-      ),
+      (await other.strayFiles()).every(key => key.startsWith('scratch')),
     'the bytes to go',
   ).finally(other.close);
   await inspector.rows('commit');
@@ -200,16 +198,16 @@ test('an upload whose bytes were cleared away, its server being taken for dead, 
 });
 
 test('while mail and SMS are down codes are queued, and go out soon afterwards, however long the pauses have grown', async () => {
-  smtp.cut();
-  sms.cut();
+  smtp.disconnect();
+  sms.disconnect();
   const arrivals = await Promise.all([newEmail(), newPhone()].map(askForCode));
   await waitUntil(async () => {
     const putOff = await inspector.rows(`
       select graphile_worker.reschedule_jobs(array_agg(id), now() + '6 hours')
       from graphile_worker.jobs where task_identifier = 'deliver-letter' and attempts > 0`);
     return putOff.length === arrivals.length;
-  }, 'both letters to have failed');
-  await Promise.all([smtp.mend(), sms.mend()]);
+  }, 'both messages to have failed');
+  await Promise.all([smtp.restore(), sms.restore()]);
   await inspector.rows(`select graphile_worker.add_job('retry-failed-jobs')`);
   await Promise.all(arrivals.map(arrival => arrival()));
 });
@@ -219,7 +217,7 @@ test('slow mail and SMS hold up neither requests nor other jobs', async () => {
   const arrivals = await Promise.all(
     [1, 2, 3, 4].flatMap(() => [newEmail(), newPhone()]).map(askForCode),
   );
-  await waitUntil(() => stalled.flat().length >= 4, 'letters to be under way');
+  await waitUntil(() => stalled.flat().length >= 4, 'messages to be under way');
   await inspector.rows(`select graphile_worker.add_job('prune-events')`);
   await waitUntil(async () => {
     const waiting = await inspector.rows(
@@ -229,7 +227,7 @@ test('slow mail and SMS hold up neither requests nor other jobs', async () => {
   }, 'another job to be done');
   assert.equal(stalled.flat().length, 4);
 
-  await Promise.all([smtp.mend(), sms.mend()]);
+  await Promise.all([smtp.restore(), sms.restore()]);
   await Promise.all(arrivals.map(arrival => arrival()));
 });
 

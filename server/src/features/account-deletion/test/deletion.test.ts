@@ -20,6 +20,7 @@ import { enter } from '../../chat/test/fixtures';
 import { contractAt, newsOf, reread } from '../../contracts/test/fixtures';
 import { decide, issueQuote } from '../../extra-quotes/test/fixtures';
 import { sendRequest } from '../../quote-requests/test/fixtures';
+import { deleteAccountCommand } from '../command';
 
 const server = await serverForFile();
 const withPassword = { body: { password: PASSWORD } };
@@ -218,16 +219,17 @@ test('deletion needs proof, and frees the number for a new account', async () =>
 
 test("the admin command deletes a project's manager, once it is confirmed", async () => {
   const { customer, staff, params } = await server.site();
-  const command = (...rest: string[]) =>
-    runAdmin(server.environment, 'delete-account', ...rest);
-  const runs = await Promise.all([
-    command(customer.email),
-    command(staff.email, '--yes'),
-  ]);
-  assert.deepEqual(
-    runs.map(run => run.code),
-    [1, 0],
+  await assert.rejects(
+    server.runCommand(deleteAccountCommand, customer.email),
+    /--yes/,
   );
+  const { code } = await runAdmin(
+    server.environment,
+    'delete-account',
+    staff.email,
+    '--yes',
+  );
+  assert.equal(code, 0);
   await server.jobsDone();
   assert.deepEqual(await tablesHolding(staff.email), []);
   const { manager, staffIds } = await customer.call(projectRoutes.read, {

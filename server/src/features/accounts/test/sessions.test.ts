@@ -9,13 +9,15 @@ import {
   serverForFile,
 } from '../../../../../test/support';
 import { runAdmin } from '../../../../../test/support/processes';
+import { accountCommands } from '../commands';
 
 const server = await serverForFile();
 const signIn = async () => (await server.person()).signIn();
 const refresh = body => server.nobody.request(routes.refresh, { body });
 const renewed = async body => (await refresh(body)).body;
 const me = ({ accessToken }) => server.holding(accessToken).request(routes.me);
-const admin = (...args) => runAdmin(server.environment, ...args);
+const findCommand = (name: string) =>
+  accountCommands.find(command => command.name === name);
 
 test('an access token lasts 15 minutes and its family 90 days', async () => {
   const first = await signIn();
@@ -88,16 +90,23 @@ test('a socket lives on with a renewed token, and is closed without one', async 
 test('the admin command sets roles at once, and keeps the last admin', async () => {
   const person = await server.person('customer', { phone: '+821055507777' });
   const socket = await openSocket(server.url, await person.token());
-  assert.equal((await admin('set-role', '010-5550-7777', 'admin')).code, 0);
+  const { code } = await runAdmin(
+    server.environment,
+    'set-role',
+    '010-5550-7777',
+    'admin',
+  );
+  assert.equal(code, 0);
   assert.equal((await person.call(routes.me)).role, 'admin');
   assert.equal(await socket.closed, 4401);
-  for (const result of await Promise.all([
-    admin('set-role', person.email, 'staff'),
-    admin('disable', person.email),
-  ])) {
-    assert.equal(result.code, 1);
-    assert.match(result.output, /last admin/);
-  }
+  await assert.rejects(
+    server.runCommand(findCommand('set-role'), person.email, 'staff'),
+    /last admin/,
+  );
+  await assert.rejects(
+    server.runCommand(findCommand('disable'), person.email),
+    /last admin/,
+  );
 });
 
 test('a disabled account is signed out and stays out until enabled', async () => {
@@ -106,9 +115,9 @@ test('a disabled account is signed out and stays out until enabled', async () =>
     server.nobody.request(routes.logIn, {
       body: { email: session.user.email, password: PASSWORD },
     });
-  await admin('disable', session.user.email);
+  await server.runCommand(findCommand('disable'), session.user.email);
   await refused(me(session), 401, 'signed_out');
   await refused(logIn(), 401, 'account_disabled');
-  await admin('enable', session.user.email);
+  await server.runCommand(findCommand('enable'), session.user.email);
   assert.equal((await logIn()).status, 200);
 });

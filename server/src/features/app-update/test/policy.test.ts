@@ -3,12 +3,11 @@ import { test } from 'node:test';
 import { versionRoutes as routes } from '@meokjul/domain/appVersion';
 import { refused, serverForFile } from '../../../../../test/support';
 import { runAdmin } from '../../../../../test/support/processes';
+import { versionPolicyCommand } from '../command';
 
 const server = await serverForFile();
 const admin = await server.person('admin');
 const read = () => server.nobody.call(routes.read);
-const command = (...args: string[]) =>
-  runAdmin(server.environment, 'version-policy', ...args);
 
 const policy = {
   minVersion: '1.9.1',
@@ -53,17 +52,26 @@ test('a policy that could not work is refused by its field', async () => {
   assert.deepEqual(await read(), policy);
 });
 
-test('the admin command shows the policy, explains a refusal and undoes a lock-out', async () => {
+test('the admin command shows the policy', async () => {
   await admin.call(routes.save, { body: policy });
-  const [shown, tooHigh] = await Promise.all([command(), command('3')]);
-  assert.match(shown.output, /^Minimum +1\.9\.1\nRecommended +1\.10\n/);
-  assert.deepEqual(tooHigh, {
+  assert.match(
+    await server.runCommand(versionPolicyCommand),
+    /^Minimum +1\.9\.1\nRecommended +1\.10\n/,
+  );
+});
+
+test('the admin command explains a refusal, and exits with 1', async () => {
+  await admin.call(routes.save, { body: policy });
+  assert.deepEqual(await runAdmin(server.environment, 'version-policy', '3'), {
     code: 1,
     output: 'MINIMUM (3) cannot be above RECOMMENDED (1.10).\n',
   });
+});
 
+test('the admin command undoes a lock-out', async () => {
+  await admin.call(routes.save, { body: policy });
   const ios = 'https://apps.example/id2';
-  await command('0', '0', '--ios', ios);
+  await server.runCommand(versionPolicyCommand, '0', '0', '--ios', ios);
   assert.deepEqual(await read(), {
     ...policy,
     minVersion: '0',

@@ -43,7 +43,7 @@ test('read positions move only forwards, and carry the unread counts', async () 
 
   await home.settled(createReadFrame(2), createReadFrame(1));
   assert.deepEqual(await office.next('message.read'), {
-    ...read(2),
+    ...createReadFrame(2),
     userId: customer.id,
   });
   assert.deepEqual(await countsOf(customer), [1, 1]);

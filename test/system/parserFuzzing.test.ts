@@ -10,17 +10,17 @@ import {
 import { impossibleDates } from '../../server/src/infrastructure/id-verifier/signals/dates';
 
 const seeded = { seed: 20270107, numRuns: 2000 };
-const jumbleOf = (pieces: string, maxLength: number) =>
+const createStringArbitrary = (tokens: string, maxLength: number) =>
   fc.string({
-    unit: fc.constantFrom(...pieces.split('|')),
+    unit: fc.constantFrom(...tokens.split('|')),
     maxLength,
     size: 'max',
   });
 
-test('any jumble gives no area, or the one number that it holds', () => {
-  const pieces = '0|1|84|５|,000|.|,| |-|e|평|㎡|py|x|\0|\ud800';
+test('a random string gives no area, or the one number that it holds', () => {
+  const tokens = '0|1|84|５|,000|.|,| |-|e|평|㎡|py|x|\0|\ud800';
   fc.assert(
-    fc.property(jumbleOf(pieces, 5), typed => {
+    fc.property(createStringArbitrary(tokens, 5), typed => {
       const { data: area } = typedArea.safeParse(typed);
       if (area !== undefined) {
         const figure = Number(
@@ -34,11 +34,11 @@ test('any jumble gives no area, or the one number that it holds', () => {
   );
 });
 
-test('any jumble of cells gives items with a label and whole won, and no row twice', () => {
-  const pieces =
+test('random cells give items with a label and whole won, and no row twice', () => {
+  const tokens =
     '\t|\t|\t|\n|\n|\r|"| |철거|품명|수량|단가|금액|합계|할인|(단위: 만원)|서비스|원|만|0|2|1,500,000|.5|-|1e99|99999999999|\0|\ud800';
   fc.assert(
-    fc.property(jumbleOf(pieces, 40), pasted => {
+    fc.property(createStringArbitrary(tokens, 40), pasted => {
       const { items, leftOut } = readPastedItems(pasted);
       for (const { label, amount } of items) {
         assert(label.trim() && Number.isSafeInteger(amount) && amount >= 0);
@@ -50,7 +50,11 @@ test('any jumble of cells gives items with a label and whole won, and no row twi
 });
 
 test("however a card's number and date are misread, only days that can be true pass", () => {
-  const slip = fc.tuple(fc.nat(13), fc.nat(1), jumbleOf('0|1|2|3|9|-|.|O', 2));
+  const slip = fc.tuple(
+    fc.nat(13),
+    fc.nat(1),
+    createStringArbitrary('0|1|2|3|9|-|.|O', 2),
+  );
   const misread = (printed: string) =>
     fc
       .array(slip, { maxLength: 3 })
