@@ -21,6 +21,7 @@ export async function startServer(settings: Settings, adapters: Adapters) {
     ...adapters,
     settings,
     db,
+    pool,
     keys: deriveKeys(settings.APP_SECRET),
   };
   await applyMigrations(pool, workerLogger(context)).catch(

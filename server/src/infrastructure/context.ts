@@ -1,4 +1,5 @@
 import type { Role } from '@meokjul/domain/accounts';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './database/connect';
@@ -27,6 +28,7 @@ export interface Adapters {
 export interface Context extends Adapters {
   settings: Settings;
   db: Database;
+  pool: Pool;
   keys: Keys;
 }
 

@@ -20,23 +20,25 @@ export const isMember = sql`(users.disabled_at is null and (
   or users.id = any(array(select user_id from project_customers where project_id = ${projectId}))))`;
 
 /**
- * A table of those of some sign-ins, given by `signInsOf`, that have ended or are not a member's.
- * What a socket was allowed earlier counts for nothing.
+ * A table of the `id` of each of `sessionIds` that has ended or does not belong to a member.
+ * `sessionIds` is the result of `serializeSessionIds`.
  */
-export const barredAmong = (signIns: SQLWrapper | string) => sql`(
-  with asked as (select value::uuid as id from json_array_elements_text(${signIns}::json))
-  select id from asked except
+export const selectUnauthorizedSessions = (
+  sessionIds: SQLWrapper | string,
+) => sql`(
+  with candidates as (select value::uuid as id from json_array_elements_text(${sessionIds}::json))
+  select id from candidates except
   select sessions.id from sessions join users on users.id = sessions.user_id
-  where sessions.id = any(array(select id from asked)) and ${isMember})`;
+  where sessions.id = any(array(select id from candidates)) and ${isMember})`;
 
-export const signInsOf = (callers: { sessionId: string }[]) =>
-  JSON.stringify([...new Set(callers.map(caller => caller.sessionId))]);
+export const serializeSessionIds = (actors: { sessionId: string }[]) =>
+  JSON.stringify([...new Set(actors.map(actor => actor.sessionId))]);
 
-/** A table of the `id` of each member whom the room notifies. */
+/** A table of the `id` of each member whom the room notifies. An id may appear twice. */
 export const followers = sql`(
   select users.id from project_customers join users on users.id = user_id
   where project_id = ${projectId} and users.disabled_at is null
-  union ${staffToTellIn(projectId)})`;
+  union all ${staffToTellIn(projectId)})`;
 
 const viewersRoom = prepared(db =>
   db.select().from(chatRooms).where(isViewersRoom).prepare('viewers_room'),

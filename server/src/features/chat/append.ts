@@ -3,16 +3,18 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context, Transaction } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connect';
 import { prepared, sole } from '../../infrastructure/database/queries';
-import { transact } from '../../infrastructure/database/transact';
 import { sendHint } from '../../infrastructure/events/event';
+import { rootCause } from '../../infrastructure/log';
 import { attachFiles } from '../media';
-import { barredAmong, signInsOf } from './access';
+import { selectUnauthorizedSessions, serializeSessionIds } from './access';
 import { roomHint } from './hints';
+import { notifyFollowers, selectFollowersToNotify } from './notifyFollowers';
 import { chatRooms } from './tables';
-import { notYetTold, tellFollowers } from './tellFollowers';
 
-/** A message on its way in. Its id is made beforehand, so that a retried commit knows its own rows. */
-export interface Draft {
+const UNIQUE_VIOLATION = '23505';
+
+/** `id` is generated before the commit, so that a retried commit recognises its own rows. */
+export interface NewMessage {
   id: string;
   senderId: string;
   sessionId: string;
@@ -21,19 +23,19 @@ export interface Draft {
   imageId?: string | null;
 }
 
-/** The message that holds a draft's clientId: the draft itself, or one sent earlier. */
-interface Stored {
+/** The row that has a new message's `clientId`: that message, or the original that it duplicates. */
+interface StoredMessage {
   id: string;
   seq: number;
 }
 
-const draftRows = (json: unknown) => sql`rows from (
-  json_to_recordset(${json}::json)
+const toIncomingRows = (messagesJson: unknown) => sql`rows from (
+  json_to_recordset(${messagesJson}::json)
   as (id uuid, "senderId" uuid, "sessionId" uuid, "clientId" text, text text, "imageId" uuid)
-) with ordinality draft`;
+) with ordinality incoming`;
 
-/** Numbers and stores drafts in one statement, or does nothing unless `condition` holds. */
-function insertion(db: Database, condition?: SQL) {
+/** One statement that numbers and inserts messages, or does nothing unless `condition` holds. */
+function buildInsert(db: Database, condition?: SQL) {
   const count = sql`${sql.placeholder('count')}::int`;
   const room = db.$with('room').as(
     db
@@ -42,13 +44,13 @@ function insertion(db: Database, condition?: SQL) {
       .where(and(eq(chatRooms.id, sql.placeholder('roomId')), condition))
       .returning({ id: chatRooms.id, lastSeq: chatRooms.lastSeq }),
   );
-  const written = db.$with('written', {}).as(sql`
+  const inserted = db.$with('inserted', {}).as(sql`
     insert into chat_messages (id, room_id, seq, client_id, sender_id, text, image_id, created_at)
-    select draft.id, room.id, room.last_seq - ${count} + ordinality,
+    select incoming.id, room.id, room.last_seq - ${count} + ordinality,
       "clientId", "senderId", text, "imageId", ${sql.placeholder('now')}
-    from room, ${draftRows(sql.placeholder('drafts'))}`);
+    from room, ${toIncomingRows(sql.placeholder('messages'))}`);
   return db
-    .with(room, written)
+    .with(room, inserted)
     .select({
       lastSeq: room.lastSeq,
       hinted: sendHint(sql.placeholder('hint')),
@@ -56,69 +58,93 @@ function insertion(db: Database, condition?: SQL) {
     .from(room);
 }
 
-async function insert(
+/** Returns undefined where the statement's condition did not hold. */
+async function executeInsert(
   context: Context,
-  statement: Pick<ReturnType<typeof insertion>, 'execute'>,
+  statement: Pick<ReturnType<typeof buildInsert>, 'execute'>,
   roomId: string,
-  drafts: Draft[],
-): Promise<Stored[]> {
-  const senders = [...new Set(drafts.map(draft => draft.senderId))];
-  const rooms = await statement.execute({
+  messages: NewMessage[],
+): Promise<StoredMessage[] | undefined> {
+  const senderIds = [...new Set(messages.map(message => message.senderId))];
+  const [room] = await statement.execute({
     roomId,
-    count: drafts.length,
-    drafts: JSON.stringify(drafts),
-    signIns: signInsOf(drafts),
-    onlySender: senders.length === 1 ? senders[0] : null,
+    count: messages.length,
+    messages: JSON.stringify(messages),
+    sessionIds: serializeSessionIds(messages),
+    onlySenderId: senderIds.length === 1 ? senderIds[0] : null,
     now: context.clock.now().toISOString(),
     hint: roomHint(context, roomId),
   });
-  return rooms.flatMap(({ lastSeq }) =>
-    drafts.map(({ id }, place) => ({
-      id,
-      seq: lastSeq - drafts.length + place + 1,
-    })),
-  );
+  if (!room) {
+    return undefined;
+  }
+  const firstSeq = room.lastSeq - messages.length + 1;
+  return messages.map(({ id }, index) => ({ id, seq: firstSeq + index }));
 }
 
-// Subqueries see the tables as they were before any wait for the room's row. A read in between
-// may have cleared a notification, which the last line notices.
-const plainInsertion = prepared(db =>
-  insertion(
+// Subqueries use the snapshot from before any wait for the room's row lock. A read position
+// committed during that wait may have cleared a notification, which the last line detects.
+const textInsert = prepared(db =>
+  buildInsert(
     db,
-    sql`not exists ${barredAmong(sql.placeholder('signIns'))}
+    sql`not exists ${selectUnauthorizedSessions(sql.placeholder('sessionIds'))}
     and not exists (
-      select from ${draftRows(sql.placeholder('drafts'))}
-      where (
-        select true from chat_messages where sender_id = "senderId" and client_id = "clientId" limit 1))
-    and not exists (
-      select from ${notYetTold(sql.placeholder('now'))} due
-      where due.id is distinct from ${sql.placeholder('onlySender')})
+      select from ${selectFollowersToNotify(sql.placeholder('now'))} due
+      where due.id is distinct from ${sql.placeholder('onlySenderId')})
     and last_read_turn = (select last_read_turn from chat_rooms earlier where earlier.id = chat_rooms.id)`,
-  ).prepare('plain_messages'),
+  ).prepare('insert_text_messages'),
 );
 
-const keyOf = ({ senderId, clientId }: Draft) => senderId + clientId;
+/**
+ * The fast path, which commits a batch with one statement. It stores nothing and returns undefined
+ * if the batch has an image, a duplicate or an unauthorized sender, or if a notification is due.
+ */
+export async function tryAppendText(
+  context: Context,
+  roomId: string,
+  messages: NewMessage[],
+) {
+  if (messages.some(message => message.imageId)) {
+    return undefined;
+  }
+  try {
+    return await executeInsert(
+      context,
+      textInsert(context.db),
+      roomId,
+      messages,
+    );
+  } catch (error) {
+    if (rootCause(error).code === UNIQUE_VIOLATION) {
+      return undefined;
+    }
+    throw error;
+  }
+}
 
-/** For each draft: whether its sender may write here, and the message that it repeats. */
-async function examine({ db }: Transaction, roomId: string, drafts: Draft[]) {
-  const { rows } = await db.execute<{
-    allowed: boolean;
-    earlier: Stored | null;
-  }>(sql`
-    select "sessionId" not in ${barredAmong(signInsOf(drafts))} as allowed, (
+type MessageCheck = { authorized: boolean; original: StoredMessage | null };
+
+/** For each message: whether its sender may write to the room, and the stored message that it duplicates. */
+async function checkMessages(
+  { db }: Transaction,
+  roomId: string,
+  messages: NewMessage[],
+) {
+  const { rows } = await db.execute<MessageCheck>(sql`
+    select "sessionId" not in ${selectUnauthorizedSessions(serializeSessionIds(messages))} as authorized, (
       select json_build_object('id', message.id, 'seq', seq) from chat_messages message
-      where sender_id = "senderId" and client_id = "clientId" and room_id = chat_rooms.id) as earlier
-    from chat_rooms, ${draftRows(JSON.stringify(drafts))}
+      where sender_id = "senderId" and client_id = "clientId" and room_id = chat_rooms.id) as original
+    from chat_rooms, ${toIncomingRows(JSON.stringify(messages))}
     where chat_rooms.id = ${roomId}
     order by ordinality`);
   return rows;
 }
 
-/** Gives the refusal where the image is not the sender's to attach. */
+/** Resolves with the refusal where the image is not the sender's to attach. */
 const attachImage = (
   tx: Transaction,
   projectId: string,
-  { imageId, senderId }: Draft,
+  { imageId, senderId }: NewMessage,
 ) =>
   attachFiles(tx, {
     field: 'imageId',
@@ -129,61 +155,48 @@ const attachImage = (
     audience: 'project',
   }).catch(error => (error instanceof Refusal ? error : Promise.reject(error)));
 
-async function appendInFull(tx: Transaction, roomId: string, drafts: Draft[]) {
+/** Stores any batch, with its attachments and notifications. Returns each message's row or refusal. */
+export async function appendMessages(
+  tx: Transaction,
+  roomId: string,
+  messages: NewMessage[],
+) {
   const rooms = await tx.db
     .select()
     .from(chatRooms)
     .where(eq(chatRooms.id, roomId))
     .for('no key update');
-  const verdicts = await examine(tx, roomId, drafts);
-  const fresh: Draft[] = [];
-  const taken = new Map<string, Stored>();
+  const checks = await checkMessages(tx, roomId, messages);
+  const accepted: NewMessage[] = [];
+  const acceptedByKey = new Map<string, StoredMessage>();
 
-  async function decide(draft: Draft, verdict?: (typeof verdicts)[number]) {
-    if (!verdict?.allowed) {
+  async function resolveMessage(message: NewMessage, check?: MessageCheck) {
+    if (!check?.authorized) {
       return new Refusal('not_found');
     }
-    const { projectId, lastSeq } = sole(rooms);
-    const instead =
-      verdict.earlier ??
-      taken.get(keyOf(draft)) ??
-      (await attachImage(tx, projectId, draft));
-    if (instead) {
-      return instead;
+    const idempotencyKey = message.senderId + message.clientId;
+    const original = check.original ?? acceptedByKey.get(idempotencyKey);
+    if (original) {
+      return original;
     }
-    fresh.push(draft);
-    const stored = { id: draft.id, seq: lastSeq + fresh.length };
-    taken.set(keyOf(draft), stored);
+    const { projectId, lastSeq } = sole(rooms);
+    const refusal = await attachImage(tx, projectId, message);
+    if (refusal) {
+      return refusal;
+    }
+    accepted.push(message);
+    const stored = { id: message.id, seq: lastSeq + accepted.length };
+    acceptedByKey.set(idempotencyKey, stored);
     return stored;
   }
 
-  const outcomes: (Stored | Refusal)[] = [];
-  for (const [place, draft] of drafts.entries()) {
-    outcomes.push(await decide(draft, verdicts[place]));
+  const results: (StoredMessage | Refusal)[] = [];
+  for (const [index, message] of messages.entries()) {
+    results.push(await resolveMessage(message, checks[index]));
   }
-  if (fresh.length > 0) {
-    await insert(tx, insertion(tx.db), roomId, fresh);
-    await tellFollowers(tx, sole(rooms), fresh);
+  if (accepted.length > 0) {
+    await executeInsert(tx, buildInsert(tx.db), roomId, accepted);
+    await notifyFollowers(tx, sole(rooms), accepted);
   }
-  return outcomes;
-}
-
-/**
- * Commits a batch of messages, with their notifications. In a busy room nearly every batch is new
- * text from members, of which everybody has just been told, and that takes a single statement.
- */
-export async function appendMessages(
-  context: Context,
-  roomId: string,
-  drafts: Draft[],
-) {
-  const mayBePlain =
-    !drafts.some(draft => draft.imageId) &&
-    new Set(drafts.map(keyOf)).size === drafts.length;
-  const stored = mayBePlain
-    ? await insert(context, plainInsertion(context.db), roomId, drafts)
-    : [];
-  return stored.length > 0
-    ? stored
-    : transact(context, tx => appendInFull(tx, roomId, drafts));
+  return results;
 }

@@ -2,37 +2,38 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { CLOSE_SIGNED_OUT } from '@meokjul/domain/socket';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../infrastructure/context';
+import type { Database } from '../../infrastructure/database/connect';
 import { prepared, sole } from '../../infrastructure/database/queries';
 import type { Peer } from '../../infrastructure/sockets/hub';
 import { encode } from '../../infrastructure/sockets/link';
-import { barredAmong, signInsOf } from './access';
+import { selectUnauthorizedSessions, serializeSessionIds } from './access';
 import { messagesOn } from './history';
 import { chatRooms } from './tables';
 
-const MOST_PER_FETCH = 200;
-const RETRY_MS = 500;
+const MAX_MESSAGES_PER_QUERY = 200;
+const RETRY_DELAY_MS = 500;
 
-/** How far one socket has been served. */
-interface Listener {
-  joinedAt: number;
-  seq: number;
-  readTurn: number;
-  /** The newest of its own messages. It is not let go before that is acknowledged. */
-  owed: number;
-  leaving?: boolean;
+/** One socket's progress in one room. */
+interface Subscription {
+  joinedAtSeq: number;
+  deliveredSeq: number;
+  deliveredReadTurn: number;
+  /** The socket's own newest message. Leaving takes effect once that is delivered. */
+  lastOwnSeq: number;
+  isLeaving?: boolean;
 }
 
-/** One room's sockets on this server. */
+/** One room's sockets in this process. */
 interface Feed {
   roomId: string;
-  listeners: Map<Peer, Listener>;
-  stale?: boolean;
-  fetching?: boolean;
+  subscriptions: Map<Peer, Subscription>;
+  isStale?: boolean;
+  isRefreshing?: boolean;
 }
 
-// One snapshot answers both what is new and who may hear it. So whatever was committed after a
-// removal comes with word of that removal, however late the removal's own event is.
-const news = prepared(db =>
+// Messages and access are read from one snapshot. So a query that returns a message committed
+// after a removal also reports that removal, however late its `access.changed` event arrives.
+const roomUpdates = prepared(db =>
   db
     .select({
       lastSeq: chatRooms.lastSeq,
@@ -41,130 +42,177 @@ const news = prepared(db =>
       reads: sql<{ userId: string; seq: number }[]>`to_json(array(
         select json_build_object('userId', user_id, 'seq', seq) from chat_reads
         where room_id = chat_rooms.id and turn > ${sql.placeholder('readTurn')}))`,
-      barred: sql<string[]>`array${barredAmong(sql.placeholder('signIns'))}`,
+      unauthorizedSessionIds: sql<
+        string[]
+      >`array${selectUnauthorizedSessions(sql.placeholder('sessionIds'))}`,
     })
     .from(chatRooms)
     .where(eq(chatRooms.id, sql.placeholder('roomId')))
-    .prepare('room_news'),
+    .prepare('room_updates'),
 );
 
-/** Sends what is committed in each room to the sockets that joined it, from the tables and in order. */
-export function createFeeds({ db, log }: Context) {
+/** Delivers what is committed in each room to the sockets that joined it, from the tables and in order. */
+export function createFeeds(context: Context) {
   const feeds = new Map<string, Feed>();
 
-  function remove(peer: Peer, roomId: string) {
-    const listeners = feeds.get(roomId)?.listeners;
-    if (listeners?.delete(peer) && listeners.size === 0) {
+  const getSubscription = (peer: Peer, roomId: string) =>
+    feeds.get(roomId)?.subscriptions.get(peer);
+
+  function unsubscribe(peer: Peer, roomId: string) {
+    const subscriptions = feeds.get(roomId)?.subscriptions;
+    if (subscriptions?.delete(peer) && subscriptions.size === 0) {
       feeds.delete(roomId);
     }
   }
 
-  async function sendNews(feed: Feed) {
+  /** Calls may overlap: each socket is sent only what is newer than its subscription's progress. */
+  async function deliverUpdates(feed: Feed, db: Database) {
     const { roomId } = feed;
-    const served = [...feed.listeners];
-    const least = (counter: 'seq' | 'readTurn') =>
-      Math.min(...served.map(([, listener]) => listener[counter]));
-    const seq = least('seq');
-    const { messages, reads, barred, lastSeq, lastReadTurn } = sole(
-      await news(db).execute({
-        roomId,
-        seq,
-        readTurn: least('readTurn'),
-        limit: MOST_PER_FETCH,
-        signIns: signInsOf(served.map(([peer]) => peer.actor)),
-      }),
+    // A socket that joins during the query is not covered by its access check.
+    const recipients = [...feed.subscriptions];
+    const getMinimum = (field: 'deliveredSeq' | 'deliveredReadTurn') =>
+      Math.min(...recipients.map(([, subscription]) => subscription[field]));
+    const afterSeq = getMinimum('deliveredSeq');
+    const { messages, reads, unauthorizedSessionIds, lastSeq, lastReadTurn } =
+      sole(
+        await roomUpdates(db).execute({
+          roomId,
+          seq: afterSeq,
+          readTurn: getMinimum('deliveredReadTurn'),
+          limit: MAX_MESSAGES_PER_QUERY,
+          sessionIds: serializeSessionIds(
+            recipients.map(([peer]) => peer.actor),
+          ),
+        }),
+      );
+    const fetchedSeq = messages.at(-1)?.seq ?? lastSeq;
+    const messageFrames = messages.map(message =>
+      encode({ type: 'message.new', message }),
+    );
+    const readFrames = reads.map(read =>
+      encode({ type: 'message.read', roomId, ...read }),
     );
 
-    const reached = messages.at(-1)?.seq ?? lastSeq;
-    const frames = [
-      ...messages.map(message => encode({ type: 'message.new', message })),
-      ...reads.map(read => encode({ type: 'message.read', roomId, ...read })),
-    ];
-    for (const [peer, listener] of served) {
-      if (barred.includes(peer.actor.sessionId)) {
+    function sendUpdates(peer: Peer, subscription: Subscription) {
+      const frames = messageFrames.slice(subscription.deliveredSeq - afterSeq);
+      subscription.deliveredSeq = Math.max(
+        subscription.deliveredSeq,
+        fetchedSeq,
+      );
+      if (subscription.deliveredReadTurn < lastReadTurn) {
+        frames.push(...readFrames);
+        subscription.deliveredReadTurn = lastReadTurn;
+      }
+      peer.write(frames);
+      if (subscription.isLeaving) {
+        leave(peer, roomId);
+      }
+    }
+
+    for (const [peer, subscription] of recipients) {
+      if (unauthorizedSessionIds.includes(peer.actor.sessionId)) {
+        unsubscribe(peer, roomId);
         peer.close(CLOSE_SIGNED_OUT);
-      } else if (feed.listeners.get(peer) === listener) {
-        peer.write(frames.slice(Math.min(messages.length, listener.seq - seq)));
-        listener.seq = Math.max(listener.seq, reached);
-        listener.readTurn = lastReadTurn;
-        if (listener.leaving && listener.owed <= listener.seq) {
-          remove(peer, roomId);
-        }
+      } else if (feed.subscriptions.get(peer) === subscription) {
+        sendUpdates(peer, subscription);
       }
     }
-    feed.stale ||= reached < lastSeq;
+    if (fetchedSeq < lastSeq) {
+      refreshFeed(feed);
+    }
   }
 
-  async function refresh(feed?: Feed) {
-    if (!feed) {
+  /** Delivers until the feed is up to date, retrying on failure. Calls made meanwhile share the next query. */
+  async function refreshFeed(feed: Feed) {
+    feed.isStale = true;
+    if (feed.isRefreshing) {
       return;
     }
-    feed.stale = true;
-    if (feed.fetching) {
-      return;
-    }
-    feed.fetching = true;
-    while (feed.stale && feed.listeners.size > 0) {
-      feed.stale = false;
+    feed.isRefreshing = true;
+    while (feed.isStale && feed.subscriptions.size > 0) {
+      feed.isStale = false;
       try {
-        await sendNews(feed);
+        await deliverUpdates(feed, context.db);
       } catch (err) {
-        log.warn({ err }, 'a room could not be read');
-        feed.stale = true;
-        await sleep(RETRY_MS, undefined, { ref: false });
+        context.log.warn({ err }, 'room updates query failed');
+        feed.isStale = true;
+        await sleep(RETRY_DELAY_MS, undefined, { ref: false });
       }
     }
-    feed.fetching = false;
+    feed.isRefreshing = false;
   }
 
-  const listenerOf = (peer: Peer, roomId: string) =>
-    feeds.get(roomId)?.listeners.get(peer);
+  function refreshRoom(roomId: string) {
+    const feed = feeds.get(roomId);
+    if (feed) {
+      refreshFeed(feed);
+    }
+  }
+
+  function leave(peer: Peer, roomId: string) {
+    const subscription = getSubscription(peer, roomId);
+    if (subscription && subscription.deliveredSeq < subscription.lastOwnSeq) {
+      subscription.isLeaving = true;
+    } else {
+      unsubscribe(peer, roomId);
+    }
+  }
 
   return {
-    /** Gives the seq after which the socket gets every message. */
+    /** Returns the seq after which the socket gets every message. */
     join(
       peer: Peer,
       { id, lastSeq, lastReadTurn }: typeof chatRooms.$inferSelect,
     ) {
-      const feed: Feed = feeds.get(id) ?? { roomId: id, listeners: new Map() };
-      const listener = feed.listeners.get(peer) ?? {
-        joinedAt: lastSeq,
-        seq: lastSeq,
-        readTurn: lastReadTurn,
-        owed: 0,
+      const feed: Feed = feeds.get(id) ?? {
+        roomId: id,
+        subscriptions: new Map(),
       };
-      listener.leaving = false;
-      feed.listeners.set(peer, listener);
+      const subscription = feed.subscriptions.get(peer) ?? {
+        joinedAtSeq: lastSeq,
+        deliveredSeq: lastSeq,
+        deliveredReadTurn: lastReadTurn,
+        lastOwnSeq: 0,
+      };
+      subscription.isLeaving = false;
+      feed.subscriptions.set(peer, subscription);
       feeds.set(id, feed);
       // Something may have been committed since the room's row was read.
-      refresh(feed);
-      return Math.max(lastSeq, listener.seq);
+      refreshFeed(feed);
+      return Math.max(lastSeq, subscription.deliveredSeq);
     },
 
-    leave(peer: Peer, roomId: string) {
-      const listener = listenerOf(peer, roomId);
-      if (listener && listener.owed > listener.seq) {
-        listener.leaving = true;
-      } else {
-        remove(peer, roomId);
-      }
-    },
+    leave,
     leaveAll: (peer: Peer) =>
-      [...feeds.keys()].forEach(roomId => remove(peer, roomId)),
+      [...feeds.keys()].forEach(roomId => unsubscribe(peer, roomId)),
 
-    /** Takes on acknowledging a socket's message, where that socket is to get it anyway. */
-    acknowledge(peer: Peer, roomId: string, seq: number) {
-      const listener = listenerOf(peer, roomId);
-      if (!listener || seq <= listener.joinedAt) {
+    /** Records that `seq` is the socket's own message. Returns false if its feed does not cover that message. */
+    trackOwnMessage(peer: Peer, roomId: string, seq: number) {
+      const subscription = getSubscription(peer, roomId);
+      if (!subscription || seq <= subscription.joinedAtSeq) {
         return false;
       }
-      listener.owed = seq;
+      subscription.lastOwnSeq = seq;
       return true;
     },
 
-    refresh(roomId: string) {
-      refresh(feeds.get(roomId));
+    /** Makes one delivery with a query on `db`. It never rejects: a failure is retried in the background. */
+    async deliverOnce(roomId: string, db: Database) {
+      const feed = feeds.get(roomId);
+      if (feed) {
+        await deliverUpdates(feed, db).catch(() => refreshRoom(roomId));
+      }
     },
-    refreshAll: () => feeds.forEach(feed => refresh(feed)),
+
+    /** Whether every socket in the room has been sent the messages up to `seq`. */
+    hasDelivered(roomId: string, seq: number) {
+      const subscriptions = feeds.get(roomId)?.subscriptions.values() ?? [];
+      return [...subscriptions].every(
+        ({ deliveredSeq }) => deliveredSeq >= seq,
+      );
+    },
+
+    refreshRoom,
+    refreshAll: () => feeds.forEach(feed => refreshFeed(feed)),
   };
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../infrastructure/context';
+import { withConnection } from '../../infrastructure/database/connect';
 import { sole } from '../../infrastructure/database/queries';
 import { transact } from '../../infrastructure/database/transact';
 import type { SocketHub } from '../../infrastructure/sockets/hub';
 import { requireRoom } from './access';
-import { appendMessages, type Draft } from './append';
+import { appendMessages, tryAppendText, type NewMessage } from './append';
 import { createFeeds } from './feeds';
 import { originOf } from './hints';
 import { readHistory } from './history';
@@ -15,26 +16,56 @@ import { createWriters } from './writers';
 /** Carries out the chat's frames. Writers commit, and feeds deliver whatever any server has committed. */
 export function live(hub: SocketHub, context: Context) {
   const feeds = createFeeds(context);
-  const recount = watchUnread(hub, context);
+  const recountUnread = watchUnread(hub, context);
 
-  function changed(roomId: string) {
-    feeds.refresh(roomId);
-    recount(roomId);
+  function handleRoomChange(roomId: string) {
+    feeds.refreshRoom(roomId);
+    recountUnread(roomId);
   }
 
-  // Also after a failure, since only the commit's answer may have been lost.
-  const writeMessage = createWriters(context.log, (roomId, drafts: Draft[]) =>
-    appendMessages(context, roomId, drafts).finally(() => changed(roomId)),
-  );
-  const writeRead = createWriters(context.log, (roomId, marks: ReadMark[]) =>
+  /** The feed's query is pipelined behind the insert, so it starts as soon as that has committed. */
+  const tryAppendAndDeliver = (roomId: string, messages: NewMessage[]) =>
+    withConnection(context.pool, db => {
+      const insertion = tryAppendText({ ...context, db }, roomId, messages);
+      const delivery = feeds.deliverOnce(roomId, db);
+      return insertion.finally(() => delivery);
+    });
+
+  async function commitMessages(roomId: string, messages: NewMessage[]) {
+    let isDelivered = false;
+    try {
+      const stored = await tryAppendAndDeliver(roomId, messages);
+      if (!stored) {
+        return await transact(context, tx =>
+          appendMessages(tx, roomId, messages),
+        );
+      }
+      // False if a socket joined while the insert was running.
+      isDelivered = feeds.hasDelivered(
+        roomId,
+        Math.max(...stored.map(({ seq }) => seq)),
+      );
+      return stored;
+    } finally {
+      // Also after a failure, since the commit may have succeeded and only its response been lost.
+      if (!isDelivered) {
+        feeds.refreshRoom(roomId);
+      }
+      recountUnread(roomId);
+    }
+  }
+
+  const commitReads = (roomId: string, marks: ReadMark[]) =>
     transact(context, tx => markRead(tx, roomId, marks)).finally(() =>
-      changed(roomId),
-    ),
-  );
+      handleRoomChange(roomId),
+    );
+
+  const writeMessage = createWriters(context.log, commitMessages);
+  const writeRead = createWriters(context.log, commitReads);
 
   hub.onEvent('room.changed', ({ roomId, origin }) => {
     if (origin !== originOf(context)) {
-      changed(roomId);
+      handleRoomChange(roomId);
     }
   });
   hub.onEvent('hints.missed', feeds.refreshAll);
@@ -56,7 +87,7 @@ export function live(hub: SocketHub, context: Context) {
     'message.send',
     async (peer, { roomId, clientId, text, imageId }) => {
       const { id: senderId, sessionId } = peer.actor;
-      const draft = {
+      const message = {
         id: randomUUID(),
         senderId,
         sessionId,
@@ -64,8 +95,8 @@ export function live(hub: SocketHub, context: Context) {
         text,
         imageId,
       };
-      const { id, seq } = await writeMessage(roomId, draft);
-      if (id !== draft.id || !feeds.acknowledge(peer, roomId, seq)) {
+      const { id, seq } = await writeMessage(roomId, message);
+      if (id !== message.id || !feeds.trackOwnMessage(peer, roomId, seq)) {
         const { items } = await readHistory(context, peer.actor, roomId, {
           after: String(seq - 1),
           limit: 1,

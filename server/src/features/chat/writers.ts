@@ -3,52 +3,60 @@ import { Refusal } from '@meokjul/domain/errors';
 import type { Logger } from 'pino';
 import { toRefusal } from '../../infrastructure/http/refusals';
 
-const MOST_PER_COMMIT = 200;
-/** Long enough to ride out a dropped connection or a quick restart of the database. */
-const RETRY_AFTER_MS = [0, 100, 500, 2000];
+const MAX_BATCH_SIZE = 200;
+/** The pause between commits in a busy room. Most of a commit's cost is the same for any batch size. */
+const COMMIT_DELAY_MS = 1;
+/** Long enough in total for a dropped connection or a quick restart of the database. */
+const RETRY_DELAYS_MS = [0, 100, 500, 2000];
 
-/** Writes a batch, and gives each item's outcome. Running it twice must change nothing. */
-type Commit<Item, Result> = (
+/** Writes a batch, and returns one result per item. It must be idempotent. */
+type CommitBatch<Item, Result> = (
   roomId: string,
   items: Item[],
 ) => Promise<(Result | Refusal)[]>;
 
-interface Waiting<Item, Result> {
+interface PendingWrite<Item, Result> {
   item: Item;
-  settle(outcome: Result | Refusal): void;
+  settle(result: Result | Refusal): void;
 }
 
-/** One writer for each room, which commits together what arrived during its last commit. */
+/** Group commit: each room has one writer, whose next batch is what arrived during its last. */
 export function createWriters<Item, Result>(
   log: Logger,
-  commit: Commit<Item, Result>,
+  commitBatch: CommitBatch<Item, Result>,
 ) {
-  const queues = new Map<string, Waiting<Item, Result>[]>();
+  const queues = new Map<string, PendingWrite<Item, Result>[]>();
 
-  async function commitPatiently(roomId: string, items: Item[]) {
-    for (const delay of RETRY_AFTER_MS) {
+  async function commitWithRetries(roomId: string, items: Item[]) {
+    for (const delay of RETRY_DELAYS_MS) {
       try {
-        return await commit(roomId, items);
+        return await commitBatch(roomId, items);
       } catch {
         await sleep(delay, undefined, { ref: false });
       }
     }
-    return commit(roomId, items);
+    return commitBatch(roomId, items);
   }
 
-  async function drain(roomId: string, queue: Waiting<Item, Result>[]) {
+  async function drainQueue(
+    roomId: string,
+    queue: PendingWrite<Item, Result>[],
+  ) {
     while (queue.length > 0) {
-      const batch = queue.splice(0, MOST_PER_COMMIT);
+      const batch = queue.splice(0, MAX_BATCH_SIZE);
       try {
-        const outcomes = await commitPatiently(
+        const results = await commitWithRetries(
           roomId,
           batch.map(({ item }) => item),
         );
-        outcomes.forEach((outcome, place) => batch[place]?.settle(outcome));
+        results.forEach((result, index) => batch[index]?.settle(result));
       } catch (error) {
-        // What waits behind fails too, or it would overtake what its sender has to send again.
+        // Queued items fail too, or they would overtake the ones that their senders must resend.
         const refusal = toRefusal(error, log);
         [...batch, ...queue.splice(0)].forEach(({ settle }) => settle(refusal));
+      }
+      if (batch.length > 1) {
+        await sleep(COMMIT_DELAY_MS);
       }
     }
     queues.delete(roomId);
@@ -59,13 +67,13 @@ export function createWriters<Item, Result>(
       const queue = queues.get(roomId) ?? [];
       queue.push({
         item,
-        settle: outcome =>
-          outcome instanceof Refusal ? reject(outcome) : resolve(outcome),
+        settle: result =>
+          result instanceof Refusal ? reject(result) : resolve(result),
       });
       if (!queues.has(roomId)) {
         queues.set(roomId, queue);
         // After the other sockets that are readable now, so that their frames share the commit.
-        setImmediate(drain, roomId, queue);
+        setImmediate(drainQueue, roomId, queue);
       }
     });
 }

@@ -6,17 +6,18 @@ import { projectCustomers } from '../projects/tables';
 import { followers } from './access';
 
 /** An unread notification is raised again for a newer message, but no more often than this. */
-const QUIET_FOR = sql`interval '10 seconds'`;
-const IMAGE_SIGN = '📷';
+const RENOTIFY_INTERVAL = sql`interval '10 seconds'`;
+const IMAGE_EXCERPT = '📷';
 
-/** A table of the `id` of each follower to whom a message at `now` would be news. */
-export const notYetTold = (now: SQLWrapper | string) => sql`(
-  ${followers} except
-  select user_id from notifications
-  where target_id = chat_rooms.id and not read and created_at > ${now}::timestamptz - ${QUIET_FOR})`;
+/** A table of the `id` of each follower who must be notified of a message sent at `now`. */
+export const selectFollowersToNotify = (now: SQLWrapper | string) => sql`(
+  select follower.id from ${followers} follower
+  where follower.id <> all(array(
+    select user_id from notifications
+    where target_id = chat_rooms.id and not read and created_at > ${now}::timestamptz - ${RENOTIFY_INTERVAL})))`;
 
 /** Notifies each follower of the newest of these messages that is not their own. */
-export async function tellFollowers(
+export async function notifyFollowers(
   tx: Transaction,
   { id, projectId }: { id: string; projectId: string },
   messages: { senderId: string; text?: string | null }[],
@@ -28,7 +29,7 @@ export async function tellFollowers(
     .where(eq(projectCustomers.projectId, projectId))
     .for('key share');
   const { rows } = await tx.db.execute<{ id: string }>(sql`
-    select due.id from chat_rooms, lateral ${notYetTold(tx.clock.now().toISOString())} due
+    select distinct due.id from chat_rooms, lateral ${selectFollowersToNotify(tx.clock.now().toISOString())} due
     where chat_rooms.id = ${id}`);
 
   let due = rows.map(row => row.id);
@@ -41,7 +42,7 @@ export async function tellFollowers(
         event: 'chat_message',
         targetId: id,
         projectId,
-        excerpt: `${displayName}: ${text ?? IMAGE_SIGN}`,
+        excerpt: `${displayName}: ${text ?? IMAGE_EXCERPT}`,
       });
     }
   }
