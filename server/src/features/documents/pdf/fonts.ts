@@ -23,13 +23,19 @@ export const faceFor = (character: string, bold = false) =>
   );
 
 /** Each character is set by itself. In context, 3x4 would print as 3×4, and -> as an arrow. */
-export const featuresFor = (tabular: boolean) => ({
-  calt: false,
-  clig: false,
-  liga: false,
-  kern: false,
-  tnum: tabular,
-});
+export function getFontFeatures(text: string, tabular: boolean) {
+  // The mark positioning tables are slow to decode, and pdfkit decodes a font again for each document.
+  const hasCombiningMarks = /\p{M}/u.test(text);
+  return {
+    calt: false,
+    clig: false,
+    liga: false,
+    kern: false,
+    mark: hasCombiningMarks,
+    mkmk: hasCombiningMarks,
+    tnum: tabular,
+  };
+}
 
 const advances = new Map<string, number>();
 
@@ -39,7 +45,8 @@ export function advanceOf(character: string, face: Face, tabular: boolean) {
   const font = fontOf(faces[face]);
   const advance =
     advances.get(key) ??
-    font.layout(character, featuresFor(tabular)).advanceWidth / font.unitsPerEm;
+    font.layout(character, getFontFeatures(character, tabular)).advanceWidth /
+      font.unitsPerEm;
   advances.set(key, advance);
   return advance;
 }

@@ -1,5 +1,11 @@
 import { LineBreaker } from 'linebreak';
-import { advanceOf, asPrinted, faceFor, featuresFor, type Face } from './fonts';
+import {
+  advanceOf,
+  asPrinted,
+  faceFor,
+  getFontFeatures,
+  type Face,
+} from './fonts';
 
 export const inks = {
   text: '#0F172A',
@@ -101,7 +107,7 @@ export function drawLine(
       lineBreak: false,
       baseline: 'alphabetic',
       // pdfkit hands these to fontkit as they are, though its types know only a list.
-      features: featuresFor(isTabular(style)) as never,
+      features: getFontFeatures(text, isTabular(style)) as never,
     });
     left += widthOf(text, style);
   }
