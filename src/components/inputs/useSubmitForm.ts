@@ -11,7 +11,7 @@ import {
 import type { z } from 'zod';
 import { newClientId } from '../../infrastructure';
 
-interface Options<Typed extends FieldValues, Values, Result> {
+export interface SubmitFormOptions<Typed extends FieldValues, Values, Result> {
   /** From what the fields hold to what is sent. Build it from the route's own schema. */
   schema: z.ZodType<Values, Typed>;
   initial: NoInfer<Typed>;
@@ -24,7 +24,7 @@ export function useSubmitForm<Typed extends FieldValues, Values, Result>({
   schema,
   initial,
   send,
-}: Options<Typed, Values, Result>) {
+}: SubmitFormOptions<Typed, Values, Result>) {
   const fields = useForm<Typed, unknown, Values>({
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Typed>,

@@ -8,9 +8,10 @@ import {
   type Stage,
 } from '@meokjul/domain/stages';
 import { z } from 'zod';
-import { changedFields, useSubmitForm } from '../../../components';
+import { changedFields } from '../../../components';
 import { useService } from '../../../infrastructure';
-import { useScheduleChanged, type Schedule } from './useSchedule';
+import type { Schedule } from './useSchedule';
+import { useScheduleForm } from './useScheduleForm';
 
 const actualDay = z
   .string()
@@ -51,8 +52,7 @@ function editOf(stage: Stage, values: Omit<z.output<typeof schema>, 'days'>) {
 /** `stage` is as it was when the form opened. */
 export function useStageForm(schedule: Schedule, stage?: Stage) {
   const api = useService('api');
-  const changed = useScheduleChanged(schedule.project.id);
-  return useSubmitForm({
+  return useScheduleForm(schedule.project.id, {
     schema,
     initial: {
       ...(stage ?? blankStage(schedule)),
@@ -79,7 +79,6 @@ export function useStageForm(schedule: Schedule, stage?: Stage) {
           body: { ...values, clientId },
         });
       }
-      changed();
     },
   });
 }

@@ -8,7 +8,6 @@ import {
   ConfirmDialog,
   DateField,
   FormScreen,
-  LoadedScreen,
   showToast,
   TextField,
   useOpen,
@@ -16,12 +15,9 @@ import {
 import { useService } from '../../../infrastructure';
 import { useScreens, type ScreenProps } from '../../../routes';
 import { ProgressFields } from '../components/ProgressFields';
+import { ScheduleLoader } from '../components/ScheduleLoader';
 import { ShiftField } from '../components/ShiftField';
-import {
-  useSchedule,
-  useScheduleChanged,
-  type Schedule,
-} from '../hooks/useSchedule';
+import { useScheduleChanged, type Schedule } from '../hooks/useSchedule';
 import { useStageForm } from '../hooks/useStageForm';
 
 const Rule = () => <View className="my-1 h-px bg-border" />;
@@ -110,10 +106,10 @@ export function StageFormScreen({ route }: ScreenProps<'StageForm'>) {
   const { t } = useTranslation();
   const title = t(stageId ? 'schedule.edit' : 'schedule.add');
   return (
-    <LoadedScreen query={useSchedule(projectId)} title={title}>
+    <ScheduleLoader projectId={projectId} title={title}>
       {schedule => (
         <StageForm schedule={schedule} stageId={stageId} title={title} />
       )}
-    </LoadedScreen>
+    </ScheduleLoader>
   );
 }
