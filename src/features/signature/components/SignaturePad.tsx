@@ -37,13 +37,14 @@ function StrokeUnderWay({ pen, children }: { pen: Pen; children: ReactNode }) {
 }
 
 interface Props {
+  initial?: Signature;
   /** Called as the pad appears, after each stroke and on clearing: with null until there is enough for a signature. */
   onChange(signature: Signature | null): void;
 }
 
-export function SignaturePad({ onChange }: Props) {
+export function SignaturePad({ initial, onChange }: Props) {
   const { t } = useTranslation();
-  const { pen, gesture } = usePen();
+  const { pen, gesture } = usePen(initial);
   const drawn = useStore(pen.dry);
   const isBlank = drawn.strokes.length === 0;
   const signature = isEnoughInk(drawn) ? drawn : null;

@@ -15,14 +15,10 @@ const within = (value: number, limit: number) =>
   Math.round(Math.min(Math.max(value, 0), limit) * 10) / 10;
 
 /** Two stores, so that a moving finger redraws only the stroke under it. */
-function createPen() {
-  const dry = createStore<Signature>(() => ({
-    width: 1,
-    height: 1,
-    strokes: [],
-  }));
+function createPen(initial: Signature = { width: 1, height: 1, strokes: [] }) {
+  const dry = createStore<Signature>(() => initial);
   const wet = createStore<Stroke>(() => []);
-  let room = MAX_SIGNATURE_POINTS;
+  let room = MAX_SIGNATURE_POINTS - initial.strokes.flat().length;
   return {
     dry,
     wet,
@@ -51,8 +47,8 @@ function createPen() {
 }
 export type Pen = ReturnType<typeof createPen>;
 
-export function usePen() {
-  const [pen] = useState(createPen);
+export function usePen(initial?: Signature) {
+  const [pen] = useState(() => createPen(initial));
   const gesture = usePanGesture({
     // Active from the first movement, so that it wins over scrolling and the swipe back.
     minDistance: 0,

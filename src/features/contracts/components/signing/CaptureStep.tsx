@@ -16,6 +16,7 @@ import {
 import { useOfflineReason } from '../../../../infrastructure';
 import { PhotoButtons } from '../../../media';
 import type { IdCapture } from '../../hooks/useIdCapture';
+import { useStepBack } from '../../hooks/useStepBack';
 import { CardGuide } from './CardGuide';
 import { Step } from './Step';
 
@@ -61,6 +62,7 @@ export function CaptureStep({
   const { t } = useTranslation();
   const offline = useOfflineReason();
   const { photo } = capture;
+  useStepBack(Boolean(photo), capture.choose);
   return (
     <>
       <Step name="capture">

@@ -19,10 +19,13 @@ import { useOfflineReason, useService } from '../../../../infrastructure';
 import { SignaturePreview } from '../../../signature';
 import { useContractCache, type OfContract } from '../../hooks/useContract';
 import { useContractWords } from '../../hooks/useContractWords';
+import { useStepBack } from '../../hooks/useStepBack';
 import { Step } from './Step';
 
 interface Props extends OfContract {
   signature: Signature;
+  /** Returns to the pad with the signature still on it. */
+  onBack(): void;
   onRedraw(): void;
 }
 
@@ -47,12 +50,13 @@ function useSigning({ contract, signature }: Props) {
 }
 
 export function ConfirmStep(props: Props) {
-  const { contract, signature, onRedraw } = props;
+  const { contract, signature, onBack, onRedraw } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const words = useContractWords();
   const offline = useOfflineReason();
   const signing = useSigning(props);
+  useStepBack(!signing.isPending, onBack);
   const [agrees, setAgrees] = useState(false);
   const { total, particulars } = contract;
   const blocked =

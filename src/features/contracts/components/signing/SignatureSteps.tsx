@@ -17,7 +17,11 @@ export function SignatureSteps({ contract }: OfContract) {
       <ConfirmStep
         contract={contract}
         signature={drawn}
-        onRedraw={() => setIsConfirming(false)}
+        onBack={() => setIsConfirming(false)}
+        onRedraw={() => {
+          setDrawn(null);
+          setIsConfirming(false);
+        }}
       />
     );
   }
@@ -30,7 +34,7 @@ export function SignatureSteps({ contract }: OfContract) {
             name: contract.signerName,
           })}
         />
-        <SignaturePad onChange={setDrawn} />
+        <SignaturePad initial={drawn ?? undefined} onChange={setDrawn} />
       </Step>
       {/* Always the same note, or a scrolled page would shift between two strokes. */}
       <ActionBar note={t('contracts.signing.drawFirst')}>
