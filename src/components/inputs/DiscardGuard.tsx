@@ -8,8 +8,14 @@ import { useScreens } from '../../routes';
 import { ConfirmDialog } from '../Dialog';
 import { useOpen } from '../useOpen';
 
+interface Props {
+  unsaved: boolean;
+  /** Called when the user confirms, before the screen is left. */
+  onDiscard?(): void;
+}
+
 /** Asks before a screen with unsaved work is left, by button, swipe or Android's Back. */
-export function DiscardGuard({ unsaved }: { unsaved: boolean }) {
+export function DiscardGuard({ unsaved, onDiscard }: Props) {
   const { t } = useTranslation();
   const screens = useScreens();
   const question = useOpen();
@@ -26,6 +32,7 @@ export function DiscardGuard({ unsaved }: { unsaved: boolean }) {
       body={t('common.discard.body')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.stay')}
+      onConfirm={onDiscard}
       onDone={() => leaving.current && screens.dispatch(leaving.current)}
     />
   );

@@ -50,6 +50,8 @@ interface ScreenProps<Result> {
   title: string;
   /** Unsaved work outside the form's own fields, such as photos. */
   unsaved?: boolean;
+  /** Called when the user confirms leaving with unsaved work. */
+  onDiscard?(): void;
   /** For a form that hands its work to the outbox. Any other is disabled offline, and says so. */
   worksOffline?: boolean;
   doneMessage?: string;
@@ -63,6 +65,7 @@ export function FormScreen<Typed extends FieldValues, Values, Result>({
   title,
   submitLabel,
   unsaved = false,
+  onDiscard,
   blocked,
   worksOffline,
   doneMessage,
@@ -101,6 +104,7 @@ export function FormScreen<Typed extends FieldValues, Values, Result>({
       </ActionBar>
       <DiscardGuard
         unsaved={(form.fields.formState.isDirty || unsaved) && !form.sent}
+        onDiscard={onDiscard}
       />
     </PushedScreen>
   );

@@ -12,7 +12,7 @@ export { PhotosField } from './components/PhotosField';
 export { fileSize } from './fileSize';
 export { useDownload } from './hooks/useDownload';
 export { useFileUpload } from './hooks/useFileUpload';
-export { usePhotoUploads } from './hooks/usePhotoUploads';
+export { usePhotoUploads, type PhotoUploads } from './hooks/usePhotoUploads';
 export { uploader } from './uploader';
 
 export const mediaScreens: Screens = {

@@ -11,6 +11,12 @@ export const logs = {
   ],
   write: ['일지 쓰기', 'Write a log'],
   writeHint: ['오늘의 작업과 현장 사진', 'The day’s work and site photos'],
+  draft: ['작성 중인 일지', 'Unfinished log'],
+  draftHint: ['눌러서 이어 쓸 수 있습니다', 'Tap to continue writing'],
+  draftRestored: [
+    '작성하던 일지를 불러왔습니다. 작업일을 확인해 주세요.',
+    'Your unfinished log was restored. Please check its date.',
+  ],
   post: ['일지 올리기', 'Post log'],
   posted: ['일지를 올렸습니다', 'Log posted'],
   actions: ['일지 관리', 'Manage log'],

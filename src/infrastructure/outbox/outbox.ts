@@ -2,9 +2,11 @@ import { errorStatus, Refusal } from '@meokjul/domain/errors';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { backoffMs } from '../backoff';
+import type { Disk } from '../storage/disk';
 import { carry } from './carry';
+import { createDraftStorage, openDrafts } from './drafts';
 import type { Courier, NewParcel, Parcel } from './parcel';
-import { shelfOf, type Disk } from './shelf';
+import { shelfOf } from './shelf';
 
 const FIRST_RETRY_MS = 1000;
 /** So many failures in a row are a hiccup, and not worth the user's attention. */
@@ -34,15 +36,25 @@ interface BusyLane {
 /** One user's unsent work. It is on disk before it is sent, and stays until the server acknowledges it. */
 export async function openOutbox(userId: string, disk: Disk) {
   const shelf = shelfOf(userId, disk);
-  const loaded = await shelf.load();
-  const drafts = await shelf.loadDrafts();
+  const inOrder = pLimit(1);
+  let closed = false;
+
+  /** A write that may fail: at worst a step is repeated after a restart, and every step can be. */
+  const enqueueWrite = async (write: () => unknown) => {
+    if (!closed) {
+      await inOrder(write).catch(() => {});
+    }
+  };
+
+  const [loaded, drafts] = await Promise.all([
+    shelf.load(),
+    openDrafts(userId, disk, enqueueWrite),
+  ]);
   const store = createStore<Parcel[]>(() => loaded);
   const couriers = new Map<Parcel['kind'], Courier>();
   const busyLanes = new Map<string, BusyLane>();
   const unsaved = new Set<string>();
-  const inOrder = pLimit(1);
   let lastPlace = Math.max(0, ...loaded.map(({ place }) => place));
-  let closed = false;
 
   const find = (id: string) =>
     store.getState().find(parcel => parcel.id === id);
@@ -55,16 +67,9 @@ export async function openOutbox(userId: string, disk: Disk) {
       ),
     );
 
-  /** A write that may fail: at worst a step is repeated after a restart, and every step can be. */
-  const note = async (write: () => unknown) => {
-    if (!closed) {
-      await inOrder(write).catch(() => {});
-    }
-  };
-
   function amend(id: string, change: Partial<Parcel>) {
     show(id, change);
-    note(() => {
+    enqueueWrite(() => {
       const parcel = find(id);
       return parcel && shelf.save(parcel);
     });
@@ -86,7 +91,7 @@ export async function openOutbox(userId: string, disk: Disk) {
     const parcel = find(id);
     if (parcel) {
       update(parcels => parcels.filter(other => other !== parcel));
-      const removed = note(() => shelf.remove(parcel));
+      const removed = enqueueWrite(() => shelf.remove(parcel));
       freeLanes(lane => lane.id === id);
       await removed;
     }
@@ -150,6 +155,7 @@ export async function openOutbox(userId: string, disk: Disk) {
 
   return {
     store,
+    drafts,
     remove,
 
     /** Shows at once. Resolves when it is safe on disk, or fails with `NotSaved` and is taken out again. */
@@ -180,14 +186,6 @@ export async function openOutbox(userId: string, disk: Disk) {
       dispatch();
     },
 
-    /** The text that is half-written for a lane. */
-    draftOf: (lane: string) => drafts.get(lane) ?? '',
-
-    keepDraft(lane: string, text: string) {
-      drafts.set(lane, text);
-      note(() => drafts.get(lane) === text && shelf.saveDraft(lane, text));
-    },
-
     /** Lets parcels of one kind leave, and returns the way to stop. */
     deliver<Body>(kind: Parcel['kind'], courier: Courier<Body>) {
       couriers.set(kind, courier as Courier);
@@ -216,3 +214,9 @@ export async function openOutbox(userId: string, disk: Disk) {
   };
 }
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
+
+/** Deletes a user's parcels and drafts. Their outbox must be closed. */
+export async function wipeOutbox(userId: string, disk: Disk) {
+  await shelfOf(userId, disk).wipe();
+  await createDraftStorage(userId, disk).wipe();
+}

@@ -1,20 +1,13 @@
 import { Refusal, type ErrorBody } from '@meokjul/domain/errors';
-import type { LocalFiles } from '../files/localFiles';
+import type { Disk } from '../storage/disk';
 import { removeAll, sectionOf } from '../storage/section';
-import type { Storage } from '../storage/storage';
 import type { Parcel } from './parcel';
-
-export interface Disk {
-  storage: Storage;
-  localFiles: LocalFiles;
-}
 
 type Saved = Omit<Parcel, 'refusal'> & { refusal?: ErrorBody };
 
-/** One user's parcels on the phone's disk: a record for each, and a copy of each photo. Their drafts lie beside them. */
+/** One user's parcels on the phone's disk: a record for each, and a copy of each photo. */
 export function shelfOf(userId: string, { storage, localFiles }: Disk) {
   const records = sectionOf(storage, `outbox/${userId}/`);
-  const drafts = sectionOf(storage, `drafts/${userId}/`);
   const allFiles = `${userId}.`;
   const filesOf = (id: string) => `${allFiles}${id}.`;
   const fileName = (id: string, index: number) => `${filesOf(id)}${index}.jpg`;
@@ -73,20 +66,8 @@ export function shelfOf(userId: string, { storage, localFiles }: Disk) {
       }
     },
 
-    async loadDrafts() {
-      const texts = new Map<string, string>();
-      for (const lane of await drafts.keys()) {
-        texts.set(lane, (await drafts.get(lane).catch(() => null)) ?? '');
-      }
-      return texts;
-    },
-
-    saveDraft: (lane: string, text: string) =>
-      text ? drafts.set(lane, text) : drafts.remove(lane),
-
     async wipe() {
       await removeAll(records);
-      await removeAll(drafts);
       await localFiles.drop(allFiles);
     },
   };

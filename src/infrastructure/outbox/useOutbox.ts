@@ -15,6 +15,9 @@ export function useOutbox() {
   return outbox;
 }
 
+export const useHasDraft = (lane: string) =>
+  useStore(useOutbox().drafts.store, drafts => Boolean(drafts[lane]));
+
 /** What waits of one kind for one project, oldest first. */
 export const useParcels = <Body>(kind: Parcel['kind'], projectId: string) =>
   useStore(

@@ -2,8 +2,7 @@ import type { User } from '@meokjul/domain/accounts';
 import pLimit from 'p-limit';
 import { saveQueries } from '../cache/savedQueries';
 import type { Resolve } from '../di/container';
-import { openOutbox } from '../outbox/outbox';
-import { shelfOf } from '../outbox/shelf';
+import { openOutbox, wipeOutbox } from '../outbox/outbox';
 import { removeAll, sectionOf } from '../storage/section';
 
 /** Looks after what each user has on this phone: their saved queries and their outbox. */
@@ -41,7 +40,7 @@ export function dataKeeper(get: Resolve) {
               await Promise.allSettled([
                 removeAll(caches),
                 disk.localFiles.wipeCache(),
-                expired || shelfOf(user.id, disk).wipe(),
+                expired || wipeOutbox(user.id, disk),
               ]);
             }
           });
@@ -49,6 +48,6 @@ export function dataKeeper(get: Resolve) {
       };
     },
 
-    dropUnsent: (userId: string) => inOrder(shelfOf(userId, disk).wipe),
+    dropUnsent: (userId: string) => inOrder(() => wipeOutbox(userId, disk)),
   };
 }

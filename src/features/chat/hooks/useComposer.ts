@@ -18,13 +18,17 @@ export function useComposer(
   const format = useFormat();
   const outbox = useOutbox();
   const input = useRef<TextInput>(null);
-  const draft = () => outbox.draftOf(project.roomId);
+  const draft = () => outbox.drafts.get<string>(project.roomId)?.body ?? '';
   const [box, setBox] = useState({ key: 0, text: draft() });
   const [blank, setBlank] = useState(!box.text.trim());
   const [fault, setFault] = useState<string>();
 
   function onType(typed: string) {
-    outbox.keepDraft(project.roomId, typed);
+    if (typed.trim()) {
+      outbox.drafts.save(project.roomId, { body: typed, photos: [] });
+    } else {
+      outbox.drafts.remove(project.roomId);
+    }
     setBlank(!typed.trim());
     setFault(undefined);
   }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
 import { FieldFrame, Icon, ProgressBar } from '../../../components';
@@ -6,6 +7,22 @@ import { useOnline } from '../../../infrastructure';
 import type { Photo, PhotoUploads } from '../hooks/usePhotoUploads';
 import { MediaImage } from './MediaImage';
 import { PhotoButtons } from './PhotoButtons';
+
+/** Prefers the local file, since the server deletes an upload that stays unattached. */
+function Thumbnail({ photo: { id, file } }: { photo: Photo }) {
+  const [isUndecodable, setIsUndecodable] = useState(false);
+  if (file && !isUndecodable) {
+    return (
+      <Image
+        source={{ uri: file.uri }}
+        resizeMethod="resize"
+        onError={() => setIsUndecodable(true)}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+  return id ? <MediaImage id={id} /> : null;
+}
 
 function Tile({
   photo,
@@ -23,14 +40,7 @@ function Tile({
       <View
         className={`h-20 w-20 overflow-hidden rounded-xl border bg-muted ${photo.error ? 'border-destructive' : 'border-border'}`}
       >
-        {photo.file && (
-          <Image
-            source={{ uri: photo.file.uri }}
-            resizeMethod="resize"
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-        {photo.id && <MediaImage id={photo.id} />}
+        <Thumbnail photo={photo} />
         {photo.error || (photo.waiting && online) ? (
           <Pressable
             role="button"

@@ -86,10 +86,17 @@ function createUploads(
     running.set(key, { done, stop });
   }
 
+  /** The photos whose file is on this phone, without their upload state. */
+  const getLocalPhotos = () =>
+    store
+      .getState()
+      .flatMap(({ key, id, file }) => (file ? [{ key, id, file }] : []));
+
   return {
     store,
     initial,
     max,
+    getLocalPhotos,
     retry: start,
     add(files: LocalFile[]) {
       const added = files
@@ -114,9 +121,7 @@ function createUploads(
         throw refused.error;
       }
       running.forEach(({ stop }) => stop.abort());
-      return store
-        .getState()
-        .flatMap(({ key, id, file }) => (file ? [{ key, id, file }] : []));
+      return getLocalPhotos();
     },
     /** Every photo's id, in order, after trying failed ones again. Fails if any is still missing. */
     async finish() {

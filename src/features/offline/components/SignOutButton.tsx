@@ -9,7 +9,13 @@ export function SignOutButton() {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const question = useOpen();
-  const count = useStore(useOutbox().store, parcels => parcels.length);
+  const outbox = useOutbox();
+  const parcelCount = useStore(outbox.store, parcels => parcels.length);
+  const draftCount = useStore(
+    outbox.drafts.store,
+    drafts => Object.values(drafts).filter(Boolean).length,
+  );
+  const count = parcelCount + draftCount;
   return (
     <>
       <Button

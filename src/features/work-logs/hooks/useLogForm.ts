@@ -7,6 +7,7 @@ import {
   type WorkLog,
 } from '@meokjul/domain/workLogs';
 import { useState } from 'react';
+import type { z } from 'zod';
 import { changedFields, useSubmitForm } from '../../../components';
 import {
   useChanged,
@@ -17,6 +18,7 @@ import {
 import type { ScreenParams } from '../../../routes';
 import { usePhotoUploads } from '../../media';
 import type { UnsentLog } from '../delivery';
+import { useLogDraft } from './useLogDraft';
 
 const schema = logFields.extend({ workerCount: typedWorkerCount });
 
@@ -35,12 +37,16 @@ export function useLogForm({
       outbox.store.getState().find(({ id }) => id === unsentId) as
         Parcel<Partial<UnsentLog>> | undefined,
   );
+  const isNew = !log && !unsentId;
+  const [restoredDraft] = useState(() =>
+    isNew ? outbox.drafts.get<z.input<typeof schema>>(projectId) : undefined,
+  );
   const uploads = usePhotoUploads({
     kind: 'site_photo',
     projectId,
     max: MAX_LOG_PHOTOS,
     initialIds: log?.photoIds,
-    initialPhotos: unsent?.photos,
+    initialPhotos: (unsent ?? restoredDraft)?.photos,
     canWait: !log,
   });
 
@@ -56,7 +62,7 @@ export function useLogForm({
     changed({ type: 'project.changed', projectId, subject: 'logs' });
   }
 
-  async function queue(body: UnsentLog, clientId: string) {
+  async function queue(body: UnsentLog, clientId: string): Promise<void> {
     await outbox.add({
       id: clientId,
       kind: 'log',
@@ -66,6 +72,7 @@ export function useLogForm({
       body,
       photos: uploads.handOver(),
     });
+    deleteDraft();
     if (unsent) {
       await outbox.remove(unsent.id);
     }
@@ -74,7 +81,7 @@ export function useLogForm({
   const before = log ?? unsent?.body;
   const form = useSubmitForm({
     schema,
-    initial: {
+    initial: restoredDraft?.body ?? {
       date: before?.date ?? seoulDay(Date.now()),
       summary: before?.summary ?? '',
       weather: before?.weather ?? null,
@@ -83,5 +90,14 @@ export function useLogForm({
     send: (values, clientId) =>
       log ? edit(log, values) : queue(values, clientId),
   });
-  return { form, uploads };
+  const isRestored = Boolean(restoredDraft);
+  const unsaved = isRestored || uploads.changed;
+  const deleteDraft = useLogDraft({
+    projectId,
+    enabled: isNew,
+    hasInput: unsaved || form.fields.formState.isDirty,
+    fields: form.fields,
+    uploads,
+  });
+  return { form, uploads, unsaved, isRestored, deleteDraft };
 }

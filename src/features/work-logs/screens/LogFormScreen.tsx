@@ -4,6 +4,7 @@ import {
   ChoiceField,
   DateField,
   FormScreen,
+  Notice,
   TextField,
 } from '../../../components';
 import type { ScreenProps } from '../../../routes';
@@ -15,18 +16,22 @@ import { useWeathers } from '../hooks/useWeathers';
 export function LogFormScreen({ route }: ScreenProps<'LogForm'>) {
   const { log } = route.params;
   const { t } = useTranslation();
-  const { form, uploads } = useLogForm(route.params);
+  const { form, uploads, unsaved, isRestored, deleteDraft } = useLogForm(
+    route.params,
+  );
   const queuedMessage = useQueuedMessage();
   const weathers = useWeathers(log?.weather);
   return (
     <FormScreen
       form={form}
       worksOffline={!log}
-      unsaved={uploads.changed}
+      unsaved={unsaved}
+      onDiscard={deleteDraft}
       title={t(log ? 'logs.edit' : 'logs.write')}
       submitLabel={t(log ? 'common.save' : 'logs.post')}
       doneMessage={log ? t('common.saved') : queuedMessage}
     >
+      {isRestored && <Notice tone="info" message={t('logs.draftRestored')} />}
       <DateField
         name="date"
         label={t('logs.date')}

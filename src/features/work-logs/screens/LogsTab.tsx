@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState, FloatingButton, PagedList } from '../../../components';
-import { useIsStaff, useParcels } from '../../../infrastructure';
+import { useHasDraft, useIsStaff, useParcels } from '../../../infrastructure';
 import { useScreens, type ProjectTabProps } from '../../../routes';
+import { DraftRow } from '../components/DraftRow';
 import { LogEntry } from '../components/LogEntry';
 import { Unsent } from '../components/Unsent';
 import { useLogs } from '../hooks/useLogs';
@@ -12,17 +14,23 @@ export function LogsTab({ projectId }: ProjectTabProps) {
   const isStaff = useIsStaff();
   const logs = useLogs(projectId);
   const unsent = useParcels('log', projectId);
+  const hasDraft = useHasDraft(projectId) && isStaff;
+  const hasUnposted = hasDraft || unsent.length > 0;
+  const openForm = () => screens.navigate('LogForm', { projectId });
   return (
     <>
       <PagedList
         // What waits shows even where the project's logs were never fetched.
         query={
-          unsent.length > 0 && !logs.data
-            ? { ...logs, data: { items: [] } }
-            : logs
+          hasUnposted && !logs.data ? { ...logs, data: { items: [] } } : logs
         }
         ListHeaderComponent={
-          unsent.length > 0 ? <Unsent parcels={unsent} /> : undefined
+          hasUnposted ? (
+            <View className="gap-3">
+              {hasDraft && <DraftRow onPress={openForm} />}
+              {unsent.length > 0 && <Unsent parcels={unsent} />}
+            </View>
+          ) : undefined
         }
         // Each row fetches its photos, so rows are made only one screen ahead.
         windowSize={3}
@@ -40,12 +48,7 @@ export function LogsTab({ projectId }: ProjectTabProps) {
           />
         }
       />
-      {isStaff && (
-        <FloatingButton
-          label={t('logs.write')}
-          onPress={() => screens.navigate('LogForm', { projectId })}
-        />
-      )}
+      {isStaff && <FloatingButton label={t('logs.write')} onPress={openForm} />}
     </>
   );
 }
