@@ -202,7 +202,7 @@ test('a customer consents, shows an ID and signs, and the ID photo leaves the ph
   await press(/계약에 서명$/);
   await see('계약이 체결되었습니다');
 
-  await press('서명본 내려받기');
+  await press('서명본 다운로드');
   await waitFor(() => expect(Share.open).toHaveBeenCalled());
   expect(readUri(Share.open.mock.lastCall[0].url).includes('/ByteRange')).toBe(
     true,

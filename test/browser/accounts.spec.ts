@@ -71,7 +71,7 @@ test('sign-in explains an unreachable server and a wrong password, and a reset g
     'Cannot reach the server',
   );
   await tap(page, 'Sign in');
-  await expect(page.getByRole('alert')).toContainText('not right');
+  await expect(page.getByRole('alert')).toContainText('is incorrect');
   await tap(page, 'Forgot password');
   await tap(page, 'Send me a code');
   await fill(page, {
@@ -79,7 +79,7 @@ test('sign-in explains an unreachable server and a wrong password, and a reset g
     'New password': 'remembered now',
   });
   await tap(page, 'Set password and sign in');
-  await expect(shown(page, 'No project yet')).toBeVisible();
+  await expect(shown(page, 'No projects yet')).toBeVisible();
 });
 
 test('an expired token is refreshed once, and an ended sign-in returns to the form', async ({

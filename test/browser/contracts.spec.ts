@@ -72,7 +72,7 @@ test('acceptance 5 and 7: an unticked item blocks signing; with consent, an ID a
   );
   const copy = await sendIdPhoto(page);
   await expect(shown(page, '사진이 흐립니다')).toBeVisible();
-  await expect(shown(page, '오늘 남은 횟수 3번')).toBeVisible();
+  await expect(shown(page, '오늘 남은 횟수 3회')).toBeVisible();
   await expect(page.evaluate(uri => fetch(uri), copy)).rejects.toThrow(
     'Failed to fetch',
   );
@@ -92,7 +92,7 @@ test('acceptance 5 and 7: an unticked item blocks signing; with consent, an ID a
   await tap(page, CONFIRM);
   await tap(page, '계약서 보기');
 
-  await expect(button(page, '서명본 내려받기')).toBeVisible();
+  await expect(button(page, '서명본 다운로드')).toBeVisible();
   await expect(shown(page, /^서명 완료$/)).toBeVisible();
   await expect(
     page.getByRole('checkbox').or(button(page, /서명하기|재작성 요청/)),
@@ -115,7 +115,7 @@ test('acceptance 6: a suspect ID keeps the signature locked, a fourth attempt is
   server.idVerifier.script('suspect', 'suspect', 'suspect');
   for (const left of [2, 1]) {
     await sendIdPhoto(page);
-    await expect(shown(page, `오늘 남은 횟수 ${left}번`)).toBeVisible();
+    await expect(shown(page, `오늘 남은 횟수 ${left}회`)).toBeVisible();
     await expect(shown(page, '다시 찍어 주세요')).toBeVisible();
     await expect(
       signaturePad(page).or(shown(page, /위조|의심|덧붙/)),

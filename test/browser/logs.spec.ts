@@ -61,7 +61,7 @@ test('acceptance 4: a log with three photos appears on top, with a notification 
   await tap(customer, '뒤로');
   await tab(customer, '알림, 새 항목 2개').click();
   await tap(customer, /새 작업 일지.*거실 목공.*읽지 않음/);
-  await expect(shown(customer, '현장 사진 3')).toBeVisible();
+  await expect(shown(customer, '현장 사진 (3)')).toBeVisible();
   await tap(customer, '뒤로');
   await expect(tab(customer, '알림, 새 항목 1개')).toBeVisible();
 });

@@ -130,7 +130,7 @@ test('a customer downloads their signed contract, then deletes the account', asy
 
   await fill(page, { '현재 비밀번호': PASSWORD });
   await tap(page, '계정 영구 삭제');
-  await expect(page.getByRole('alert')).toHaveText('꼭 필요한 항목입니다.');
+  await expect(page.getByRole('alert')).toHaveText('필수 항목입니다.');
   await page.getByRole('checkbox').click();
   await tap(page, '계정 영구 삭제');
   await expect(button(page, '로그인')).toBeVisible();

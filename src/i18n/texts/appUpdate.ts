@@ -2,15 +2,15 @@ export const appUpdate = {
   required: {
     title: ['업데이트가 필요합니다', 'Update required'],
     body: [
-      '이 버전은 더 이상 사용할 수 없습니다. 업데이트한 뒤 계속 이용해 주세요.',
-      'This version is no longer supported. Update the app to carry on.',
+      '이 버전은 더 이상 사용할 수 없습니다.\n업데이트한 뒤 계속 이용해 주세요.',
+      'This version is no longer supported. Update the app to continue.',
     ],
   },
   recommended: {
     title: ['새 버전이 나왔습니다', 'A new version is out'],
     body: [
-      '더 나아진 먹줄을 만나 보세요. 나중에 업데이트해도 됩니다.',
-      'Get the latest improvements now, or carry on and update later.',
+      '더 나아진 먹줄을 만나 보세요.\n나중에 업데이트해도 됩니다.',
+      'Get the latest improvements now, or update later.',
     ],
   },
   installed: ['현재 버전', 'Your version'],
@@ -40,7 +40,7 @@ export const appUpdate = {
     'Older apps show a notice that can be dismissed.',
   ],
   storeUrl: {
-    ios: ['App Store 주소', 'App Store address'],
-    android: ['Google Play 주소', 'Google Play address'],
+    ios: ['App Store 주소', 'App Store link'],
+    android: ['Google Play 주소', 'Google Play link'],
   },
 } as const;

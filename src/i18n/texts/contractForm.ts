@@ -31,7 +31,7 @@ export const contractForm = {
       'Exactly as on their identity card.',
     ],
     item: ['항목 {{place}}', 'Item {{place}}'],
-    itemExample: ['예: 욕실 타일 공사', 'For example: bathroom tiling'],
+    itemExample: ['예: 욕실 타일 공사', 'e.g. Bathroom tiling'],
     itemAmount: ['항목 {{place}} 금액', 'Item {{place}} amount'],
     amountExample: ['예: 350만 (0원은 서비스)', '3,500,000, or 0 if free'],
     addItem: ['항목 추가', 'Add an item'],

@@ -53,7 +53,7 @@ export const contracts = {
     '서명과 진행 기록을 담아 봉인한 PDF',
     'A sealed PDF with the signature and its record',
   ],
-  downloadSealed: ['서명본 내려받기', 'Download the signed copy'],
+  downloadSealed: ['서명본 다운로드', 'Download the signed copy'],
   sealing: ['서명본을 만드는 중', 'Preparing the signed copy'],
   signedBy: ['{{name}} · {{moment}} 서명', 'Signed by {{name}}, {{moment}}'],
 
@@ -128,8 +128,8 @@ export const contracts = {
       'Your ID is confirmed. Please sign as {{name}}.',
     ],
     inWords: [
-      '일금 {{korean}} 원정 · 부가세 포함',
-      '{{english}} won · VAT included',
+      '일금 {{korean}} 원정\n부가세 포함',
+      '{{english}} won\nVAT included',
     ],
     redraw: ['서명 다시 하기', 'Draw it again'],
     agree: [
@@ -163,7 +163,7 @@ export const contracts = {
     ],
     reasonExample: [
       '예: 욕실 타일 금액이 상담 때와 다릅니다.',
-      'For example: the tiling price is not what we discussed.',
+      'e.g. The tiling price is not what we discussed.',
     ],
     send: ['요청 보내기', 'Send request'],
     sent: ['재작성을 요청했습니다', 'Rewrite requested'],
@@ -211,7 +211,7 @@ export const contracts = {
     issued: ['계약서 발행', 'Issued'],
     consent_changed: ['일부 항목 동의', 'Consented to some items'],
     consented: ['모든 항목 동의', 'Consented to all items'],
-    consent_withdrawn: ['항목 동의 철회', 'Took a consent back'],
+    consent_withdrawn: ['항목 동의 철회', 'Withdrew a consent'],
     id_not_confirmed: ['신분증 제출, 재촬영 안내', 'ID sent, retake advised'],
     id_passed: ['신분증 자동 확인', 'ID confirmed automatically'],
     id_passed_on_review: [

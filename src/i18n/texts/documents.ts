@@ -28,12 +28,12 @@ export const documents = {
     sign: ['계약서에 서명해 주세요', 'Sign the contract'],
     approve: [
       '추가 견적 {{number}}호를 확인해 주세요',
-      'Decide on extra quote {{number}}',
+      'Review extra quote\u00a0{{number}}',
     ],
   },
   pendingBadge: {
     consent: ['계약 동의 필요', 'Contract to review'],
     sign: ['계약 서명 필요', 'Contract to sign'],
-    approve: ['추가 견적 확인 필요', 'Quote to decide'],
+    approve: ['추가 견적 확인 필요', 'Quote to review'],
   },
 } as const;

@@ -1,7 +1,7 @@
 export const drawings = {
   emptyTitle: ['아직 도면이 없습니다', 'No drawings yet'],
   emptyHint: [
-    '평면도나 3D 시안이 올라오면 알림으로 알려 드립니다.',
+    '평면도나 3D 시안이 올라오면 알려 드립니다.',
     'You are notified as soon as a floor plan or a rendering is added.',
   ],
   staffEmptyHint: [
@@ -30,7 +30,7 @@ export const drawings = {
     'PDF, JPG, PNG를 50MB까지 원본 그대로 올립니다.',
     'A PDF, JPG or PNG of up to 50 MB. It is kept as it is.',
   ],
-  kind: ['종류', 'Kind'],
+  kind: ['종류', 'Type'],
   title: ['도면 이름', 'Title'],
   titleExample: ['예: 주방 평면도', 'e.g. Kitchen plan'],
   titleHint: [

@@ -15,7 +15,7 @@ export const firm = {
     '계약서와 추가 견적을 발행하려면 회사 정보가 필요합니다.',
     'Contracts and extra quotes cannot be issued without it.',
   ],
-  name: ['상호', 'Name of the firm'],
+  name: ['상호', 'Business name'],
   representative: ['대표자', 'Representative'],
   businessNumber: ['사업자등록번호', 'Business number'],
   checkNumber: [

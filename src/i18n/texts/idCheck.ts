@@ -5,7 +5,7 @@ export const idCheck = {
   ],
   tips: {
     cover: [
-      '주민등록번호 앞 6자리와 붙임표(-)는 보이게 두고, 뒷자리는 종이로 가려 주세요.',
+      '주민등록번호 앞 6자리와 하이픈(-)은 보이게 두고, 뒷자리는 종이로 가려 주세요.',
       'Cover the last digits of the resident number. Leave the first six and the hyphen showing.',
     ],
     corners: [
@@ -22,7 +22,7 @@ export const idCheck = {
     'The photo is used only to confirm who signs. We black out the number’s last digits and store it encrypted, where only you and an admin can see it. It is deleted {{kept}} days after signing, or after {{unused}} days if it is not used.',
   ],
   attemptsLeft: [
-    '오늘 남은 횟수 {{count}}번',
+    '오늘 남은 횟수 {{count}}회',
     'Attempts left today: {{count}}',
   ],
   picked: ['보낼 신분증 사진', 'The ID photo to send'],
@@ -39,7 +39,7 @@ export const idCheck = {
     'This usually takes about ten seconds.',
   ],
   notCounted: [
-    '이번 시도는 횟수에서 빼지 않았습니다.',
+    '이번 시도로 남은 횟수가 줄지 않았습니다.',
     'This did not use an attempt.',
   ],
   tryAgain: [
@@ -52,7 +52,7 @@ export const idCheck = {
   ],
   inReviewTitle: ['담당자가 확인하고 있습니다', 'We are checking it ourselves'],
   inReviewHint: [
-    '하루 세 번의 자동 확인을 모두 써서 더 보낼 수 없습니다. 담당자가 사진을 확인한 뒤 알림으로 알려 드립니다.',
+    '하루 세 번의 자동 확인을 모두 써서 더 보낼 수 없습니다. 담당자가 사진을 확인한 뒤 알려 드립니다.',
     'The day’s three automatic checks are used, so no more photos can be sent. We will look at yours and notify you.',
   ],
   usedUpTitle: ['오늘은 더 보낼 수 없습니다', 'No attempts left today'],
@@ -83,7 +83,7 @@ export const idCheck = {
       pending: ['확인 중', 'Checking'],
       pass: ['통과', 'Passed'],
       suspect: ['의심', 'Suspect'],
-      fail: ['불합격', 'Failed'],
+      fail: ['실패', 'Failed'],
       error: ['읽지 못함', 'Unreadable'],
     },
     method: {

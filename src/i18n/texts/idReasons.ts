@@ -56,7 +56,7 @@ export const idReasons = {
     ],
     finding: [
       '신분증과 바닥을 구분하지 못했습니다.',
-      'The card could not be told from what it lies on.',
+      'The card could not be distinguished from the background.',
     ],
   },
   too_dark: {
@@ -88,7 +88,7 @@ export const idReasons = {
   },
   number_unreadable: {
     advice: [
-      '주민등록번호 앞자리를 읽지 못했습니다. 앞 6자리와 붙임표(-)는 보이게 두고, 뒷자리만 가려 주세요.',
+      '주민등록번호 앞자리를 읽지 못했습니다. 앞 6자리와 하이픈(-)은 보이게 두고, 뒷자리만 가려 주세요.',
       'We could not read the start of the resident number. Leave its first six digits and the hyphen showing, and cover only the rest.',
     ],
     finding: [
@@ -204,7 +204,7 @@ export const idReasons = {
     advice: retakeOriginal,
     finding: [
       '숫자 하나의 바탕색이 주변과 다릅니다. 덧붙인 흔적일 수 있습니다.',
-      'The ground behind one digit differs from its surroundings, as a patch would.',
+      'One digit’s background differs from its surroundings. It may have been pasted over.',
     ],
   },
   digit_off_line: {

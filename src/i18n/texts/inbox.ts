@@ -1,6 +1,6 @@
 export const inbox = {
-  subtitle: ['답을 기다리는 일', 'Waiting on the firm'],
-  filter: ['업무 종류', 'Kind of task'],
+  subtitle: ['처리를 기다리는 일', 'Waiting on the firm'],
+  filter: ['업무 종류', 'Task type'],
   kind: {
     request: ['견적 문의', 'Requests'],
     invitation: ['초대 확인', 'Invitations'],

@@ -35,7 +35,7 @@ export const logs = {
   ],
   photosAdded: ['사진을 추가했습니다', 'Photos added'],
   remove: ['일지 삭제', 'Delete log'],
-  removeHint: ['사진도 함께 지워집니다', 'Its photos go with it'],
+  removeHint: ['사진도 함께 지워집니다', 'Its photos are deleted too'],
   removeTitle: ['일지를 삭제할까요?', 'Delete this log?'],
   removeBody: [
     '사진도 함께 지워지며 되돌릴 수 없습니다.',

@@ -11,7 +11,7 @@ export const myPage = {
   adminSection: ['관리', 'Administration'],
   aboutSection: ['안내', 'About'],
   notAdded: ['등록되지 않음', 'Not added'],
-  reminders: ['이메일·문자 알림', 'Mail and text reminders'],
+  reminders: ['이메일·문자 알림', 'E-mail and text reminders'],
   remindersHint: [
     '앱에서 확인하지 않은 소식을 알려 드립니다. 밤 9시부터 아침 8시까지는 보내지 않습니다.',
     'For what you have not seen in the app. Never between 9 pm and 8 am, Seoul time.',
@@ -23,7 +23,7 @@ export const myPage = {
     change: ['다른 이메일로 바꾸기', 'Change to another e-mail'],
     hint: [
       '이 주소로 인증번호를 보내 드립니다.',
-      'We will mail a code to this address.',
+      'We will send a code to this address.',
     ],
     remove: ['이메일 삭제', 'Remove e-mail'],
     removeBody: [
@@ -93,11 +93,11 @@ export const deletion = {
     contract: ['공사 계약서', 'Contract'],
     quote: ['추가 견적 {{number}}호', 'Extra quote {{number}}'],
   },
-  prove: ['본인 확인', 'Confirm that it is you'],
+  prove: ['본인 확인', 'Verify your identity'],
   understood: [
     '삭제한 계정은 되돌릴 수 없음을 확인했습니다.',
     'I understand that this cannot be undone.',
   ],
-  submit: ['계정 영구 삭제', 'Delete my account for good'],
+  submit: ['계정 영구 삭제', 'Permanently delete my account'],
   done: ['계정을 삭제했습니다', 'Your account has been deleted'],
 } as const;

@@ -22,9 +22,9 @@ export const offline = {
     'log-photos': ['일지에 추가할 사진', 'Photos for a log'],
   },
   states: {
-    waiting: ['전송 대기', 'Waiting'],
-    sending: ['보내는 중', 'Sending'],
-    refused: ['보내지 못함', 'Not sent'],
+    waiting: ['전송 대기', 'Pending'],
+    sending: ['전송 중', 'Sending'],
+    refused: ['전송 실패', 'Not sent'],
   },
   photosSent: [
     '사진 {{total}}장 중 {{sent}}장 올림',

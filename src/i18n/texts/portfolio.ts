@@ -1,5 +1,5 @@
 export const portfolio = {
-  subtitle: ['우리가 완성한 공간', 'Spaces we have finished'],
+  subtitle: ['저희가 완성한 공간', 'Spaces we have finished'],
   itemTitle: ['시공 사례', 'Our work'],
   spaceType: ['공간 유형', 'Space type'],
   space: {
@@ -36,12 +36,12 @@ export const portfolio = {
   ],
   create: ['시공 사례 등록', 'Add to the portfolio'],
   edit: ['사례 수정', 'Edit item'],
-  editHint: ['글과 사진을 고칩니다', 'Change its words and photos'],
+  editHint: ['글과 사진을 고칩니다', 'Change its text and photos'],
   actions: ['사례 관리', 'Manage item'],
   publish: ['고객에게 공개', 'Publish to customers'],
   publishHint: [
     '로그인한 누구나 사진과 글을 볼 수 있습니다',
-    'Anyone who is signed in can see its photos and words',
+    'Anyone who is signed in can see its photos and text',
   ],
   published: ['공개했습니다', 'Published'],
   unpublish: ['비공개로 전환', 'Unpublish'],
@@ -50,7 +50,7 @@ export const portfolio = {
   chooseCover: ['대표 사진 고르기', 'Choose the cover'],
   chooseCoverHint: ['목록에 보이는 사진입니다', 'The photo shown in the grid'],
   remove: ['사례 삭제', 'Delete item'],
-  removeHint: ['사진도 함께 지웁니다', 'Its photos go too'],
+  removeHint: ['사진도 함께 지워집니다', 'Its photos are deleted too'],
   removeTitle: ['이 사례를 삭제할까요?', 'Delete this item?'],
   removeBody: [
     '사진까지 지워지고 되돌릴 수 없습니다. 잠시 감추려면 비공개로 바꿔 주세요.',

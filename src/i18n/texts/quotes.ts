@@ -10,7 +10,7 @@ export const quotes = {
   firstAlone: ['{{label}}', '{{label}}'],
   firstAndMore: [
     '{{label}} 외\u00a0{{more}}건',
-    '{{label}} and {{more}}\u00a0more',
+    '{{label}} and\u00a0{{more}}\u00a0more',
   ],
   withTax: ['부가세 포함', 'VAT included'],
   reduction: [
@@ -38,9 +38,9 @@ export const quotes = {
   },
   sealing: [
     '승인본 PDF를 만들고 있습니다. 준비되면 여기에 나타납니다.',
-    'The sealed PDF is being made. It will appear here when it is ready.',
+    'The approved copy is being prepared, and will appear here.',
   ],
-  viewSealed: ['승인본 PDF 보기', 'View the sealed PDF'],
+  viewSealed: ['승인본 PDF 보기', 'View the approved copy'],
   closedMeanwhile: [
     '그사이 다른 분이 이 견적을 처리했습니다',
     'Somebody else has just dealt with this quote',

@@ -90,7 +90,7 @@ export const schedule = {
   template: ['표준 공정', 'Schedule template'],
   firstDay: ['첫 작업일', 'First working day'],
   firstDayHint: [
-    '월요일부터 금요일까지 이어서 배치합니다. 공휴일은 만든 뒤에 뒤 공정을 미뤄 반영해 주세요.',
+    '월요일부터 금요일까지 이어서 배치합니다. 공휴일은 일정을 만든 다음, 뒤 공정을 미뤄 반영해 주세요.',
     'Stages follow each other from Monday to Friday. For a public holiday, shift the later stages afterwards.',
   ],
   templateOutcome: [

@@ -18,7 +18,7 @@ export const fields = {
     '인증번호가 맞지 않거나 만료되었습니다.',
     'The code is wrong or has expired.',
   ],
-  password_wrong: ['비밀번호가 맞지 않습니다.', 'The password is not right.'],
+  password_wrong: ['비밀번호가 맞지 않습니다.', 'The password is incorrect.'],
   business_number_invalid: [
     '123-45-67890처럼 숫자 10자리를 입력해 주세요.',
     'Enter the ten digits, like 123-45-67890.',
@@ -29,7 +29,7 @@ export const fields = {
   ],
   store_url_invalid: [
     'https://로 시작하는 스토어 주소를 입력해 주세요.',
-    'Enter a store address that starts with https://.',
+    'Enter a store link that starts with https://.',
   ],
   above_recommended: [
     '최소 버전은 권장 버전보다 높을 수 없습니다.',

@@ -12,7 +12,7 @@ export const errors = {
     'You have used today’s ID checks. Try again tomorrow, or contact us.',
   ],
   id_awaiting_review: [
-    '담당자가 신분증을 직접 확인하고 있습니다. 끝나면 알림으로 알려 드립니다.',
+    '담당자가 신분증을 직접 확인하고 있습니다. 끝나면 알려 드립니다.',
     'We are checking your ID ourselves, and will notify you when it is done.',
   ],
 } as const;
@@ -28,7 +28,7 @@ export const fields = {
   ],
   instalments_not_whole: [
     '회차별 비율을 더하면 100%가 되어야 합니다.',
-    'The instalments must add up to 100%.',
+    'The payments must add up to 100%.',
   ],
   resident_number: [
     '주민등록번호는 기록할 수 없습니다. 번호를 지워 주세요.',

@@ -9,7 +9,7 @@ export const errors = {
   ],
   wrong_password: [
     '이메일 또는 비밀번호가 맞지 않습니다.',
-    'The e-mail or the password is not right.',
+    'The e-mail or password is incorrect.',
   ],
   wrong_code: [
     '인증번호가 맞지 않거나 만료되었습니다.',
@@ -19,7 +19,10 @@ export const errors = {
     '사용이 중지된 계정입니다. 회사에 문의해 주세요.',
     'This account is disabled. Please contact the firm.',
   ],
-  forbidden: ['이 작업을 할 권한이 없습니다.', 'Your account may not do this.'],
+  forbidden: [
+    '이 작업을 할 권한이 없습니다.',
+    'You do not have permission to do this.',
+  ],
   not_found: [
     '삭제되었거나 볼 수 있는 권한이 없습니다.',
     'It was deleted, or you no longer have access to it.',
@@ -95,7 +98,7 @@ export const errors = {
 } as const;
 
 export const fields = {
-  required: ['꼭 필요한 항목입니다.', 'This is required.'],
+  required: ['필수 항목입니다.', 'This is required.'],
   invalid: ['올바른 값이 아닙니다.', 'This is not a valid value.'],
   too_short: ['너무 짧습니다.', 'This is too short.'],
   too_long: ['너무 깁니다.', 'This is too long.'],
@@ -127,7 +130,7 @@ export const fields = {
   ],
   date_invalid: ['올바른 날짜가 아닙니다.', 'This is not a valid date.'],
   date_in_future: [
-    '오늘 이후의 날짜는 고를 수 없습니다.',
+    '미래 날짜는 고를 수 없습니다.',
     'The date cannot be after today.',
   ],
   ends_before_start: [

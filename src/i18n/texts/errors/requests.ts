@@ -20,7 +20,7 @@ export const fields = {
   ],
   budget_reversed: [
     '최대 예산이 최소 예산보다 적습니다.',
-    'The highest budget is below the lowest.',
+    'The maximum budget is below the minimum.',
   ],
   month_invalid: ['올바른 달이 아닙니다.', 'This is not a valid month.'],
   month_past: [

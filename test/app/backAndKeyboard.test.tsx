@@ -70,7 +70,7 @@ describe('over a screen', () => {
     await pressHardwareBack();
 
     await waitForModalToClose();
-    await see('우리가 완성한 공간');
+    await see('저희가 완성한 공간');
   });
 });
 
