@@ -11,6 +11,9 @@ const variants = {
   plain: ['', 'primary'],
 } as const;
 
+// A faded solid fill would make its label, which may hold an amount, unreadable.
+const disabledSolid = ['bg-border', 'subtle'] as const;
+
 const AMOUNT = /\d,\d{3}/;
 
 export interface ButtonProps {
@@ -35,7 +38,8 @@ export function Button({
   disabled,
   className = '',
 }: ButtonProps) {
-  const [look, color] = variants[variant];
+  const isSolid = variant === 'primary' || variant === 'destructive';
+  const [look, color] = disabled && isSolid ? disabledSolid : variants[variant];
   const palette = usePalette();
   return (
     <Pressable
@@ -45,7 +49,7 @@ export function Button({
       onPress={() => onPress()}
       className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-xl active:opacity-70 ${
         compact ? 'px-3 py-2' : 'px-4 py-3.5'
-      } ${look} ${disabled ? 'opacity-40' : ''} ${className}`}
+      } ${look} ${disabled && !isSolid ? 'opacity-40' : ''} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[color]} />

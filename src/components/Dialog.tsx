@@ -9,11 +9,16 @@ import {
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { usePalette } from '../theme';
 import { Button, IconButton } from './Button';
 import { Failure } from './Notice';
-import { Text } from './Text';
+import { FontScaleLimit, Text } from './Text';
+
+const EDGE_MARGIN = 12;
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
@@ -32,6 +37,8 @@ interface DialogProps {
   onHidden?(): void;
   /** Rises from the bottom edge instead of standing in the middle. */
   sheet?: boolean;
+  /** Stays in view while the children scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -41,12 +48,17 @@ export function Dialog({
   onClose,
   onHidden,
   sheet,
+  footer,
   children,
 }: DialogProps) {
   const { t } = useTranslation();
   const { scrim } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
-  const clear = { marginTop: top + 24, paddingBottom: sheet ? bottom : 0 };
+  // The backdrop's default size is the window's, which on Android can exclude the system bars.
+  const frame = useSafeAreaFrame();
+  const insetStyle = sheet
+    ? { marginTop: top + EDGE_MARGIN, paddingBottom: bottom }
+    : { marginTop: top + EDGE_MARGIN, marginBottom: bottom + EDGE_MARGIN };
   return (
     <Modal
       isVisible={visible}
@@ -61,6 +73,8 @@ export function Dialog({
       backdropTransitionOutTiming={1}
       backdropColor={scrim}
       backdropOpacity={0.6}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
       statusBarTranslucent
       style={styles.modal}
     >
@@ -69,12 +83,12 @@ export function Dialog({
         style={sheet ? styles.bottom : styles.centred}
       >
         <View
-          className={`shrink bg-card ${sheet ? 'rounded-t-3xl' : 'mx-6 mb-6 rounded-3xl'}`}
-          style={clear}
+          className={`shrink bg-card ${sheet ? 'rounded-t-3xl' : 'mx-6 rounded-3xl border border-border'}`}
+          style={insetStyle}
         >
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 p-6"
+            contentContainerClassName={`gap-3 px-6 pt-6 ${footer ? 'pb-1' : 'pb-6'}`}
           >
             <View className="flex-row items-center">
               <Text
@@ -94,8 +108,13 @@ export function Dialog({
                 />
               )}
             </View>
-            {children}
+            <FontScaleLimit region="content">{children}</FontScaleLimit>
           </ScrollView>
+          {footer ? (
+            <View className="gap-2 px-6 pb-5 pt-3">
+              <FontScaleLimit region="bar">{footer}</FontScaleLimit>
+            </View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

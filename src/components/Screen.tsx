@@ -5,10 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreens } from '../routes';
 import { IconButton } from './Button';
 import { SignalBanner } from './SignalBanner';
-import { Text } from './Text';
-
-/** Bars do not scroll away, so their text grows less, and leaves room for the content. */
-const BAR_TEXT_LIMIT = 1.4;
+import { FontScaleLimit, Text } from './Text';
 
 /** A screen's ground, clear of the status bar, the keyboard and, unless a tab bar is, the home bar. */
 export function Screen({
@@ -44,29 +41,22 @@ export const RootScreen = ({
   children,
 }: Props & { subtitle?: string }) => (
   <Screen aboveTabBar>
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-6 pb-2 pt-4">
-      <View className="max-w-full grow basis-[10rem]">
-        <Text
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={BAR_TEXT_LIMIT}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text
-            variant="note"
-            color="subtle"
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_TEXT_LIMIT}
-          >
-            {subtitle}
+    <FontScaleLimit region="bar">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-6 pb-2 pt-4">
+        <View className="max-w-full grow basis-[10rem]">
+          <Text role="heading" variant="title">
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="note" color="subtle" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
-    <SignalBanner />
+      <SignalBanner />
+    </FontScaleLimit>
     {children}
   </Screen>
 );
@@ -77,24 +67,25 @@ export function PushedScreen({ title, actions, children }: Props) {
   const screens = useScreens();
   return (
     <Screen>
-      <View className="min-h-14 flex-row items-center border-b border-border px-2">
-        <IconButton
-          icon="ArrowLeft"
-          label={t('common.back')}
-          onPress={screens.goBack}
-        />
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_TEXT_LIMIT}
-          className="flex-1 text-center"
-        >
-          {title}
-        </Text>
-        <View className="min-w-12 flex-row">{actions}</View>
-      </View>
-      <SignalBanner />
+      <FontScaleLimit region="bar">
+        <View className="min-h-14 flex-row items-center border-b border-border px-2">
+          <IconButton
+            icon="ArrowLeft"
+            label={t('common.back')}
+            onPress={screens.goBack}
+          />
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            className="flex-1 text-center"
+          >
+            {title}
+          </Text>
+          <View className="min-w-12 flex-row">{actions}</View>
+        </View>
+        <SignalBanner />
+      </FontScaleLimit>
       {children}
     </Screen>
   );
@@ -109,16 +100,13 @@ export const ActionBar = ({
   children: ReactNode;
 }) => (
   <View className="gap-2 border-t border-border bg-background px-6 py-3">
-    {note ? (
-      <Text
-        variant="note"
-        color="subtle"
-        maxFontSizeMultiplier={BAR_TEXT_LIMIT}
-        className="text-center"
-      >
-        {note}
-      </Text>
-    ) : null}
-    {children}
+    <FontScaleLimit region="bar">
+      {note ? (
+        <Text variant="note" color="subtle" className="text-center">
+          {note}
+        </Text>
+      ) : null}
+      {children}
+    </FontScaleLimit>
   </View>
 );

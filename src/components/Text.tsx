@@ -1,3 +1,4 @@
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import type { ColorName } from '../theme';
 
@@ -27,19 +28,43 @@ interface Props extends TextProps {
   tabular?: boolean;
 }
 
-export const Text = ({
+// A bar does not scroll away, so its text scales less, which leaves room for the content.
+const maxFontScales = { content: 2, bar: 1.4 };
+const MAX_TABULAR_FONT_SCALE = 1.5;
+
+const MaxFontScaleContext = createContext(maxFontScales.content);
+
+/** Limits how far the system's text size scales each Text inside it. */
+export const FontScaleLimit = ({
+  region,
+  children,
+}: {
+  region: keyof typeof maxFontScales;
+  children: ReactNode;
+}) => (
+  <MaxFontScaleContext value={maxFontScales[region]}>
+    {children}
+  </MaxFontScaleContext>
+);
+
+export function Text({
   variant = 'body',
   color = 'foreground',
   tabular,
   className = '',
   style,
   ...props
-}: Props) => (
-  <NativeText
-    lineBreakStrategyIOS="hangul-word"
-    maxFontSizeMultiplier={tabular ? 1.5 : 2}
-    className={`${variants[variant]} text-${color} ${className}`}
-    style={tabular ? [tabularDigits, style] : style}
-    {...props}
-  />
-);
+}: Props) {
+  const maxFontScale = useContext(MaxFontScaleContext);
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={
+        tabular ? Math.min(maxFontScale, MAX_TABULAR_FONT_SCALE) : maxFontScale
+      }
+      className={`${variants[variant]} text-${color} ${className}`}
+      style={tabular ? [tabularDigits, style] : style}
+      {...props}
+    />
+  );
+}

@@ -15,6 +15,7 @@ export * from './inputs/ChoiceField';
 export * from './inputs/DateField';
 export * from './inputs/DiscardGuard';
 export * from './inputs/Field';
+export * from './inputs/FormDialog';
 export * from './inputs/FormScreen';
 export * from './inputs/MoneyField';
 export * from './inputs/SearchBox';

@@ -40,16 +40,31 @@ export const EmptyState = ({ icon, title, hint, children }: EmptyProps) => (
   </ScrollView>
 );
 
-/** Grey cards in the shape of what is coming: rows of text, or cards with a picture. */
-export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'pictures' }) {
+/** Holds grey placeholder shapes, and is read out as one loading indicator. */
+export function SkeletonFrame({
+  className,
+  children,
+}: {
+  className: string;
+  children: ReactNode;
+}) {
   const { t } = useTranslation();
   return (
     <View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      className="flex-1 gap-3 overflow-hidden px-6 pt-4"
+      className={`flex-1 gap-3 overflow-hidden ${className}`}
     >
+      {children}
+    </View>
+  );
+}
+
+/** Grey cards in the shape of what is coming: rows of text, or cards with a picture. */
+export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'pictures' }) {
+  return (
+    <SkeletonFrame className="px-6 pt-4">
       {[0, 1, 2].map(place => (
         <Card key={place}>
           {shape === 'pictures' && <View className="h-36 bg-muted" />}
@@ -60,7 +75,7 @@ export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'pictures' }) {
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonFrame>
   );
 }
 

@@ -65,7 +65,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-selected={place === state.index}
             aria-label={count ? t('tabs.withCount', { tab, count }) : tab}
             onPress={() => navigation.navigate(name)}
-            className="min-h-14 flex-1 items-center justify-center gap-1 py-2 active:opacity-60"
+            className="min-h-14 shrink grow items-center justify-center gap-1 py-2 active:opacity-60"
           >
             <Icon name={tabs[name].icon} size={24} color={color} />
             <Text
@@ -73,6 +73,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               color={color}
               numberOfLines={1}
               allowFontScaling={false}
+              // Tabs are equally wide, except that a longer label widens its own.
+              className="min-w-14 text-center"
             >
               {tab}
             </Text>

@@ -13,7 +13,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Chip, Loaded, PushedScreen } from '../components';
+import { FontScaleLimit, Chip, Loaded, PushedScreen } from '../components';
 import { ChatTab, UnreadButton, useRecentMessages } from '../features/chat';
 import { DocumentsTab } from '../features/documents';
 import { DrawingsTab } from '../features/drawings';
@@ -91,7 +91,11 @@ export function ProjectTabs({ route }: ScreenProps<'Project'>) {
   const { t } = useTranslation();
   const project = useProject(projectId);
   const renderStrip = useCallback(
-    (props: BottomTabBarProps) => <TabStrip {...props} projectId={projectId} />,
+    (props: BottomTabBarProps) => (
+      <FontScaleLimit region="bar">
+        <TabStrip {...props} projectId={projectId} />
+      </FontScaleLimit>
+    ),
     [projectId],
   );
   return (

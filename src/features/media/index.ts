@@ -2,7 +2,7 @@ import type { Screens } from '../../routes';
 import { FileViewerScreen } from './screens/FileViewerScreen';
 import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
 
-export { CoverPhoto } from './components/CoverPhoto';
+export { CoverCaption, CoverPhoto } from './components/CoverPhoto';
 export { DownloadButton, DownloadStatus } from './components/DownloadButton';
 export { FileField } from './components/FileField';
 export { MediaImage } from './components/MediaImage';

@@ -2,7 +2,7 @@ import type { Project } from '@meokjul/domain/projects';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Loaded, Notice } from '../../../components';
+import { Loaded, Notice, SkeletonFrame } from '../../../components';
 import { Unreachable, useParcels } from '../../../infrastructure';
 import type { ProjectTabProps } from '../../../routes';
 import { useProject } from '../../projects';
@@ -24,18 +24,12 @@ const greyBubbles = [
 ];
 
 function GreyBubbles() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="flex-1 justify-end gap-3 overflow-hidden p-4"
-    >
+    <SkeletonFrame className="justify-end p-4">
       {greyBubbles.map(shape => (
         <View key={shape} className={`rounded-2xl bg-muted ${shape}`} />
       ))}
-    </View>
+    </SkeletonFrame>
   );
 }
 

@@ -1,16 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
-  Button,
-  Dialog,
-  InlineForm,
+  FormDialog,
   showToast,
-  Text,
   TextField,
   useSubmitForm,
   type TextFieldProps,
 } from '../../../components';
-import { useOfflineReason } from '../../../infrastructure';
 import { useContractCache } from '../hooks/useContract';
 
 interface Props<Note> {
@@ -32,12 +27,10 @@ export function NoteDialog<Note>({
   hint,
   field,
   schema,
-  submitLabel,
   doneMessage,
   send,
   ...dialog
 }: Props<Note>) {
-  const { t } = useTranslation();
   const cache = useContractCache(projectId);
   const form = useSubmitForm({
     schema: z.object({ note: schema as z.ZodType }),
@@ -50,20 +43,8 @@ export function NoteDialog<Note>({
     },
   });
   return (
-    <Dialog {...dialog}>
-      <Text color="subtle">{hint}</Text>
-      <InlineForm
-        form={form}
-        submitLabel={submitLabel}
-        blocked={useOfflineReason()}
-      >
-        <TextField multiline name="note" {...field} />
-      </InlineForm>
-      <Button
-        variant="outline"
-        label={t('common.cancel')}
-        onPress={dialog.onClose}
-      />
-    </Dialog>
+    <FormDialog {...dialog} form={form} body={hint}>
+      <TextField multiline name="note" {...field} />
+    </FormDialog>
   );
 }

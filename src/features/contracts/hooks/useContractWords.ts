@@ -28,7 +28,7 @@ export function useContractWords() {
         last: format.day(project.endDate),
       }),
     site: ({ particulars: { project } }: Contract) =>
-      `${project.siteLabel} · ${format.m2(project.areaM2)}`,
+      `${project.siteLabel}\n${format.m2(project.areaM2)}`,
     firm: ({ particulars }: Contract) =>
       t('contracts.firmFacts', particulars.firm),
     /** In full, since a record is read long after "today". */

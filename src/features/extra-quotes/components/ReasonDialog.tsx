@@ -6,16 +6,9 @@ import {
 } from '@meokjul/domain/extraQuotes';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import {
-  Button,
-  Dialog,
-  InlineForm,
-  Text,
-  TextField,
-  useSubmitForm,
-} from '../../../components';
+import { FormDialog, TextField, useSubmitForm } from '../../../components';
 import { useFormat } from '../../../i18n/format';
-import { useOfflineReason, useService } from '../../../infrastructure';
+import { useService } from '../../../infrastructure';
 import { useCloseQuote } from '../hooks/useCloseQuote';
 
 interface Props {
@@ -53,29 +46,22 @@ export function ReasonDialog({ quote, move, ...dialog }: Props) {
       ),
   });
   return (
-    <Dialog {...dialog} title={t(`quotes.${move}.title`)}>
-      <Text color="subtle">{t(`quotes.${move}.body`)}</Text>
-      <InlineForm
-        destructive
-        form={form}
-        blocked={useOfflineReason()}
-        submitLabel={t(`quotes.${move}.confirm`, {
-          amount: format.won(quote.total),
-        })}
-      >
-        <TextField
-          multiline
-          name="reason"
-          optional={move === 'withdraw'}
-          label={t(`quotes.${move}.reason`)}
-        />
-      </InlineForm>
-      <Button
-        variant="outline"
-        label={t('common.cancel')}
-        disabled={form.busy}
-        onPress={dialog.onClose}
+    <FormDialog
+      {...dialog}
+      destructive
+      form={form}
+      title={t(`quotes.${move}.title`)}
+      body={t(`quotes.${move}.body`)}
+      submitLabel={t(`quotes.${move}.confirm`, {
+        amount: format.won(quote.total),
+      })}
+    >
+      <TextField
+        multiline
+        name="reason"
+        optional={move === 'withdraw'}
+        label={t(`quotes.${move}.reason`)}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

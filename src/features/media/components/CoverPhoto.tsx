@@ -33,11 +33,28 @@ export function CoverPhoto({
         </View>
       )}
       <Gradient
-        colors={(id ? ['00', '0D', '73', 'CC'] : ['59', 'BF']).map(
+        colors={(id ? ['00', '00', '4D', '99'] : ['59', 'BF']).map(
           alpha => scrim + alpha,
         )}
       />
       {children}
+    </View>
+  );
+}
+
+/** Text at the foot of a CoverPhoto. Interiors are mostly white, so it gets a shade that grows with it. */
+export function CoverCaption({
+  className,
+  children,
+}: Pick<Props, 'className' | 'children'>) {
+  const Gradient = useService('Gradient');
+  const { scrim } = usePalette();
+  return (
+    <View>
+      <View className="h-10">
+        <Gradient colors={[`${scrim}00`, `${scrim}66`]} />
+      </View>
+      <View className={`bg-scrim/40 ${className}`}>{children}</View>
     </View>
   );
 }

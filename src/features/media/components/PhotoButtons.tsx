@@ -10,16 +10,19 @@ import type {
 import { SettingsButton } from './SettingsButton';
 
 const sources = [
-  { source: 'camera', icon: 'Camera' },
-  { source: 'gallery', icon: 'Images' },
+  { source: 'camera', icon: 'Camera', mainVariant: 'primary' },
+  { source: 'gallery', icon: 'Images', mainVariant: 'outline' },
 ] as const;
 
 /** Camera and gallery, with the explanation when either is refused. `limit` is how many more may be picked. */
 export function PhotoButtons({
   limit,
+  isMainAction,
   onPick,
 }: {
   limit: number;
+  /** Makes the camera the screen's primary button. */
+  isMainAction?: boolean;
   onPick(files: LocalFile[]): void;
 }) {
   const { t } = useTranslation();
@@ -39,12 +42,14 @@ export function PhotoButtons({
 
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap gap-2">
-        {sources.map(({ source, icon }) => (
+      <View
+        className={`flex-wrap gap-2 ${isMainAction ? 'flex-row-reverse' : 'flex-row'}`}
+      >
+        {sources.map(({ source, icon, mainVariant }) => (
           <Button
             key={source}
-            compact
-            variant="tinted"
+            compact={!isMainAction}
+            variant={isMainAction ? mainVariant : 'tinted'}
             icon={icon}
             label={t(`media.${source}`)}
             disabled={limit < 1}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, IconButton, Text } from '../../../components';
+import { FontScaleLimit, Icon, IconButton, Text } from '../../../components';
 import { usePalette } from '../../../theme';
 import { spaceIcons } from '../spaceIcons';
 
@@ -83,44 +83,46 @@ export function SpaceFilter({ chosen, counts, onChoose }: Props) {
           <IconButton icon="X" label={t('common.close')} onPress={close} />
         </View>
         <ScrollView>
-          <View
-            role="radiogroup"
-            aria-label={t('portfolio.spaceType')}
-            className="px-3 pb-4"
-          >
-            {[undefined, ...spaceTypes].map(choice => {
-              const checked = choice === chosen;
-              const color = checked ? 'on-accent' : 'subtle';
-              return (
-                <Pressable
-                  key={String(choice)}
-                  role="radio"
-                  aria-checked={checked}
-                  onPress={() => {
-                    onChoose(choice);
-                    close();
-                  }}
-                  className={`min-h-14 flex-row items-center gap-3 rounded-xl px-3 active:opacity-70 ${checked ? 'bg-accent' : 'bg-card'}`}
-                >
-                  <Icon
-                    name={choice ? spaceIcons[choice] : 'LayoutGrid'}
-                    color={color}
-                  />
-                  <Text
-                    variant="strong"
-                    color={checked ? color : 'foreground'}
-                    className="flex-1"
+          <FontScaleLimit region="content">
+            <View
+              role="radiogroup"
+              aria-label={t('portfolio.spaceType')}
+              className="px-3 pb-4"
+            >
+              {[undefined, ...spaceTypes].map(choice => {
+                const checked = choice === chosen;
+                const color = checked ? 'on-accent' : 'subtle';
+                return (
+                  <Pressable
+                    key={String(choice)}
+                    role="radio"
+                    aria-checked={checked}
+                    onPress={() => {
+                      onChoose(choice);
+                      close();
+                    }}
+                    className={`min-h-14 flex-row items-center gap-3 rounded-xl px-3 active:opacity-70 ${checked ? 'bg-accent' : 'bg-card'}`}
                   >
-                    {nameOf(choice)}
-                  </Text>
-                  {checked && <Icon name="Check" color={color} />}
-                  <Text tabular variant="note" color={color}>
-                    {countOf(choice)}
-                  </Text>
-                </Pressable>
-              );
-            })}
-          </View>
+                    <Icon
+                      name={choice ? spaceIcons[choice] : 'LayoutGrid'}
+                      color={color}
+                    />
+                    <Text
+                      variant="strong"
+                      color={checked ? color : 'foreground'}
+                      className="flex-1"
+                    >
+                      {nameOf(choice)}
+                    </Text>
+                    {checked && <Icon name="Check" color={color} />}
+                    <Text tabular variant="note" color={color}>
+                      {countOf(choice)}
+                    </Text>
+                  </Pressable>
+                );
+              })}
+            </View>
+          </FontScaleLimit>
         </ScrollView>
       </BottomSheet>
     </>

@@ -4,18 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Text } from '../../../components';
 import { useFormat } from '../../../i18n/format';
-import { useService } from '../../../infrastructure';
 import { useScreens } from '../../../routes';
-import { usePalette } from '../../../theme';
-import { CoverPhoto } from '../../media';
+import { CoverCaption, CoverPhoto } from '../../media';
 
 /** One card of the portfolio's grid. */
 export const WorkTile = memo(({ item }: { item: PortfolioItem }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const screens = useScreens();
-  const Gradient = useService('Gradient');
-  const { scrim } = usePalette();
   return (
     <Card
       className="grow"
@@ -27,18 +23,14 @@ export const WorkTile = memo(({ item }: { item: PortfolioItem }) => {
             <Badge tone="neutral" label={t('portfolio.hidden')} />
           )}
         </View>
-        {/* Interiors are mostly white, so the words get a shade that grows with them. */}
-        <View className="h-10">
-          <Gradient colors={[`${scrim}00`, `${scrim}66`]} />
-        </View>
-        <View className="gap-0.5 bg-scrim/40 px-3 pb-3">
+        <CoverCaption className="gap-0.5 px-3 pb-3">
           <Text variant="strong" color="paper" numberOfLines={2}>
             {item.title}
           </Text>
           <Text variant="caption" color="paper">
             {`${t(`portfolio.space.${item.spaceType}`)} · ${format.m2(item.areaM2)}`}
           </Text>
-        </View>
+        </CoverCaption>
       </CoverPhoto>
     </Card>
   );

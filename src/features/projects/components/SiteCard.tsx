@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card, Meta, Text } from '../../../components';
 import { useFormat } from '../../../i18n/format';
 import { useScreens } from '../../../routes';
-import { CoverPhoto } from '../../media';
+import { CoverCaption, CoverPhoto } from '../../media';
 import { CardFooter } from './CardFooter';
 import { ProgressSummary } from './ProgressSummary';
 import { StatusBadge } from './StatusBadge';
@@ -19,12 +19,14 @@ export const SiteCard = memo(({ project }: { project: Project }) => {
     >
       <CoverPhoto
         id={project.coverPhotoId}
-        className={`items-start gap-2 p-4 ${project.coverPhotoId ? 'min-h-48 pt-24' : 'min-h-32'}`}
+        className={project.coverPhotoId ? 'min-h-48 pt-14' : 'min-h-32'}
       >
-        <StatusBadge status={project.status} />
-        <Text variant="heading" color="paper" numberOfLines={3}>
-          {project.name}
-        </Text>
+        <CoverCaption className="items-start gap-2 px-4 pb-4">
+          <StatusBadge status={project.status} />
+          <Text variant="heading" color="paper" numberOfLines={3}>
+            {project.name}
+          </Text>
+        </CoverCaption>
       </CoverPhoto>
       <View className="gap-3 p-4">
         <Meta icon="Ruler" text={format.area(project.areaM2)} />

@@ -71,7 +71,18 @@ export function PasteSheet({ room, onAdd, ...dialog }: Props) {
   }
 
   return (
-    <Dialog sheet {...dialog} title={t('contracts.paste.open')}>
+    <Dialog
+      sheet
+      {...dialog}
+      title={t('contracts.paste.open')}
+      footer={
+        <Button
+          label={t('contracts.paste.add', { count: items.length })}
+          disabled={!fits}
+          onPress={add}
+        />
+      }
+    >
       <FormProvider {...fields}>
         <TextField
           multiline
@@ -92,19 +103,9 @@ export function PasteSheet({ room, onAdd, ...dialog }: Props) {
         <Notice tone="warning" message={t('contracts.paste.nothing')} />
       )}
       {leftOut.length > 0 && <LeftOut rows={leftOut} />}
-      <Button
-        label={t('contracts.paste.add', { count: items.length })}
-        disabled={!fits}
-        onPress={add}
-      />
       {fits && (
         <Section title={t('contracts.paste.found')} count={items.length}>
           <RowGroup>
-            <AmountRow
-              strong
-              label={t('contracts.total')}
-              amount={sumOfAmounts(items)}
-            />
             {items.map(({ label, amount }, place) => (
               <AmountRow
                 key={place}
@@ -112,6 +113,11 @@ export function PasteSheet({ room, onAdd, ...dialog }: Props) {
                 amount={words.price(amount)}
               />
             ))}
+            <AmountRow
+              strong
+              label={t('contracts.total')}
+              amount={sumOfAmounts(items)}
+            />
           </RowGroup>
         </Section>
       )}

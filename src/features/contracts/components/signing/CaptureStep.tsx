@@ -113,6 +113,7 @@ export function CaptureStep({
           />
         ) : (
           <PhotoButtons
+            isMainAction
             limit={offline ? 0 : 1}
             onPick={([file]) => capture.choose(file)}
           />
