@@ -73,9 +73,9 @@ export type ScreenParams = {
 export type ScreenProps<Name extends keyof ScreenParams> =
   NativeStackScreenProps<ScreenParams, Name>;
 
-/** The screens that a slice adds to the root stack. */
+/** The screens that a slice adds to the root stack. Each is a function, so that Metro's inline requires load its module on first use. */
 export type Screens = {
-  [Name in keyof ScreenParams]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof ScreenParams]?: () => ComponentType<ScreenProps<Name>>;
 };
 
 export interface ProjectTabProps {

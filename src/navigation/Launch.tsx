@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Logo } from '../components';
@@ -23,15 +23,17 @@ export function Launch() {
   const language = useService(languageSetting);
   const restored = useStore(session.store, state => state.restored);
   const user = useStore(session.store, state => state.signIn?.user);
+  const [hasLanguage, setHasLanguage] = useState(false);
   useEffect(() => {
-    language.restore().finally(session.restore);
+    session.restore();
+    language.restore().finally(() => setHasLanguage(true));
   }, [language, session]);
 
   return (
     <View className="flex-1 bg-background">
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
       <VersionGate splash={splash}>
-        {!restored ? (
+        {!restored || !hasLanguage ? (
           splash
         ) : user ? (
           <UserContext value={user}>

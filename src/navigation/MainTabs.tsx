@@ -17,13 +17,16 @@ import type { MainTabName } from '../routes';
 
 const Tabs = createBottomTabNavigator();
 
-const tabs: Record<MainTabName, { icon: IconName; screen: ComponentType }> = {
-  Home: { icon: 'House', screen: HomeScreen },
-  Projects: { icon: 'HardHat', screen: StaffProjectsScreen },
-  Inbox: { icon: 'Inbox', screen: InboxScreen },
-  Portfolio: { icon: 'LayoutGrid', screen: PortfolioScreen },
-  Notifications: { icon: 'Bell', screen: NotificationsScreen },
-  MyPage: { icon: 'User', screen: MyPageScreen },
+const tabs: Record<
+  MainTabName,
+  { icon: IconName; getScreen: () => ComponentType }
+> = {
+  Home: { icon: 'House', getScreen: () => HomeScreen },
+  Projects: { icon: 'HardHat', getScreen: () => StaffProjectsScreen },
+  Inbox: { icon: 'Inbox', getScreen: () => InboxScreen },
+  Portfolio: { icon: 'LayoutGrid', getScreen: () => PortfolioScreen },
+  Notifications: { icon: 'Bell', getScreen: () => NotificationsScreen },
+  MyPage: { icon: 'User', getScreen: () => MyPageScreen },
 };
 
 const customerTabs: MainTabName[] = [
@@ -94,7 +97,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export const MainTabs = () => (
   <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     {(useIsStaff() ? staffTabs : customerTabs).map(name => (
-      <Tabs.Screen key={name} name={name} component={tabs[name].screen} />
+      <Tabs.Screen key={name} name={name} getComponent={tabs[name].getScreen} />
     ))}
   </Tabs.Navigator>
 );

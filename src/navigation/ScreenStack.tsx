@@ -52,11 +52,11 @@ export const ScreenStack = ({ screens }: { screens: Screens }) => (
     documentTitle={{ enabled: false }}
   >
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {Object.entries(screens).map(([name, component]) => (
+      {Object.entries(screens).map(([name, getComponent]) => (
         <Stack.Screen
           key={name}
           name={name}
-          component={component as ComponentType}
+          getComponent={getComponent as () => ComponentType}
           options={optionsOf[name]}
         />
       ))}

@@ -26,8 +26,8 @@ function Main() {
 }
 
 const screens: Screens = {
-  Main,
-  Project: ProjectTabs,
+  Main: () => Main,
+  Project: () => ProjectTabs,
   ...accountScreens,
   ...appUpdateScreens,
   ...contractScreens,

@@ -12,16 +12,16 @@ export { useLanguageSync } from './hooks/useLanguageSync';
 export { MyPageScreen } from './screens/MyPageScreen';
 
 export const accountScreens: Screens = {
-  Profile: EditProfileScreen,
-  Address: AddressScreen,
-  Password: PasswordScreen,
-  DeleteAccount: DeleteAccountScreen,
-  Legal: LegalScreen,
+  Profile: () => EditProfileScreen,
+  Address: () => AddressScreen,
+  Password: () => PasswordScreen,
+  DeleteAccount: () => DeleteAccountScreen,
+  Legal: () => LegalScreen,
 };
 
 export const signedOutScreens: Screens = {
-  SignIn: SignInScreen,
-  SignUp: SignUpScreen,
-  ResetPassword: ResetPasswordScreen,
-  Legal: LegalScreen,
+  SignIn: () => SignInScreen,
+  SignUp: () => SignUpScreen,
+  ResetPassword: () => ResetPasswordScreen,
+  Legal: () => LegalScreen,
 };

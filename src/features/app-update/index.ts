@@ -5,5 +5,5 @@ export { VersionGate } from './components/VersionGate';
 export { useIsUnderNotice } from './hooks/useIsUnderNotice';
 
 export const appUpdateScreens: Screens = {
-  VersionPolicyForm: VersionPolicyFormScreen,
+  VersionPolicyForm: () => VersionPolicyFormScreen,
 };

@@ -8,8 +8,8 @@ import type { Resolve } from '../../infrastructure';
 
 const STORAGE_KEY = 'version-policy';
 
-/** How long a weak signal may hold up the launch. A later answer still takes effect. */
-const LAUNCH_WAIT_MS = 1500;
+/** How long a launch with no saved policy waits for the server. */
+const FIRST_CHECK_TIMEOUT_MS = 1500;
 
 interface PolicyState {
   ready: boolean;
@@ -42,13 +42,17 @@ export function policyWatch(get: Resolve) {
   return {
     store,
     check,
+    /** Becomes ready with the saved policy if there is one. The server's answer takes effect whenever it arrives. */
     async launch() {
-      const proceed = () => store.setState({ ready: true });
+      const setReady = () => store.setState({ ready: true });
       await Promise.allSettled([recall()]);
-      const patience = setTimeout(proceed, LAUNCH_WAIT_MS);
+      if (store.getState().policy) {
+        setReady();
+      }
+      const timer = setTimeout(setReady, FIRST_CHECK_TIMEOUT_MS);
       await check();
-      clearTimeout(patience);
-      proceed();
+      clearTimeout(timer);
+      setReady();
     },
   };
 }

@@ -7,8 +7,8 @@ import { SigningScreen } from './screens/SigningScreen';
 export { ProjectContracts } from './components/ProjectContracts';
 
 export const contractScreens: Screens = {
-  Contract: ContractScreen,
-  ContractForm: ContractFormScreen,
-  Signing: SigningScreen,
-  IdReview: IdReviewScreen,
+  Contract: () => ContractScreen,
+  ContractForm: () => ContractFormScreen,
+  Signing: () => SigningScreen,
+  IdReview: () => IdReviewScreen,
 };

@@ -3,4 +3,4 @@ import { DrawingFormScreen } from './screens/DrawingFormScreen';
 
 export { DrawingsTab } from './screens/DrawingsTab';
 
-export const drawingScreens: Screens = { DrawingForm: DrawingFormScreen };
+export const drawingScreens: Screens = { DrawingForm: () => DrawingFormScreen };

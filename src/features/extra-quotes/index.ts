@@ -7,7 +7,7 @@ export { ListedQuote } from './components/ListedQuote';
 export { useQuoteList } from './hooks/queries';
 
 export const extraQuoteScreens: Screens = {
-  ExtraQuote: QuoteScreen,
-  ExtraQuoteForm: QuoteFormScreen,
-  QuoteApproval: ApprovalScreen,
+  ExtraQuote: () => QuoteScreen,
+  ExtraQuoteForm: () => QuoteFormScreen,
+  QuoteApproval: () => ApprovalScreen,
 };

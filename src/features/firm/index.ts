@@ -7,6 +7,6 @@ export { useFirm } from './hooks/useFirm';
 export { useHasSms } from './hooks/useHasSms';
 
 export const firmScreens: Screens = {
-  Firm: FirmScreen,
-  FirmForm: FirmFormScreen,
+  Firm: () => FirmScreen,
+  FirmForm: () => FirmFormScreen,
 };

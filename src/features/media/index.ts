@@ -16,6 +16,6 @@ export { usePhotoUploads, type PhotoUploads } from './hooks/usePhotoUploads';
 export { uploader } from './uploader';
 
 export const mediaScreens: Screens = {
-  FileViewer: FileViewerScreen,
-  PhotoViewer: PhotoViewerScreen,
+  FileViewer: () => FileViewerScreen,
+  PhotoViewer: () => PhotoViewerScreen,
 };

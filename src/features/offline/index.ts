@@ -6,4 +6,4 @@ export { ParcelCard } from './components/ParcelCard';
 export { SignOutButton } from './components/SignOutButton';
 export { useSignOut } from './hooks/useSignOut';
 
-export const offlineScreens: Screens = { Outbox: OutboxScreen };
+export const offlineScreens: Screens = { Outbox: () => OutboxScreen };

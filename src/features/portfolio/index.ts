@@ -6,6 +6,6 @@ export { SpaceTypeField } from './components/SpaceTypeField';
 export { PortfolioScreen } from './screens/PortfolioScreen';
 
 export const portfolioScreens: Screens = {
-  PortfolioItem: PortfolioItemScreen,
-  PortfolioForm: PortfolioFormScreen,
+  PortfolioItem: () => PortfolioItemScreen,
+  PortfolioForm: () => PortfolioFormScreen,
 };

@@ -12,6 +12,6 @@ export { OverviewTab } from './screens/OverviewTab';
 export { StaffProjectsScreen } from './screens/StaffProjectsScreen';
 
 export const projectScreens: Screens = {
-  ProjectForm: ProjectFormScreen,
-  Customers: CustomersScreen,
+  ProjectForm: () => ProjectFormScreen,
+  Customers: () => CustomersScreen,
 };

@@ -9,9 +9,9 @@ export { RequestCard } from './components/RequestCard';
 export { useRequest } from './hooks/useRequest';
 
 export const requestScreens: Screens = {
-  RequestForm: RequestFormScreen,
-  RequestSent: RequestSentScreen,
-  MyRequests: RequestsScreen,
-  Request: RequestScreen,
-  RequestAnswer: RequestAnswerScreen,
+  RequestForm: () => RequestFormScreen,
+  RequestSent: () => RequestSentScreen,
+  MyRequests: () => RequestsScreen,
+  Request: () => RequestScreen,
+  RequestAnswer: () => RequestAnswerScreen,
 };

@@ -7,7 +7,7 @@ export { useSchedule } from './hooks/useSchedule';
 export { ScheduleTab } from './screens/ScheduleTab';
 
 export const scheduleScreens: Screens = {
-  ScheduleTemplate: TemplateScreen,
-  StageForm: StageFormScreen,
-  StageOrder: StageOrderScreen,
+  ScheduleTemplate: () => TemplateScreen,
+  StageForm: () => StageFormScreen,
+  StageOrder: () => StageOrderScreen,
 };

@@ -8,7 +8,7 @@ export { useLogs } from './hooks/useLogs';
 export { LogsTab } from './screens/LogsTab';
 
 export const logScreens: Screens = {
-  Log: LogScreen,
-  LogForm: LogFormScreen,
-  AddPhotos: AddPhotosScreen,
+  Log: () => LogScreen,
+  LogForm: () => LogFormScreen,
+  AddPhotos: () => AddPhotosScreen,
 };

@@ -18,6 +18,8 @@ import type { Storage } from '../storage/storage';
 const limits = { entry: 500_000, total: 3_000_000 };
 const MAX_AGE_MS = 30 * DAY;
 const MAX_PAGES = 2;
+/** Garbage collection reads and parses every entry, so it runs after the first screen has read its own, and on stopping. */
+const GC_DELAY_MS = 5000;
 
 /** What stays readable with no network. Contracts, quotes and requests never reach the disk. */
 function isSaved([root, scope, subject, part, more]: QueryKey) {
@@ -85,7 +87,7 @@ export async function saveQueries(
   const inOrder = pLimit(1);
   // A full disk costs only the copy.
   const write = (work: () => Promise<void>) => inOrder(work).catch(() => {});
-  write(persisterGc);
+  const gcTimer = setTimeout(() => write(persisterGc), GC_DELAY_MS);
   const justRestored = new WeakSet<object>();
   const awaitingSave = new Set<Query>();
 
@@ -146,8 +148,9 @@ export async function saveQueries(
   });
 
   return () => {
+    clearTimeout(gcTimer);
     unsubscribe();
     queryClient.setDefaultOptions(defaults);
-    return inOrder(() => {});
+    return write(persisterGc);
   };
 }

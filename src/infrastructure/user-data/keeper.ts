@@ -13,8 +13,10 @@ export function dataKeeper(get: Resolve) {
   const inOrder = pLimit(1);
 
   async function load({ id, role }: Pick<User, 'id' | 'role'>) {
-    await removeAll(caches, key => !key.startsWith(`${id}/`));
-    const outbox = await openOutbox(id, disk);
+    const [outbox] = await Promise.all([
+      openOutbox(id, disk),
+      removeAll(caches, key => !key.startsWith(`${id}/`)),
+    ]);
     // Last, since a failure after it would leave no way to stop it.
     const stopSaving = await saveQueries(
       get('queryClient'),
