@@ -26,9 +26,6 @@ const styles = StyleSheet.create({
   bottom: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });
 
-// At onModalHide, iOS has only been told to dismiss it, and would drop whatever is presented next.
-const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
-
 interface DialogProps {
   visible: boolean;
   title: string;
@@ -59,13 +56,15 @@ export function Dialog({
   const insetStyle = sheet
     ? { marginTop: top + EDGE_MARGIN, paddingBottom: bottom }
     : { marginTop: top + EDGE_MARGIN, marginBottom: bottom + EDGE_MARGIN };
+  // At onModalHide, iOS has only been told to dismiss it, and would drop whatever is presented next.
+  const hiddenEvent = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
   return (
     <Modal
       isVisible={visible}
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      {...{ [HIDDEN_EVENT]: () => onHidden?.() }}
+      {...{ [hiddenEvent]: () => onHidden?.() }}
       animationIn={sheet ? 'slideInUp' : 'fadeIn'}
       animationOut={sheet ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={200}

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SHOWN_MS = 3000;
 const ABOVE_BARS = 96;
@@ -18,6 +19,7 @@ export function showToast(message: string) {
 export function Toast() {
   const toast = useToast();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   useEffect(() => {
     const timer = toast.message
       ? setTimeout(() => useToast.setState({}, true), SHOWN_MS)
@@ -27,7 +29,7 @@ export function Toast() {
   return toast.message ? (
     <View
       className="pointer-events-none absolute inset-x-6 items-center"
-      style={{ bottom: bottom + ABOVE_BARS }}
+      style={{ bottom: bottom + keyboardHeight + ABOVE_BARS }}
     >
       <View
         role="status"

@@ -31,5 +31,6 @@ export * from './Screen';
 export * from './states';
 export * from './Text';
 export * from './Toast';
+export * from './useKeyboardHeight';
 export * from './useOpen';
 export * from './usePullToRefresh';

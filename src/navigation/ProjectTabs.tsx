@@ -13,7 +13,13 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { FontScaleLimit, Chip, Loaded, PushedScreen } from '../components';
+import {
+  FontScaleLimit,
+  Chip,
+  Loaded,
+  PushedScreen,
+  useKeyboardHeight,
+} from '../components';
 import { ChatTab, UnreadButton, useRecentMessages } from '../features/chat';
 import { DocumentsTab } from '../features/documents';
 import { DrawingsTab } from '../features/drawings';
@@ -47,8 +53,13 @@ function TabStrip({
   useEffect(() => {
     strip.current?.scrollTo({ x: Math.max(0, centre - width / 2) });
   }, [centre, width]);
+  // On a small phone, the conversation needs the strip's height while the keyboard is open.
+  const isCollapsed = useKeyboardHeight() > 0;
   return (
-    <View className="pt-2">
+    <View
+      aria-hidden={isCollapsed}
+      className={isCollapsed ? 'h-0 overflow-hidden' : 'pt-2'}
+    >
       <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false}>
         <View role="tablist" className="flex-row gap-1.5 px-6">
           {(state.routeNames as ProjectTabName[]).map((name, place) => (

@@ -1,6 +1,11 @@
 import { versionRoutes } from '@meokjul/domain/appVersion';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Modal } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  BackHandler,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Modal,
+} from 'react-native';
 import { getVersion } from 'react-native-device-info';
 import { launchCamera } from 'react-native-image-picker';
 import { becomeAndroid, namesIn, pickedPhoto } from './phone';
@@ -25,18 +30,17 @@ const exitApp = jest.spyOn(BackHandler, 'exitApp');
 
 beforeEach(() => becomeAndroid());
 
+const emitDeviceEvent = (name: string, event?: object) =>
+  act(async () => DeviceEventEmitter.emit(name, event));
+
 /** Android sends Back to an open modal's window, and to the activity only when there is none. */
 function pressHardwareBack() {
   const modal = screen
     .UNSAFE_queryAllByType(Modal)
     .find(({ props }) => props.visible);
-  return act(async () => {
-    if (modal) {
-      modal.props.onRequestClose();
-    } else {
-      DeviceEventEmitter.emit('hardwareBackPress');
-    }
-  });
+  return modal
+    ? act(async () => modal.props.onRequestClose())
+    : emitDeviceEvent('hardwareBackPress');
 }
 
 const waitForModalToClose = () =>
@@ -190,5 +194,43 @@ describe('on the update notice', () => {
 
     expect(await screen.findByLabelText('비밀번호')).toBeVisible();
     expect(exitApp).not.toHaveBeenCalled();
+  });
+});
+
+describe('with the keyboard open in chat', () => {
+  const keyboardFrame = { screenX: 0, screenY: 350, width: 360, height: 290 };
+
+  beforeEach(async () => {
+    await launchAsCustomer();
+    await press(/망원동 아파트/);
+    await press(/채팅/, 'tab');
+    await screen.findByLabelText('메시지');
+    await emitDeviceEvent('keyboardDidShow', { endCoordinates: keyboardFrame });
+  });
+
+  test('the screen is padded by the part of it that the keyboard covers', async () => {
+    const container = screen
+      .UNSAFE_getAllByType(KeyboardAvoidingView)
+      .at(-1)
+      .findByType('View');
+
+    fireEvent(container, 'layout', {
+      persist() {},
+      nativeEvent: { layout: { x: 0, y: 24, width: 360, height: 568 } },
+    });
+
+    await waitFor(() =>
+      expect(container).toHaveStyle({
+        paddingBottom: 24 + 568 - keyboardFrame.screenY,
+      }),
+    );
+  });
+
+  test('the project tabs are hidden until the keyboard closes', async () => {
+    expect(screen.queryAllByRole('tab').length).toBe(0);
+
+    await emitDeviceEvent('keyboardDidHide');
+
+    expect(screen.queryAllByRole('tab').length).toBe(6);
   });
 });
