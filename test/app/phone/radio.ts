@@ -95,6 +95,9 @@ Object.assign(NativeModules.WebSocketModule, {
   close: (code, _reason, id) => sockets.get(id).close(code),
 });
 
+// The last test's socket may finish closing after Jest has torn the environment down.
+afterAll(() => sockets.forEach(socket => socket.removeAllListeners('close')));
+
 // As on Android, where the system's own verdict says nothing about our server.
 const linkState = () => ({ isConnected: hasSignal, isInternetReachable: true });
 
