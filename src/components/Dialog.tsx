@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -36,6 +36,7 @@ interface DialogProps {
   sheet?: boolean;
   /** Stays in view while the children scroll. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -46,6 +47,7 @@ export function Dialog({
   onHidden,
   sheet,
   footer,
+  scrollRef,
   children,
 }: DialogProps) {
   const { t } = useTranslation();
@@ -86,6 +88,7 @@ export function Dialog({
           style={insetStyle}
         >
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName={`gap-3 px-6 pt-6 ${footer ? 'pb-1' : 'pb-6'}`}
           >

@@ -71,16 +71,18 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             className="min-h-14 shrink grow items-center justify-center gap-1 py-2 active:opacity-60"
           >
             <Icon name={tabs[name].icon} size={24} color={color} />
-            <Text
-              variant="tab"
-              color={color}
-              numberOfLines={1}
-              allowFontScaling={false}
-              // Tabs are equally wide, except that a longer label widens its own.
-              className="min-w-14 text-center"
-            >
-              {tab}
-            </Text>
+            {/* Tabs are equally wide, except that a longer label widens its own. */}
+            <View className="min-w-14 max-w-full">
+              <Text
+                variant="tab"
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={false}
+                className="text-center"
+              >
+                {tab}
+              </Text>
+            </View>
             <CountBadge
               count={count}
               className="absolute left-1/2 top-1 ml-1"

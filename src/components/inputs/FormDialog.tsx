@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useOfflineReason } from '../../infrastructure';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
@@ -31,6 +31,16 @@ export function FormDialog<Typed extends FieldValues, Values, Result>({
 }: Props<Typed, Values, Result>) {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
+  const scrollRef = useRef<ScrollView>(null);
+  const { errors, submitCount } = form.fields.formState;
+  const hasErrors = Object.keys(errors).length > 0;
+  // The error is below its field, where the keyboard may have pushed it out of view.
+  useEffect(() => {
+    if (hasErrors) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [hasErrors, submitCount]);
+
   const footer = (
     <>
       <Failure error={form.failure} />
@@ -59,7 +69,7 @@ export function FormDialog<Typed extends FieldValues, Values, Result>({
     </>
   );
   return (
-    <Dialog {...dialog} footer={footer}>
+    <Dialog {...dialog} footer={footer} scrollRef={scrollRef}>
       <Text color="subtle">{body}</Text>
       <FormProvider {...form.fields}>{children}</FormProvider>
     </Dialog>
