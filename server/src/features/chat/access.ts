@@ -19,18 +19,15 @@ export const isMember = sql`(users.disabled_at is null and (
   users.role <> 'customer'
   or users.id = any(array(select user_id from project_customers where project_id = ${projectId}))))`;
 
-/**
- * A table of the `id` of each of `sessionIds` that has ended or does not belong to a member.
- * `sessionIds` is the result of `serializeSessionIds`.
- */
-export const selectUnauthorizedSessions = (
+/** A table of the `id` of each session in the JSON array `sessionIds` that is still open and belongs to a member. */
+export const selectAuthorizedSessions = (
   sessionIds: SQLWrapper | string,
 ) => sql`(
-  with candidates as (select value::uuid as id from json_array_elements_text(${sessionIds}::json))
-  select id from candidates except
   select sessions.id from sessions join users on users.id = sessions.user_id
-  where sessions.id = any(array(select id from candidates)) and ${isMember})`;
+  where sessions.id = any(array(select value::uuid from json_array_elements_text(${sessionIds}::json)))
+    and ${isMember})`;
 
+/** The distinct session ids, as a JSON array. */
 export const serializeSessionIds = (actors: { sessionId: string }[]) =>
   JSON.stringify([...new Set(actors.map(actor => actor.sessionId))]);
 

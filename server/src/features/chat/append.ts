@@ -6,7 +6,7 @@ import { prepared, sole } from '../../infrastructure/database/queries';
 import { sendHint } from '../../infrastructure/events/event';
 import { rootCause } from '../../infrastructure/log';
 import { attachFiles } from '../media';
-import { selectUnauthorizedSessions, serializeSessionIds } from './access';
+import { selectAuthorizedSessions, serializeSessionIds } from './access';
 import { roomHint } from './hints';
 import { notifyFollowers, selectFollowersToNotify } from './notifyFollowers';
 import { chatRooms } from './tables';
@@ -87,7 +87,8 @@ async function executeInsert(
 const textInsert = prepared(db =>
   buildInsert(
     db,
-    sql`not exists ${selectUnauthorizedSessions(sql.placeholder('sessionIds'))}
+    sql`json_array_length(${sql.placeholder('sessionIds')}) = (
+      select count(*) from ${selectAuthorizedSessions(sql.placeholder('sessionIds'))} authorized)
     and not exists (
       select from ${selectFollowersToNotify(sql.placeholder('now'))} due
       where due.id is distinct from ${sql.placeholder('onlySenderId')})
@@ -131,7 +132,7 @@ async function checkMessages(
   messages: NewMessage[],
 ) {
   const { rows } = await db.execute<MessageCheck>(sql`
-    select "sessionId" not in ${selectUnauthorizedSessions(serializeSessionIds(messages))} as authorized, (
+    select "sessionId" in ${selectAuthorizedSessions(serializeSessionIds(messages))} as authorized, (
       select json_build_object('id', message.id, 'seq', seq) from chat_messages message
       where sender_id = "senderId" and client_id = "clientId" and room_id = chat_rooms.id) as original
     from chat_rooms, ${toIncomingRows(JSON.stringify(messages))}

@@ -6,7 +6,7 @@ import type { Database } from '../../infrastructure/database/connect';
 import { prepared, sole } from '../../infrastructure/database/queries';
 import type { Peer } from '../../infrastructure/sockets/hub';
 import { encode } from '../../infrastructure/sockets/link';
-import { selectUnauthorizedSessions, serializeSessionIds } from './access';
+import { selectAuthorizedSessions, serializeSessionIds } from './access';
 import { messagesOn } from './history';
 import { chatRooms } from './tables';
 
@@ -42,9 +42,9 @@ const roomUpdates = prepared(db =>
       reads: sql<{ userId: string; seq: number }[]>`to_json(array(
         select json_build_object('userId', user_id, 'seq', seq) from chat_reads
         where room_id = chat_rooms.id and turn > ${sql.placeholder('readTurn')}))`,
-      unauthorizedSessionIds: sql<
+      authorizedSessionIds: sql<
         string[]
-      >`array${selectUnauthorizedSessions(sql.placeholder('sessionIds'))}`,
+      >`to_json(array${selectAuthorizedSessions(sql.placeholder('sessionIds'))})`,
     })
     .from(chatRooms)
     .where(eq(chatRooms.id, sql.placeholder('roomId')))
@@ -68,23 +68,25 @@ export function createFeeds(context: Context) {
   /** Calls may overlap: each socket is sent only what is newer than its subscription's progress. */
   async function deliverUpdates(feed: Feed, db: Database) {
     const { roomId } = feed;
-    // A socket that joins during the query is not covered by its access check.
-    const recipients = [...feed.subscriptions];
+    // Copied, since the access check does not cover a socket that joins during the query.
+    const recipients = [...feed.subscriptions].map(([peer, subscription]) => ({
+      peer,
+      subscription,
+      sessionId: peer.actor.sessionId,
+    }));
     const getMinimum = (field: 'deliveredSeq' | 'deliveredReadTurn') =>
-      Math.min(...recipients.map(([, subscription]) => subscription[field]));
+      Math.min(...recipients.map(({ subscription }) => subscription[field]));
     const afterSeq = getMinimum('deliveredSeq');
-    const { messages, reads, unauthorizedSessionIds, lastSeq, lastReadTurn } =
-      sole(
-        await roomUpdates(db).execute({
-          roomId,
-          seq: afterSeq,
-          readTurn: getMinimum('deliveredReadTurn'),
-          limit: MAX_MESSAGES_PER_QUERY,
-          sessionIds: serializeSessionIds(
-            recipients.map(([peer]) => peer.actor),
-          ),
-        }),
-      );
+    const updates = sole(
+      await roomUpdates(db).execute({
+        roomId,
+        seq: afterSeq,
+        readTurn: getMinimum('deliveredReadTurn'),
+        limit: MAX_MESSAGES_PER_QUERY,
+        sessionIds: serializeSessionIds(recipients),
+      }),
+    );
+    const { messages, reads, lastSeq, lastReadTurn } = updates;
     const fetchedSeq = messages.at(-1)?.seq ?? lastSeq;
     const messageFrames = messages.map(message =>
       encode({ type: 'message.new', message }),
@@ -109,8 +111,9 @@ export function createFeeds(context: Context) {
       }
     }
 
-    for (const [peer, subscription] of recipients) {
-      if (unauthorizedSessionIds.includes(peer.actor.sessionId)) {
+    const authorizedSessionIds = new Set(updates.authorizedSessionIds);
+    for (const { peer, subscription, sessionId } of recipients) {
+      if (!authorizedSessionIds.has(sessionId)) {
         unsubscribe(peer, roomId);
         peer.close(CLOSE_SIGNED_OUT);
       } else if (feed.subscriptions.get(peer) === subscription) {

@@ -9,7 +9,10 @@ import { viewerOf } from '../projects';
 import { isViewersRoom } from './access';
 import { chatRooms } from './tables';
 
-const seq = sql`${sql.placeholder('seq')}::bigint`;
+// As subqueries, these values are hidden from the planner. Otherwise it finds a custom plan
+// cheaper than the cached generic one, and plans the statement again on every execution.
+const seq = sql`(select ${sql.placeholder('seq')}::bigint)`;
+const maxRows = sql`(select ${sql.placeholder('limit')}::int)`;
 const sides = {
   before: sql`seq < ${seq} order by seq desc`,
   after: sql`seq > ${seq} order by seq`,
@@ -24,15 +27,16 @@ export const messagesOn = (side: Side) => sql<Message[]>`to_json(array(
     'seq', seq,
     'clientId', client_id,
     'senderId', sender_id,
-    'senderName', (select display_name from users where users.id = sender_id),
-    'senderTitle', (select title from users where users.id = sender_id),
+    'senderName', sender.display_name,
+    'senderTitle', sender.title,
     'text', text,
     'imageId', image_id,
     'imageRatio', (select round(width::numeric / height, 3) from media_files where media_files.id = image_id),
     'createdAt', ${isoText(sql`message.created_at`)})
-  from chat_messages message
+  from chat_messages message,
+    lateral (select display_name, title from users where users.id = sender_id limit 1) sender
   where room_id = chat_rooms.id and ${sides[side]}
-  limit ${sql.placeholder('limit')}))`;
+  limit ${maxRows}))`;
 
 const reads = sql<ReadPosition[]>`to_json(array(
   select json_build_object('userId', user_id, 'seq', seq, 'isStaff', users.role <> 'customer')

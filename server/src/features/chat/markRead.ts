@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/context';
 import { sendHint } from '../../infrastructure/events/event';
 import { readNotificationsOf } from '../notifications';
-import { selectUnauthorizedSessions, serializeSessionIds } from './access';
+import { selectAuthorizedSessions, serializeSessionIds } from './access';
 import { roomHint } from './hints';
 import { chatRooms } from './tables';
 
@@ -35,7 +35,7 @@ export async function markRead(
       select "userId", "sessionId", least(mark.seq, last_seq) as reached, last_read_turn
       from chat_rooms,
         json_to_recordset(${JSON.stringify(marks)}::json) mark("userId" uuid, "sessionId" uuid, seq bigint)
-      where chat_rooms.id = ${roomId} and "sessionId" not in ${selectUnauthorizedSessions(serializeSessionIds(marks))}
+      where chat_rooms.id = ${roomId} and "sessionId" in ${selectAuthorizedSessions(serializeSessionIds(marks))}
     ), moved as (
       insert into chat_reads (room_id, user_id, seq, turn)
       select ${roomId}, "userId", max(reached), max(last_read_turn) from allowed group by "userId"
