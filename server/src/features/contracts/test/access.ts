@@ -14,6 +14,7 @@ import {
   deciding,
   DECLINE,
   fillFirm,
+  SHORT_TERMS,
   signing,
 } from './fixtures';
 
@@ -23,7 +24,12 @@ export const signerOnly = [401, 404, OK, 403, 403];
 export const onContract =
   (status, step = (contract, _scene) => [null, { params: contract }]) =>
   async scene =>
-    (await step(await contractAt(scene.server, scene, status), scene))[1];
+    (
+      await step(
+        await contractAt(scene.server, scene, status, SHORT_TERMS),
+        scene,
+      )
+    )[1];
 
 async function issuing(scene) {
   await fillFirm(scene.server);

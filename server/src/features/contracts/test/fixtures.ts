@@ -16,6 +16,11 @@ type Site = Awaited<ReturnType<TestServer['site']>>;
 /** Twelve characters. */
 export const REASON = '타일 금액이 다릅니다.';
 
+/** Contract fields for tests that issue many contracts and never read the terms. The default terms are most of a PDF's typesetting time. */
+export const SHORT_TERMS = {
+  terms: '제1조 (목적) 이 계약은 공사의 조건을 정한다.',
+};
+
 export const fillFirm = ({ context }: TestServer) =>
   context.db.insert(firmProfile).values(sampleFirm).onConflictDoNothing();
 

@@ -13,6 +13,7 @@ import {
   DECLINE,
   reread,
   reviewing,
+  SHORT_TERMS,
   showingId,
   signing,
   withSpouse,
@@ -26,10 +27,13 @@ const [admin, stranger] = await Promise.all([
 ]);
 
 const accepting = (site, request) =>
-  deciding(request, { decision: 'accept', contract: contractBody(site) });
+  deciding(request, {
+    decision: 'accept',
+    contract: contractBody(site, SHORT_TERMS),
+  });
 const reissuing = site => [
   contractRoutes.issue,
-  { params: site.params, body: contractBody(site) },
+  { params: site.params, body: contractBody(site, SHORT_TERMS) },
 ];
 const versionsOf = async ({ staff, params }) =>
   (await staff.call(contractRoutes.list, { params, query: { limit: 100 } }))
@@ -57,7 +61,7 @@ test('random actions by random people never part the server from the model', asy
     server.clock.set('2026-03-02T12:00+09:00');
     const site = await withSpouse(server);
     const people = { ...site, admin, stranger };
-    let contract = await contractAt(server, site, 'sent');
+    let contract = await contractAt(server, site, 'sent', SHORT_TERMS);
     let request = { id: contract.id };
     const state = firstState();
 
@@ -143,7 +147,7 @@ const onThreeSites = (status, run) =>
   Promise.all(
     [1, 2, 3].map(async () => {
       const site = await server.site();
-      await run(site, await contractAt(server, site, status));
+      await run(site, await contractAt(server, site, status, SHORT_TERMS));
     }),
   );
 

@@ -3,14 +3,19 @@ import { idCheckRoutes } from '@meokjul/domain/idChecks';
 import type { Person } from '../../../../../dev/server/people';
 import type { TestServer } from '../../../../../test/support/server';
 import { waitUntil } from '../../../../../test/support/waitUntil';
-import { contractAt, reread, showingId } from '../../contracts/test/fixtures';
+import {
+  contractAt,
+  reread,
+  SHORT_TERMS,
+  showingId,
+} from '../../contracts/test/fixtures';
 
 /** Sets the clock to noon in Seoul, and creates a contract that waits for its signer's ID on `site`, or on a new site. */
 export async function prepareIdCheck(server: TestServer, site?) {
   server.clock.set('2026-03-02T12:00+09:00');
   site ??= await server.site();
   const { customer } = site;
-  const contract = await contractAt(server, site, 'consented');
+  const contract = await contractAt(server, site, 'consented', SHORT_TERMS);
   const submitPhoto = async () =>
     customer.request(...(await showingId(customer, contract)));
   const readProgress = () =>
