@@ -72,7 +72,8 @@ export async function halfUpload(url: string, token: string, { storedFiles }) {
     headers: {
       authorization: `Bearer ${token}`,
       'content-type': form.headers.get('content-type'),
-      'content-length': bytes.length,
+      // With no Content-Length, the server streams the file to disk.
+      'transfer-encoding': 'chunked',
     },
   });
   const answered = new Promise(resolve =>

@@ -14,7 +14,7 @@ import sharp, {
 import type { Context } from '../../infrastructure/context';
 import type decodeHeic from './decodeHeic';
 
-// Uploads are read as files, and the formats that we do not take never reach their parser.
+// Uploads are read as files unless they begin as a JPEG, so the formats that we do not take never reach their parser.
 sharp.block({
   operation: ['Svg', 'Tiff', 'Nsgif', 'Vips'].map(
     format => `VipsForeignLoad${format}File`,
@@ -47,8 +47,11 @@ const damaged = (): never => {
 };
 
 /** What the bytes say they are, refusing what is no image of ours or too large to decode. */
-export async function inspectImage(path: string): Promise<Metadata> {
-  const facts = await sharp(path, { failOn: 'error', limitInputPixels: false })
+export async function inspectImage(source: Source): Promise<Metadata> {
+  const metadata = await sharp(source, {
+    failOn: 'error',
+    limitInputPixels: false,
+  })
     .metadata()
     .catch((error: Error) => {
       throw new Refusal(
@@ -58,15 +61,15 @@ export async function inspectImage(path: string): Promise<Metadata> {
       );
     });
   if (
-    !['jpeg', 'png', 'webp'].includes(facts.format) &&
-    facts.compression !== 'hevc'
+    !['jpeg', 'png', 'webp'].includes(metadata.format) &&
+    metadata.compression !== 'hevc'
   ) {
     throw new Refusal('image_type_unsupported');
   }
-  if (facts.width * facts.height > MAX_IMAGE_PIXELS) {
+  if (metadata.width * metadata.height > MAX_IMAGE_PIXELS) {
     throw new Refusal('image_too_many_pixels');
   }
-  return facts;
+  return metadata;
 }
 
 const PNG_HEADER_BYTES = 33;

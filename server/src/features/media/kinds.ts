@@ -2,6 +2,7 @@ import type { ErrorCode } from '@meokjul/domain/errors';
 import type { ImageSize, MediaKind } from '@meokjul/domain/media';
 import type { Access } from '@meokjul/domain/route';
 import type { Actor, Context, Transaction } from '../../infrastructure/context';
+import type { Spool } from './spool';
 import type { MediaRow } from './tables';
 
 /** A file ready to be kept, with the bytes of each size that it is served in. */
@@ -16,9 +17,9 @@ export interface Content {
   pendingThumbnail?: Promise<Uint8Array>;
 }
 
-/** An upload as it arrived, on disk. */
+/** An upload as it arrived. */
 export interface Received {
-  path: string;
+  spool: Pick<Spool, 'read' | 'getPath'>;
   sizeBytes: number;
   fileName: string;
 }

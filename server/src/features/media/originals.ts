@@ -9,30 +9,35 @@ import { firstPageJpeg } from './pdfs';
 const limit = { bytes: MAX_DOCUMENT_BYTES, refusal: 'file_too_large' } as const;
 
 /** Opens the file only once it is read, so that an upload which fails before then leaves nothing open. */
-async function* bytesAt(path: string) {
+async function* readLazily(path: string) {
   yield* createReadStream(path);
 }
 
-const asReceived = ({ path, ...facts }: Received, thumb: Uint8Array) => ({
-  ...facts,
-  sizes: { full: bytesAt(path), thumb },
-});
-
-async function keepPdf(context: Context, received: Received): Promise<Content> {
-  const thumb = await firstPageJpeg(context, received.path, 'thumb');
-  return { ...asReceived(received, thumb.data), mime: PDF_MIME };
+async function keepPdf(
+  context: Context,
+  { spool, ...metadata }: Received,
+): Promise<Content> {
+  const path = await spool.getPath();
+  const thumb = await firstPageJpeg(context, path, 'thumb');
+  return {
+    ...metadata,
+    mime: PDF_MIME,
+    sizes: { full: readLazily(path), thumb: thumb.data },
+  };
 }
 
-async function keepImage(received: Received): Promise<Content> {
-  const { format, autoOrient } = await inspectImage(received.path);
+async function keepImage({ spool, ...metadata }: Received): Promise<Content> {
+  const path = await spool.getPath();
+  const { format, autoOrient } = await inspectImage(path);
   if (format !== 'jpeg' && format !== 'png') {
     throw new Refusal('pdf_or_image_required');
   }
-  const thumb = await toJpeg(received.path, 'thumb');
+  const thumb = await toJpeg(path, 'thumb');
   return {
-    ...asReceived(received, thumb.data),
+    ...metadata,
     ...autoOrient,
     mime: `image/${format}`,
+    sizes: { full: readLazily(path), thumb: thumb.data },
   };
 }
 

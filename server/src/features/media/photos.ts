@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { imageEdge, MAX_IMAGE_BYTES } from '@meokjul/domain/media';
 import { asJpegName } from './fileNames';
 import { inspectImage, isSrgb, prepareDecoding, toJpeg } from './images';
 import type { Content, KindRule, KindRules, Received } from './kinds';
-import { stripJpegMetadata } from './stripJpegMetadata';
+import { hasJpegSignature, stripJpegMetadata } from './stripJpegMetadata';
 
 /** A heavier photo is worth compressing again, for those who download it. */
 const MAX_PASSTHROUGH_BYTES = 3_000_000;
@@ -11,8 +10,11 @@ const MAX_PASSTHROUGH_BYTES = 3_000_000;
 /** Any photo that we take, decoded and written afresh. */
 export const photoRule = {
   limit: { bytes: MAX_IMAGE_BYTES, refusal: 'image_too_large' },
-  async prepare(context, { path, fileName }) {
-    const { source, options } = await prepareDecoding(context, path);
+  async prepare(context, { spool, fileName }) {
+    const { source, options } = await prepareDecoding(
+      context,
+      await spool.getPath(),
+    );
     const [full, thumb] = await Promise.all([
       toJpeg(source, 'full', options),
       toJpeg(source, 'thumb', options),
@@ -30,16 +32,18 @@ export const photoRule = {
 
 /** A JPEG that is already small, upright and sRGB keeps its pixels, and loses all else. */
 async function preparePassthrough({
-  path,
+  spool,
   sizeBytes,
   fileName,
 }: Received): Promise<Content | undefined> {
-  const [{ width, height, orientation = 1, channels, icc }, full] =
-    await Promise.all([
-      inspectImage(path),
-      sizeBytes <= MAX_PASSTHROUGH_BYTES &&
-        readFile(path).then(stripJpegMetadata),
-    ]);
+  const bytes = sizeBytes <= MAX_PASSTHROUGH_BYTES && (await spool.read());
+  if (!bytes || !hasJpegSignature(bytes)) {
+    return undefined;
+  }
+  // sharp reads the header on its own thread while this one strips the metadata.
+  const inspection = inspectImage(bytes);
+  const full = stripJpegMetadata(bytes);
+  const { width, height, orientation = 1, channels, icc } = await inspection;
   if (
     !full ||
     Math.max(width, height) > imageEdge.full ||

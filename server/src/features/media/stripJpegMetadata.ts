@@ -4,6 +4,9 @@ const END_OF_IMAGE = 0xffd9;
 /** A baseline frame's header, its Huffman and quantisation tables, and its restart interval. */
 const REQUIRED_MARKERS = [0xffc0, 0xffc4, 0xffdb, 0xffdd];
 
+export const hasJpegSignature = (file: Buffer) =>
+  file.length >= 2 && file.readUInt16BE() === START_OF_IMAGE;
+
 /** Comments and application data, except Adobe's, which changes what the colours mean. */
 const isMetadata = (marker: number) =>
   marker === 0xfffe ||
@@ -28,7 +31,7 @@ function findScanEnd(file: Buffer, start: number) {
  * Gives nothing unless the file is a baseline JPEG of one scan that runs up to its end marker.
  */
 export function stripJpegMetadata(file: Buffer) {
-  if (file.length < 2 || file.readUInt16BE() !== START_OF_IMAGE) {
+  if (!hasJpegSignature(file)) {
     return undefined;
   }
   const segments = [file.subarray(0, 2)];

@@ -10,12 +10,12 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { Actor, Context } from '../../infrastructure/context';
 import { takeTurn } from '../../infrastructure/database/queries';
-import { createScratchKey } from '../../infrastructure/fileStore';
 import { once } from '../../infrastructure/http/once';
 import { validatedPairs } from '../../infrastructure/http/refusals';
 import { requireProject } from '../projects';
 import { cleanFileName } from './fileNames';
 import type { KindRule, KindRules } from './kinds';
+import { createSpool, type Spool } from './spool';
 import { toMediaFile, withNewFile } from './store';
 
 const multipartOptions = {
@@ -59,10 +59,9 @@ async function authorizeUpload(
   return rule;
 }
 
-/** Streams the part to disk and gives its size, refusing as soon as it passes the limit. */
+/** Streams the part into `spool` and returns its size, refusing as soon as it passes the limit. */
 async function receiveFile(
-  { files }: Context,
-  key: string,
+  spool: Spool,
   { file }: MultipartFile,
   { limit }: KindRule,
 ) {
@@ -83,7 +82,7 @@ async function receiveFile(
       throw new Refusal(size ? limit.refusal : 'file_empty');
     }
   }
-  await files.write(key, chunks());
+  await spool.write(chunks());
   return size;
 }
 
@@ -93,10 +92,7 @@ export async function upload(
   request: FastifyRequest,
   rules: KindRules,
 ) {
-  const key = createScratchKey();
-  let scratchRemoval: Promise<void> | undefined;
-  const removeScratchFile = () =>
-    (scratchRemoval ??= context.files.remove(key));
+  let spool: Spool | undefined;
   try {
     const part = await request.file(multipartOptions).catch(throwBadRequest);
     if (!part) {
@@ -109,19 +105,21 @@ export async function upload(
       rules[fields.kind],
       fields,
     );
+    spool = createSpool(
+      context.files,
+      Number(request.headers['content-length'] ?? Infinity),
+    );
     const content = await rule.prepare(context, {
-      sizeBytes: await receiveFile(context, key, part, rule),
-      path: context.files.pathOf(key),
+      sizeBytes: await receiveFile(spool, part, rule),
+      spool,
       fileName: cleanFileName(fields.fileName ?? part.filename),
     });
     const { kind, projectId, title, clientId } = fields;
     return await withNewFile(
       context,
       { ...content, directory: rule.directory },
-      async (tx, insertRow) => {
-        // The content is stored by now, so this can overlap with the thumbnail.
-        await removeScratchFile();
-        return once(
+      (tx, insertRow) =>
+        once(
           tx,
           { userId: actor.id, path: mediaRoutes.upload.path, clientId },
           async () => {
@@ -136,12 +134,11 @@ export async function upload(
             });
             return toMediaFile((await rule.publish?.(tx, file)) ?? file);
           },
-        );
-      },
+        ),
     );
   } finally {
     // Phones read no reply until they have sent everything, so what is left of a refused body is let through.
     request.raw.unpipe().resume();
-    await removeScratchFile();
+    await spool?.dispose();
   }
 }
