@@ -2,7 +2,7 @@ import type { Route } from '@meokjul/domain/route';
 import type { Person } from '../../dev/server/people';
 import type { TestServer } from './server';
 
-/** A fresh project for each try, and whoever is about to call. Nobody calls with the stranger's details. */
+/** A new project, and the `caller` for whom the request must be valid. For a signed-out request, that is the stranger. */
 type Scene = Awaited<ReturnType<TestServer['site']>> & {
   server: TestServer;
   admin: Person;

@@ -33,7 +33,7 @@ export const onContract =
 
 async function issuing(scene) {
   await fillFirm(scene.server);
-  return { params: scene.params, body: contractBody(scene) };
+  return { params: scene.params, body: contractBody(scene, SHORT_TERMS) };
 }
 
 export const rows: AccessRow[] = [
