@@ -13,9 +13,9 @@ import {
 } from '../../server/src/features/chat/test/fixtures';
 import { serverForFile, waitUntil } from '../support';
 import { openChatPhone } from '../support/chatPhone';
+import { SEED } from '../support/faults';
 import { spawnServer } from '../support/processes';
 
-const SEED = Number(process.env.SEED ?? 20270107);
 const MESSAGES = 1200;
 
 // This one only sets the scene. The phones talk to the two processes.

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { accountRoutes as routes } from '@meokjul/domain/accounts';
 import { DAY, HOUR, MINUTE } from '@meokjul/domain/seoul';
+import { eq } from 'drizzle-orm';
 import {
   newEmail,
   newPhone,
@@ -40,10 +41,11 @@ test('a mailed code makes a customer, who can then sign in however they capitali
     (await logIn(` ${email.toUpperCase()} `, PASSWORD)).body.user.id,
     user.id,
   );
-  assert.match(
-    (await server.context.db.select().from(users))[0].passwordHash,
-    /^\$argon2id\$/,
-  );
+  const [account] = await server.context.db
+    .select()
+    .from(users)
+    .where(eq(users.id, user.id));
+  assert.match(account.passwordHash, /^\$argon2id\$/);
 });
 
 test('a new number needs a name, its code stays good meanwhile, and any spelling is the same account', async () => {
