@@ -40,17 +40,30 @@ async function preparePassthrough({
   if (!bytes || !hasJpegSignature(bytes)) {
     return undefined;
   }
-  // sharp reads the header on its own thread while this one strips the metadata.
-  const inspection = inspectImage(bytes);
-  const full = stripJpegMetadata(bytes);
-  const { width, height, orientation = 1, channels, icc } = await inspection;
+  const {
+    width,
+    height,
+    orientation = 1,
+    channels,
+    icc,
+    isProgressive,
+  } = await inspectImage(bytes);
   if (
-    !full ||
+    isProgressive ||
     Math.max(width, height) > imageEdge.full ||
     orientation !== 1 ||
     channels !== 3 ||
     (icc && !(await isSrgb(icc)))
   ) {
+    return undefined;
+  }
+  // Making the thumbnail decodes the whole picture, and so refuses a damaged one. It takes longest, so it starts first.
+  const pendingThumbnail = toJpeg(bytes, 'thumb', { ignoreIcc: true }).then(
+    ({ data }) => data,
+  );
+  const full = stripJpegMetadata(bytes);
+  if (!full) {
+    await pendingThumbnail;
     return undefined;
   }
   return {
@@ -60,8 +73,7 @@ async function preparePassthrough({
     width,
     height,
     sizes: { full },
-    // Making the thumbnail decodes the whole picture, and so refuses a damaged one.
-    pendingThumbnail: toJpeg(full, 'thumb').then(({ data }) => data),
+    pendingThumbnail,
   };
 }
 
