@@ -48,7 +48,8 @@ export async function openDiskStore(root: string): Promise<FileStore> {
     const scratchKey = createScratchKey();
     try {
       await writeFile(pathOf(scratchKey), content, {
-        flush: true,
+        // O_SYNC flushes chunk by chunk. One fsync of 50 MB would stall PostgreSQL's commits on the same disk.
+        flag: 'as',
         mode: FILE_MODE,
       });
       await rename(pathOf(scratchKey), pathOf(key));

@@ -8,9 +8,12 @@ import { firstPageJpeg } from './pdfs';
 
 const limit = { bytes: MAX_DOCUMENT_BYTES, refusal: 'file_too_large' } as const;
 
+/** Each chunk is flushed to disk by itself, so the default of 64 KiB would be slow. */
+const COPY_CHUNK_BYTES = 512 * 1024;
+
 /** Opens the file only once it is read, so that an upload which fails before then leaves nothing open. */
 async function* readLazily(path: string) {
-  yield* createReadStream(path);
+  yield* createReadStream(path, { highWaterMark: COPY_CHUNK_BYTES });
 }
 
 async function keepPdf(
