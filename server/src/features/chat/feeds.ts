@@ -12,6 +12,8 @@ import { chatRooms } from './tables';
 
 const MAX_MESSAGES_PER_QUERY = 200;
 const RETRY_DELAY_MS = 500;
+/** A batch goes to its senders first, and to the other sockets while the database commits the next one. */
+const FAN_OUT_DELAY_MS = 2;
 
 /** One socket's progress in one room. */
 interface Subscription {
@@ -88,6 +90,7 @@ export function createFeeds(context: Context) {
     );
     const { messages, reads, lastSeq, lastReadTurn } = updates;
     const fetchedSeq = messages.at(-1)?.seq ?? lastSeq;
+    const senderIds = new Set(messages.map(message => message.senderId));
     const messageFrames = messages.map(message =>
       encode({ type: 'message.new', message }),
     );
@@ -105,7 +108,11 @@ export function createFeeds(context: Context) {
         frames.push(...readFrames);
         subscription.deliveredReadTurn = lastReadTurn;
       }
-      peer.write(frames);
+      if (messages.length > 1 && !senderIds.has(peer.actor.id)) {
+        peer.writeDeferred(frames, FAN_OUT_DELAY_MS);
+      } else {
+        peer.write(frames);
+      }
       if (subscription.isLeaving) {
         leave(peer, roomId);
       }

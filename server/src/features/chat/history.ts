@@ -15,7 +15,8 @@ const seq = sql`(select ${sql.placeholder('seq')}::bigint)`;
 const maxRows = sql`(select ${sql.placeholder('limit')}::int)`;
 const sides = {
   before: sql`seq < ${seq} order by seq desc`,
-  after: sql`seq > ${seq} order by seq`,
+  // `seq` has no gaps. The upper bound keeps the plan's estimated cost low as the table grows.
+  after: sql`seq > ${seq} and seq <= ${seq} + ${maxRows} order by seq`,
 };
 type Side = keyof typeof sides;
 

@@ -4,8 +4,8 @@ import type { Logger } from 'pino';
 import { toRefusal } from '../../infrastructure/http/refusals';
 
 const MAX_BATCH_SIZE = 200;
-/** The pause between commits in a busy room. Most of a commit's cost is the same for any batch size. */
-const COMMIT_DELAY_MS = 1;
+/** How long a busy room waits to fill its next batch. Most of a commit's cost is the same for any batch size. */
+const MAX_COMMIT_DELAY_MS = 2;
 /** Long enough in total for a dropped connection or a quick restart of the database. */
 const RETRY_DELAYS_MS = [0, 100, 500, 2000];
 
@@ -20,12 +20,30 @@ interface PendingWrite<Item, Result> {
   settle(result: Result | Refusal): void;
 }
 
+interface Writer<Item, Result> {
+  queue: PendingWrite<Item, Result>[];
+  onEnqueue?(): void;
+}
+
+/** Resolves once `count` more items have been queued, or after `MAX_COMMIT_DELAY_MS`. */
+function waitForItems(writer: Writer<unknown, never>, count: number) {
+  const targetLength = writer.queue.length + count;
+  return new Promise<void>(resolve => {
+    setTimeout(resolve, MAX_COMMIT_DELAY_MS);
+    writer.onEnqueue = () => {
+      if (writer.queue.length >= targetLength) {
+        resolve();
+      }
+    };
+  });
+}
+
 /** Group commit: each room has one writer, whose next batch is what arrived during its last. */
 export function createWriters<Item, Result>(
   log: Logger,
   commitBatch: CommitBatch<Item, Result>,
 ) {
-  const queues = new Map<string, PendingWrite<Item, Result>[]>();
+  const writers = new Map<string, Writer<Item, Result>>();
 
   async function commitWithRetries(roomId: string, items: Item[]) {
     for (const delay of RETRY_DELAYS_MS) {
@@ -38,10 +56,8 @@ export function createWriters<Item, Result>(
     return commitBatch(roomId, items);
   }
 
-  async function drainQueue(
-    roomId: string,
-    queue: PendingWrite<Item, Result>[],
-  ) {
+  async function drainQueue(roomId: string, writer: Writer<Item, Result>) {
+    const { queue } = writer;
     while (queue.length > 0) {
       const batch = queue.splice(0, MAX_BATCH_SIZE);
       try {
@@ -55,25 +71,27 @@ export function createWriters<Item, Result>(
         const refusal = toRefusal(error, log);
         [...batch, ...queue.splice(0)].forEach(({ settle }) => settle(refusal));
       }
+      // Senders often send their next message as soon as the last one is acknowledged.
       if (batch.length > 1) {
-        await sleep(COMMIT_DELAY_MS);
+        await waitForItems(writer, batch.length);
       }
     }
-    queues.delete(roomId);
+    writers.delete(roomId);
   }
 
   return (roomId: string, item: Item) =>
     new Promise<Result>((resolve, reject) => {
-      const queue = queues.get(roomId) ?? [];
-      queue.push({
+      const writer: Writer<Item, Result> = writers.get(roomId) ?? { queue: [] };
+      writer.queue.push({
         item,
         settle: result =>
           result instanceof Refusal ? reject(result) : resolve(result),
       });
-      if (!queues.has(roomId)) {
-        queues.set(roomId, queue);
+      writer.onEnqueue?.();
+      if (!writers.has(roomId)) {
+        writers.set(roomId, writer);
         // After the other sockets that are readable now, so that their frames share the commit.
-        setImmediate(drainQueue, roomId, queue);
+        setImmediate(drainQueue, roomId, writer);
       }
     });
 }

@@ -20,14 +20,23 @@ export function openLink(socket: WebSocket, stream: Writable) {
     }
   }
 
-  /** Sends these frames with one system call. */
+  const deferredFrames: Buffer[] = [];
+
+  /** Sends any deferred frames and then `frames`, with one system call. */
   function write(frames: Buffer[]) {
+    const allFrames = [...deferredFrames.splice(0), ...frames];
     dropIfBehind();
     if (isOpen()) {
       stream.cork();
-      frames.forEach(frame => socket.send(frame, AS_TEXT));
+      allFrames.forEach(frame => socket.send(frame, AS_TEXT));
       stream.uncork();
     }
+  }
+
+  /** Sends `frames` with the next write, or after `delayMs` at the latest. */
+  function writeDeferred(frames: Buffer[], delayMs: number) {
+    deferredFrames.push(...frames);
+    setTimeout(write, delayMs, []);
   }
 
   let heard = true;
@@ -49,6 +58,7 @@ export function openLink(socket: WebSocket, stream: Writable) {
   return {
     isOpen,
     write,
+    writeDeferred,
     send: (frame: ServerFrame) => write([encode(frame)]),
     close: (code: number) => socket.close(code),
   };
