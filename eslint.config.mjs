@@ -45,6 +45,8 @@ export default [
     files: ['App.tsx', 'src/**', 'domain/src/**'],
     ignores: ['**/test/**', '**/*.{json,css}'],
     rules: {
+      // A browser renders a string outside a Text, and React Native reports an error.
+      'react-native/no-raw-text': 'error',
       'no-restricted-globals': [
         'error',
         ...[

@@ -60,7 +60,6 @@ function StageOrder({ project, stages }: Schedule) {
           >
             <StageLabel name={`${index + 1}. ${stage.name}`} plan={stage} />
             <View className="flex-row">
-              {' '}
               <IconButton
                 icon="ArrowUp"
                 label={t('schedule.moveUp', { name: stage.name })}
