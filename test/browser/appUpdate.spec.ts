@@ -1,7 +1,9 @@
 import { versionRoutes } from '@meokjul/domain/appVersion';
 import { chatRoutes } from '@meokjul/domain/chat';
-import type { Page } from '@playwright/test';
+import { MINUTE } from '@meokjul/domain/seoul';
+import type { Page, Route } from '@playwright/test';
 import { enter } from '../../server/src/features/chat/test/fixtures';
+import { postLog } from '../../server/src/features/work-logs/test/fixtures';
 import { button, expect, field, fill, shown, tab, tap, test } from './support';
 import { alertsOf, withTray } from './support/alerts';
 import { waitForFrame } from './support/socketFrames';
@@ -43,7 +45,7 @@ test('acceptance 11: below the minimum, the notice blocks every screen, also wit
   await setPolicy(server, '1.2.0', '1.10.0');
   const page = await phone(customer, { at: installed });
   await expect(page.locator('#root')).toContainText(
-    /업데이트가 필요합니다.*1\.0\.0.*1\.2\.0.*1\.10\.0/,
+    /업데이트가 필요합니다.*1\.0\.0.*1\.2\.0.*1\.10\.0/s,
   );
   expect(await openedBy(page, 'Google Play에서 업데이트')).toBe(
     storeUrls.android,
@@ -58,7 +60,7 @@ test('acceptance 11: below the minimum, the notice blocks every screen, also wit
   await expect(page.getByRole('button', { includeHidden: true })).toHaveText([
     'Google Play에서 업데이트',
   ]);
-  expect(asked).toEqual(['/api/app-version-policy']);
+  await expect.poll(() => asked).toEqual(['/api/app-version-policy']);
 
   await page.unrouteAll();
   await setPolicy(server, '1.0', '1');
@@ -124,6 +126,34 @@ test('a tapped alert waits behind the notice, and a room under it is not read', 
   expect(await unread()).toBe(1);
   await tap(page, '나중에');
   await expect.poll(unread).toBe(0);
+});
+
+test('an alert tapped at launch waits for the update check, although a policy is saved', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site();
+  const page = await phone(site.customer, { ...withTray, at: installed });
+  await waitForFrame(page, { type: 'ready' });
+  await postLog(site, { summary: '철거 완료' });
+  await expect(alertsOf(page)).toHaveCount(1);
+  await setPolicy(server, '2', '2');
+
+  // With the clock paused, the held request cannot time out.
+  await page.clock.pauseAt(Date.now() + MINUTE);
+  const heldRequest = new Promise<Route>(resolve =>
+    page.route('**/app-version-policy', resolve, { times: 1 }),
+  );
+  await page.reload();
+  await expect(tab(page, '마이페이지')).toBeVisible();
+  await alertsOf(page).click();
+  await (await heldRequest).continue();
+  await expect(shown(page, '업데이트가 필요합니다')).toBeVisible();
+  await page.clock.resume();
+
+  await setPolicy(server, '1', '1');
+  await returnToApp(page);
+  await expect(shown(page, /^철거 완료$/)).toBeVisible();
 });
 
 test('with no policy yet, a server that never answers does not keep the user out', async ({

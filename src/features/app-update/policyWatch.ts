@@ -7,27 +7,26 @@ import { createStore } from 'zustand/vanilla';
 import type { Resolve } from '../../infrastructure';
 
 const STORAGE_KEY = 'version-policy';
-
-/** How long a launch with no saved policy waits for the server. */
-const FIRST_CHECK_TIMEOUT_MS = 1500;
+const LAUNCH_CHECK_TIMEOUT_MS = 1500;
 
 interface PolicyState {
-  ready: boolean;
+  /** Whether the request made at launch has settled or timed out. */
+  isLaunchCheckDone: boolean;
   policy?: VersionPolicy;
 }
 
 /** The newest version policy that this phone has seen. It belongs to the phone, not to a user. */
 export function policyWatch(get: Resolve) {
-  const store = createStore<PolicyState>(() => ({ ready: false }));
+  const store = createStore<PolicyState>(() => ({ isLaunchCheckDone: false }));
 
-  async function recall() {
+  async function restorePolicy() {
     const saved = await get('storage').get(STORAGE_KEY);
     if (saved) {
       store.setState({ policy: versionPolicy.parse(JSON.parse(saved)) });
     }
   }
 
-  async function ask() {
+  async function fetchPolicy() {
     // Parsed, since a Wi-Fi sign-in page also answers 200.
     const policy = versionPolicy.parse(
       await get('api')(versionRoutes.read, {}),
@@ -37,22 +36,19 @@ export function policyWatch(get: Resolve) {
   }
 
   /** Without an answer, the last policy stands. */
-  const check = () => Promise.allSettled([ask()]);
+  const check = () => Promise.allSettled([fetchPolicy()]);
 
   return {
     store,
     check,
-    /** Becomes ready with the saved policy if there is one. The server's answer takes effect whenever it arrives. */
+    /** Restores the saved policy, then fetches the server's. A response after the timeout still takes effect. */
     async launch() {
-      const setReady = () => store.setState({ ready: true });
-      await Promise.allSettled([recall()]);
-      if (store.getState().policy) {
-        setReady();
-      }
-      const timer = setTimeout(setReady, FIRST_CHECK_TIMEOUT_MS);
+      const finishCheck = () => store.setState({ isLaunchCheckDone: true });
+      await Promise.allSettled([restorePolicy()]);
+      const timer = setTimeout(finishCheck, LAUNCH_CHECK_TIMEOUT_MS);
       await check();
       clearTimeout(timer);
-      setReady();
+      finishCheck();
     },
   };
 }

@@ -8,7 +8,7 @@ import { policyWatch } from '../policyWatch';
 export function useUpdateNeed() {
   const watch = useService(policyWatch);
   const installed = useService('device').appVersion();
-  const { ready, policy } = useStore(watch.store);
+  const { isLaunchCheckDone, policy } = useStore(watch.store);
   const [dismissed, setDismissed] = useState<string>();
   useEffect(() => {
     watch.launch();
@@ -17,7 +17,7 @@ export function useUpdateNeed() {
 
   const need = policy && updateNeed(installed, policy);
   return {
-    ready,
+    ready: isLaunchCheckDone || Boolean(policy),
     policy,
     blocked: need === 'required',
     advised: need === 'recommended' && policy?.recommendedVersion !== dismissed,

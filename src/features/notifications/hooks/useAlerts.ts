@@ -10,7 +10,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useService, useUser } from '../../../infrastructure';
 import { useScreens, type ScreenParams } from '../../../routes';
-import { useIsUnderNotice } from '../../app-update';
+import { useIsLaunchCheckDone, useIsUnderNotice } from '../../app-update';
 import { targetOf } from '../target';
 import { useAlertPermission } from './useAlertPermission';
 import { useMarkRead } from './useNotifications';
@@ -98,11 +98,12 @@ function useTaps() {
 
   const waiting = useStore(tapped);
   const underNotice = useIsUnderNotice();
+  const isLaunchCheckDone = useIsLaunchCheckDone();
   useEffect(() => {
-    if (waiting && !underNotice) {
+    if (waiting && isLaunchCheckDone && !underNotice) {
       follow(waiting);
     }
-  }, [waiting, underNotice]);
+  }, [waiting, isLaunchCheckDone, underNotice]);
 }
 
 /**
