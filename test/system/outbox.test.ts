@@ -229,3 +229,44 @@ test('a photo that still waits its turn when the user changes is not sent', asyn
   hanging.forEach(giveUp => giveUp(new Unreachable()));
   assert.equal((await uploads)[3].reason?.code, 'signed_out');
 });
+
+function saveDraftWithPhoto({ memory, outbox }, parcelId: string) {
+  memory.files.set('picked', photo);
+  outbox.drafts.save('site', {
+    parcelId,
+    body: { summary: '초안' },
+    photos: [{ key: 'picked', file: { uri: 'picked', name: 'site.jpg' } }],
+  });
+}
+
+test('a draft that was submitted just before the app was killed is not restored', async t => {
+  const phone = await staffPhone(t);
+  phone.link = never;
+  await phone.write('초안');
+  saveDraftWithPhoto(phone, phone.waiting()[0].id);
+
+  await phone.restart();
+
+  assert.equal(phone.outbox.drafts.get('site'), undefined);
+});
+
+test('a draft is restored while an earlier log of its project is unsent', async t => {
+  const phone = await staffPhone(t);
+  phone.link = never;
+  await phone.write('어제 일지');
+  saveDraftWithPhoto(phone, randomUUID());
+
+  await phone.restart();
+
+  assert.deepEqual(phone.outbox.drafts.get('site').body, { summary: '초안' });
+});
+
+test("a draft's photo survives the clean-up of the cache and of an empty outbox", async t => {
+  const phone = await staffPhone(t);
+  saveDraftWithPhoto(phone, randomUUID());
+
+  await phone.restart();
+
+  const [{ file }] = phone.outbox.drafts.get('site').photos;
+  assert.deepEqual(phone.memory.files.get(file.uri), photo);
+});

@@ -62,6 +62,7 @@ export function useSubmitForm<Typed extends FieldValues, Values, Result>({
 
   return {
     fields,
+    clientId,
     submit: () => submit(),
     busy: sending.isPending,
     sent: sending.isSuccess,

@@ -7,6 +7,8 @@ import type { ParcelPhoto } from './parcel';
 export interface Draft<Body = unknown> {
   body: Body;
   photos: ParcelPhoto[];
+  /** The id that it will have in the outbox once it is submitted. */
+  parcelId?: string;
 }
 
 type DraftsByLane = Record<string, Draft | undefined>;
@@ -24,7 +26,7 @@ export function createDraftStorage(
   const copiedFilesByLane = new Map<string, string[]>();
 
   async function readDraft(lane: string): Promise<[string, Draft]> {
-    const { body, photos }: Draft = JSON.parse((await records.get(lane))!);
+    const { photos, ...draft }: Draft = JSON.parse((await records.get(lane))!);
     const fileNames = photos.map(photo => getFileName(lane, photo));
     const uris = await Promise.all(fileNames.map(localFiles.keptUri));
     copiedFilesByLane.set(lane, fileNames);
@@ -32,7 +34,7 @@ export function createDraftStorage(
       ...photo,
       file: { ...photo.file, uri: uris[index]! },
     }));
-    return [lane, { body, photos: copies }];
+    return [lane, { ...draft, photos: copies }];
   }
 
   /** Returns the photos that have a copy. A failed copy is omitted, so that the text is still saved. */
@@ -68,7 +70,7 @@ export function createDraftStorage(
         fileName => !fileNames.includes(fileName),
       );
       copiedFilesByLane.set(lane, fileNames);
-      await records.set(lane, JSON.stringify({ body: draft.body, photos }));
+      await records.set(lane, JSON.stringify({ ...draft, photos }));
       await Promise.all(obsoleteFileNames.map(localFiles.drop));
     },
 
@@ -81,7 +83,7 @@ export function createDraftStorage(
       }
     },
 
-    async wipe() {
+    async clear() {
       await removeAll(records);
       await localFiles.drop(userPrefix);
     },

@@ -50,6 +50,12 @@ export async function openOutbox(userId: string, disk: Disk) {
     shelf.load(),
     openDrafts(userId, disk, enqueueWrite),
   ]);
+  // A submitted draft remains if the app was killed between saving its parcel and removing it.
+  for (const { id, lane } of loaded) {
+    if (drafts.get(lane)?.parcelId === id) {
+      drafts.remove(lane);
+    }
+  }
   const store = createStore<Parcel[]>(() => loaded);
   const couriers = new Map<Parcel['kind'], Courier>();
   const busyLanes = new Map<string, BusyLane>();
@@ -218,5 +224,5 @@ export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 /** Deletes a user's parcels and drafts. Their outbox must be closed. */
 export async function wipeOutbox(userId: string, disk: Disk) {
   await shelfOf(userId, disk).wipe();
-  await createDraftStorage(userId, disk).wipe();
+  await createDraftStorage(userId, disk).clear();
 }

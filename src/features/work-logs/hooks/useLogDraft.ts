@@ -5,9 +5,11 @@ import type { PhotoUploads } from '../../media';
 
 interface Options<Typed extends FieldValues> {
   projectId: string;
-  /** False for a form that edits a posted or a refused log, which must leave the project's draft alone. */
+  /** The id under which the form will add the log to the outbox. */
+  parcelId: string;
+  /** False for a form that edits a posted or a refused log, which must not change the project's draft. */
   enabled: boolean;
-  /** Whether the form holds anything worth keeping. */
+  /** Whether the form holds user input. */
   hasInput: boolean;
   fields: Pick<UseFormReturn<Typed>, 'getValues' | 'subscribe'>;
   uploads: PhotoUploads;
@@ -16,21 +18,22 @@ interface Options<Typed extends FieldValues> {
 /** Saves the form as the project's draft on every change. Returns a function that deletes the draft and stops saving. */
 export function useLogDraft<Typed extends FieldValues>({
   projectId,
+  parcelId,
   enabled,
   hasInput,
   fields: { getValues, subscribe },
   uploads,
 }: Options<Typed>) {
   const { drafts } = useOutbox();
-  const isSaving = useRef(enabled);
+  const isAutosaveOn = useRef(enabled);
 
   const saveDraft = useEffectEvent(() => {
-    if (!isSaving.current) {
+    if (!isAutosaveOn.current) {
       return;
     }
     if (hasInput) {
       const photos = uploads.getLocalPhotos();
-      drafts.save(projectId, { body: getValues(), photos });
+      drafts.save(projectId, { body: getValues(), photos, parcelId });
     } else {
       drafts.remove(projectId);
     }
@@ -49,8 +52,8 @@ export function useLogDraft<Typed extends FieldValues>({
   }, [hasInput, photoIds]);
 
   return function deleteDraft() {
-    if (isSaving.current) {
-      isSaving.current = false;
+    if (isAutosaveOn.current) {
+      isAutosaveOn.current = false;
       drafts.remove(projectId);
     }
   };

@@ -94,6 +94,7 @@ export function useLogForm({
   const unsaved = isRestored || uploads.changed;
   const deleteDraft = useLogDraft({
     projectId,
+    parcelId: form.clientId,
     enabled: isNew,
     hasInput: unsaved || form.fields.formState.isDirty,
     fields: form.fields,
