@@ -39,7 +39,8 @@ export function Button({
   className = '',
 }: ButtonProps) {
   const isSolid = variant === 'primary' || variant === 'destructive';
-  const [look, color] = disabled && isSolid ? disabledSolid : variants[variant];
+  const [variantClassName, color] =
+    disabled && isSolid ? disabledSolid : variants[variant];
   const palette = usePalette();
   return (
     <Pressable
@@ -49,7 +50,7 @@ export function Button({
       onPress={() => onPress()}
       className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-xl active:opacity-70 ${
         compact ? 'px-3 py-2' : 'px-4 py-3.5'
-      } ${look} ${disabled && !isSolid ? 'opacity-40' : ''} ${className}`}
+      } ${variantClassName} ${disabled && !isSolid ? 'opacity-40' : ''} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[color]} />

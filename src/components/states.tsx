@@ -65,8 +65,8 @@ export function SkeletonFrame({
 export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'pictures' }) {
   return (
     <SkeletonFrame className="px-6 pt-4">
-      {[0, 1, 2].map(place => (
-        <Card key={place}>
+      {[0, 1, 2].map(index => (
+        <Card key={index}>
           {shape === 'pictures' && <View className="h-36 bg-muted" />}
           <View className="gap-3 p-4">
             <View className="h-4 w-1/2 rounded-full bg-muted" />

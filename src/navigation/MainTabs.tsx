@@ -58,14 +58,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className="flex-row border-t border-border bg-card px-1"
       style={{ paddingBottom: insets.bottom }}
     >
-      {(state.routeNames as MainTabName[]).map((name, place) => {
-        const color = place === state.index ? 'primary' : 'subtle';
+      {(state.routeNames as MainTabName[]).map((name, index) => {
+        const color = index === state.index ? 'primary' : 'subtle';
         const [tab, count] = [t(`tabs.${name}`), counts[name]];
         return (
           <Pressable
             key={name}
             role="tab"
-            aria-selected={place === state.index}
+            aria-selected={index === state.index}
             aria-label={count ? t('tabs.withCount', { tab, count }) : tab}
             onPress={() => navigation.navigate(name)}
             className="min-h-14 shrink grow items-center justify-center gap-1 py-2 active:opacity-60"

@@ -14,8 +14,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import {
-  FontScaleLimit,
   Chip,
+  FontScaleLimit,
   Loaded,
   PushedScreen,
   useKeyboardHeight,
@@ -62,22 +62,22 @@ function TabStrip({
     >
       <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false}>
         <View role="tablist" className="flex-row gap-1.5 px-6">
-          {(state.routeNames as ProjectTabName[]).map((name, place) => (
+          {(state.routeNames as ProjectTabName[]).map((name, index) => (
             <View
               key={name}
               onLayout={({ nativeEvent: { layout } }) =>
                 setCentres(known => ({
                   ...known,
-                  [place]: layout.x + layout.width / 2,
+                  [index]: layout.x + layout.width / 2,
                 }))
               }
             >
               <Chip
                 role="tab"
                 label={t(`tabs.${name}`)}
-                selected={place === state.index}
+                selected={index === state.index}
                 count={
-                  name === 'Chat' && place !== state.index ? unreadCount : 0
+                  name === 'Chat' && index !== state.index ? unreadCount : 0
                 }
                 onPress={() => navigation.navigate(name)}
               />

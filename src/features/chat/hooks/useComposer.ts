@@ -18,8 +18,9 @@ export function useComposer(
   const format = useFormat();
   const outbox = useOutbox();
   const input = useRef<TextInput>(null);
-  const draft = () => outbox.drafts.get<string>(project.roomId)?.body ?? '';
-  const [box, setBox] = useState({ key: 0, text: draft() });
+  const getDraftText = () =>
+    outbox.drafts.get<string>(project.roomId)?.body ?? '';
+  const [box, setBox] = useState({ key: 0, text: getDraftText() });
   const [blank, setBlank] = useState(!box.text.trim());
   const [fault, setFault] = useState<string>();
 
@@ -39,8 +40,8 @@ export function useComposer(
       await outbox.add(messageParcel(newClientId(), project, content));
     } catch (error) {
       if (content.text) {
-        onType([content.text, draft()].join('\n').trim());
-        setBox(({ key }) => ({ key: key + 1, text: draft() }));
+        onType([content.text, getDraftText()].join('\n').trim());
+        setBox(({ key }) => ({ key: key + 1, text: getDraftText() }));
       }
       setFault(format.failure(error));
     }
@@ -53,9 +54,9 @@ export function useComposer(
     fault,
     onType,
     sendText() {
-      const { data, error } = messageText.safeParse(draft());
+      const { data, error } = messageText.safeParse(getDraftText());
       if (error) {
-        setFault(draft() && format.fieldIssue(error.issues[0]!.message));
+        setFault(getDraftText() && format.fieldIssue(error.issues[0]!.message));
       } else {
         // The message reaches the disk before its draft leaves it.
         post({ text: data });

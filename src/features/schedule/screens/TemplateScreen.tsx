@@ -31,9 +31,9 @@ function TemplateForm({ project }: Pick<Schedule, 'project'>) {
   const format = useFormat();
   const api = useService('api');
   const [daysAt, setDaysAt] = useState<Record<number, number>>();
-  const trades = stageTemplate(language).map(({ name, days }, place) => ({
+  const trades = stageTemplate(language).map(({ name, days }, index) => ({
     name,
-    days: daysAt?.[place] ?? days,
+    days: daysAt?.[index] ?? days,
   }));
   const stages = trades.filter(({ days }) => days > 0);
   const form = useScheduleForm(project.id, {

@@ -18,7 +18,7 @@ const within = (value: number, limit: number) =>
 function createPen(initial: Signature = { width: 1, height: 1, strokes: [] }) {
   const dry = createStore<Signature>(() => initial);
   const wet = createStore<Stroke>(() => []);
-  let room = MAX_SIGNATURE_POINTS - initial.strokes.flat().length;
+  let remainingPoints = MAX_SIGNATURE_POINTS - initial.strokes.flat().length;
   return {
     dry,
     wet,
@@ -27,8 +27,11 @@ function createPen(initial: Signature = { width: 1, height: 1, strokes: [] }) {
       const stroke = wet.getState();
       const last = stroke[stroke.length - 1];
       const point: Stroke[number] = [within(x, width), within(y, height)];
-      if (room > 0 && (!last || distance(point, last) >= LEAST_STEP)) {
-        room -= 1;
+      if (
+        remainingPoints > 0 &&
+        (!last || distance(point, last) >= LEAST_STEP)
+      ) {
+        remainingPoints -= 1;
         wet.setState([...stroke, point], true);
       }
     },
@@ -40,7 +43,7 @@ function createPen(initial: Signature = { width: 1, height: 1, strokes: [] }) {
       }
     },
     clear() {
-      room = MAX_SIGNATURE_POINTS;
+      remainingPoints = MAX_SIGNATURE_POINTS;
       dry.setState({ strokes: [] });
     },
   };

@@ -106,9 +106,9 @@ export function PasteSheet({ room, onAdd, ...dialog }: Props) {
       {fits && (
         <Section title={t('contracts.paste.found')} count={items.length}>
           <RowGroup>
-            {items.map(({ label, amount }, place) => (
+            {items.map(({ label, amount }, index) => (
               <AmountRow
-                key={place}
+                key={index}
                 label={label}
                 amount={words.price(amount)}
               />
