@@ -12,17 +12,18 @@ async function* runOutOfSpace() {
   throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
 }
 
+const failIfDiskIsFull = content =>
+  existsSync(process.env.FULL_DISK_MARK) ? runOutOfSpace() : content;
+
 const settings = readSettings(serverSettings, process.env);
 const { files, ...adapters } = await releaseAdapters(settings);
 const { url } = await startServer(settings, {
   ...adapters,
   files: {
     ...files,
-    write: (key, content) =>
-      files.write(
-        key,
-        existsSync(process.env.FULL_DISK_MARK) ? runOutOfSpace() : content,
-      ),
+    write: (key, content) => files.write(key, failIfDiskIsFull(content)),
+    writeDerived: (key, content) =>
+      files.writeDerived(key, failIfDiskIsFull(content)),
   },
 });
 adapters.log.info({ url }, 'listening');

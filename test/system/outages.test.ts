@@ -29,7 +29,7 @@ import {
   uploadForm,
 } from '../support';
 import { openInspector, siteAt } from '../support/faults';
-import { downloadFile } from '../support/media';
+import { downloadFile, requestFile } from '../support/media';
 import { spawnServer } from '../support/processes';
 import { openRelay } from '../support/relay';
 import { startTestServer } from '../support/server';
@@ -251,6 +251,30 @@ test('a full disk refuses uploads and signing with 507 and keeps no part of them
   await rm(FULL_DISK_MARK);
   await inspector.waitForCleanup();
   assert((await reread(customer, toSign)).signedFileId);
+});
+
+test('a full disk refuses an upload that is spooled to disk, and keeps no scratch file', async t => {
+  const largePhoto = Buffer.concat([photo], 4 * 2 ** 20);
+  await writeFile(FULL_DISK_MARK, '');
+  t.after(() => rm(FULL_DISK_MARK));
+
+  const response = customer.request(mediaRoutes.upload, {
+    body: uploadForm(largePhoto, { kind: 'reference' }),
+  });
+
+  await refused(response, 507, 'storage_full');
+  assert.deepEqual(await inspector.strayFiles(), []);
+});
+
+test('a preview that cannot be cached on a full disk is still served', async t => {
+  const { id } = await customer.upload(photo, { kind: 'reference' });
+  await writeFile(FULL_DISK_MARK, '');
+  t.after(() => rm(FULL_DISK_MARK));
+
+  const { status } = await requestFile(customer, id, 'preview');
+
+  assert.equal(status, 200);
+  assert.deepEqual(await inspector.strayFiles(), []);
 });
 
 test('after all that and an ID check, the log is JSON with no token, code, password or word from the card', async () => {

@@ -1,19 +1,21 @@
+import { Readable } from 'node:stream';
 import { PDF_MIME, type ImageSize } from '@meokjul/domain/media';
 import type { Context } from '../../infrastructure/context';
 import { toJpeg } from './images';
 import { firstPageJpeg } from './pdfs';
-import { keyOf } from './store';
+import { cacheSize, keyOf } from './store';
 import type { MediaRow } from './tables';
 
-/** By key, so that a family opening one drawing together has it decoded once. */
-const pendingWrites = new Map<string, Promise<void>>();
+/** By key, so that concurrent requests for one size decode the file once. */
+const pendingSizes = new Map<string, Promise<Buffer>>();
 
-async function makeSize(context: Context, file: MediaRow, size: ImageSize) {
+async function generateSize(context: Context, file: MediaRow, size: ImageSize) {
   const path = context.files.pathOf(keyOf(file));
   const { data } = await (file.mime === PDF_MIME
     ? firstPageJpeg(context, path, size)
     : toJpeg(path, size));
-  await context.files.writeDerived(keyOf(file, size), data);
+  await cacheSize(context, keyOf(file, size), data);
+  return data;
 }
 
 /** A smaller size that the upload did not make is made when first asked for. */
@@ -23,13 +25,11 @@ export function readSize(context: Context, file: MediaRow, size: ImageSize) {
     if (error.code !== 'ENOENT' || size === 'full') {
       throw error;
     }
-    if (!pendingWrites.has(key)) {
-      pendingWrites.set(
-        key,
-        makeSize(context, file, size).finally(() => pendingWrites.delete(key)),
-      );
-    }
-    await pendingWrites.get(key);
-    return context.files.read(key);
+    const pendingSize =
+      pendingSizes.get(key) ??
+      generateSize(context, file, size).finally(() => pendingSizes.delete(key));
+    pendingSizes.set(key, pendingSize);
+    const jpeg = await pendingSize;
+    return { stream: Readable.from(jpeg), size: jpeg.length };
   });
 }

@@ -59,6 +59,16 @@ async function writeSizes(
   await Promise.all(writes);
 }
 
+/** Stores a smaller size. A failure is only logged, since `readSize` regenerates a size that is missing. */
+export const cacheSize = (
+  { files, log }: Context,
+  key: string,
+  jpeg: Uint8Array,
+) =>
+  files
+    .writeDerived(key, jpeg)
+    .catch(err => log.warn({ err }, 'caching an image size failed'));
+
 /**
  * Writes a file's bytes, then runs `work` in a transaction, where `insertRow` gives the file its row.
  * Bytes that end up with no row are removed: at once, or by a job if the server dies first.
@@ -72,7 +82,6 @@ export async function withNewFile<Result>(
     insertRow: (values: RowValues) => Promise<MediaRow>,
   ) => Promise<Result>,
 ) {
-  const { files, log } = context;
   const { sizes, pendingThumbnail, directory = 'files', ...metadata } = content;
   // Prevents an unhandled rejection until the transaction awaits it.
   pendingThumbnail?.catch(() => {});
@@ -108,10 +117,13 @@ export async function withNewFile<Result>(
     transact(context, async tx => {
       const result = await work(tx, values => insertRow(tx, values));
       if (pendingThumbnail) {
-        // Written concurrently with the COMMIT. `readSize` regenerates a thumbnail that is missing.
-        thumbnailWrite = files
-          .writeDerived(keyOf(location, 'thumb'), await pendingThumbnail)
-          .catch(err => log.warn({ err }, 'thumbnail write failed'));
+        const thumbnail = await pendingThumbnail;
+        // Written concurrently with the COMMIT.
+        thumbnailWrite = cacheSize(
+          context,
+          keyOf(location, 'thumb'),
+          thumbnail,
+        );
       }
       mayBeCommitted = isInserted;
       return result;
@@ -125,7 +137,7 @@ export async function withNewFile<Result>(
   } finally {
     await thumbnailWrite;
     if (!mayBeCommitted) {
-      await files.remove(location.storageKey);
+      await context.files.remove(location.storageKey);
     }
   }
 }
