@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { describe } from 'node:test';
 
@@ -14,6 +15,7 @@ export async function runTestFiles(directory: string) {
     .filter(path => path.endsWith('.test.ts'))
     .map(path => `${directory}/${path}`)
     .sort();
+  assert(paths.length > 0, `No *.test.ts file in ${directory}`);
   for (const path of paths) {
     await describe(path, () => import(new URL(path, repositoryRoot).href));
   }
