@@ -54,6 +54,30 @@ test('a socket that joins between an insert and its commit gets the message', as
   assert.deepEqual(seqsOf(lateClient.messages()), [2]);
 });
 
+test('a message whose connection is lost before its commit is delivered once', async () => {
+  const room = await openActiveRoom();
+  await runBeforeCommit(room, () =>
+    db.execute(sql`
+      select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`),
+  );
+  await room.office.say('셋');
+  await room.home.heard(3);
+  assert.deepEqual(
+    room.home.messages().map(message => message.text),
+    ['하나', '둘', '셋'],
+  );
+});
+
+test('a session that ends between an insert and its commit does not get the message', async () => {
+  const room = await openActiveRoom();
+  await runBeforeCommit(room, () =>
+    db.execute(sql`delete from sessions where user_id = ${room.customer.id}`),
+  );
+  assert.equal(await room.home.closed, 4401);
+  assert.deepEqual(seqsOf(room.home.messages()), [1]);
+});
+
 test('a duplicate in a batch of text does not stop the other messages', async () => {
   const room = await openActiveRoom();
   await runBeforeCommit(room, async () => {

@@ -3,8 +3,18 @@ import { test } from 'node:test';
 import { contractRoutes } from '@meokjul/domain/contracts';
 import { invitationRoutes } from '@meokjul/domain/invitations';
 import { projectRoutes } from '@meokjul/domain/projects';
-import { serverForFile } from '../../../../../test/support';
-import { contractAt, issue, newsOf, reread, withSpouse } from './fixtures';
+import { refused, serverForFile } from '../../../../../test/support';
+import { transact } from '../../../infrastructure/database/transact';
+import { waitForBlockedStatements } from '../../chat/test/fixtures';
+import { takeProjectTurn } from '../steps';
+import {
+  contractAt,
+  issue,
+  newsOf,
+  reread,
+  signing,
+  withSpouse,
+} from './fixtures';
 
 const server = await serverForFile();
 
@@ -75,3 +85,21 @@ for (const status of ['draft', 'signed'] as const) {
     assert.equal((await reread(site.staff, contract)).status, status);
   });
 }
+
+test('a signature that waits behind the removal is refused', async () => {
+  const site = await server.site();
+  const contract = await contractAt(server, site, 'id_verified');
+
+  const [removal, signature] = await transact(server.context, async tx => {
+    await takeProjectTurn(tx, site.project.id);
+    const blockedRemoval = setCustomers(site, []);
+    await waitForBlockedStatements(server, 1);
+    const blockedSignature = site.customer.request(...signing(contract));
+    await waitForBlockedStatements(server, 2);
+    return [blockedRemoval, blockedSignature];
+  });
+
+  await removal;
+  await refused(signature, 404, 'not_found');
+  assert.equal((await reread(site.staff, contract)).status, 'superseded');
+});

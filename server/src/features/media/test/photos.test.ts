@@ -171,6 +171,15 @@ test('an unusable file is refused with its reason, and leaves nothing behind', a
       422,
       'image_type_unsupported',
     ],
+    // After a JPEG's signature, the bytes are read from memory, where the SVG loader is not blocked.
+    [
+      Buffer.concat([
+        photo.subarray(0, 2),
+        Buffer.from('<svg width="9" height="9"/>'),
+      ]),
+      422,
+      'file_damaged',
+    ],
     [await picture().gif().toBuffer(), 422, 'image_type_unsupported'],
     [giant, 422, 'image_too_many_pixels'],
     [Buffer.concat([whole], MAX_IMAGE_BYTES + 1), 413, 'image_too_large'],
@@ -259,6 +268,20 @@ test('a repeated upload keeps one file', async () => {
     first,
   );
   assert.deepEqual(await server.storedFiles(), stored);
+});
+
+test('concurrent uploads with one clientId keep one file', async () => {
+  const fileCountBefore = (await server.storedFiles()).length;
+
+  const uploads = await Promise.all(
+    Array.from({ length: 8 }, () =>
+      staff.upload(photo, { ...fields, clientId: 'concurrent' }),
+    ),
+  );
+
+  assert.equal(new Set(uploads.map(file => file.id)).size, 1);
+  // The full size and the thumbnail.
+  assert.equal((await server.storedFiles()).length, fileCountBefore + 2);
 });
 
 test('customers upload only their own kinds, and see no photo before it is attached', async () => {

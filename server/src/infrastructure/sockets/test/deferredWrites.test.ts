@@ -17,7 +17,7 @@ async function connectLink(t: TestContext) {
     once(server, 'connection'),
     once(client, 'open'),
   ]);
-  return { link: openLink(socket, request.socket), received };
+  return { link: openLink(socket, request.socket), client, received };
 }
 
 test('deferred frames are sent without a further write', async t => {
@@ -34,4 +34,12 @@ test('an immediate write does not overtake deferred frames', async t => {
   link.write([Buffer.from('second')]);
   await waitUntil(() => received.length >= 2, 'two frames');
   assert.deepEqual(received, ['first', 'second']);
+});
+
+test('a closed socket is sent none of its deferred frames', async t => {
+  const { link, client, received } = await connectLink(t);
+  link.writeDeferred([Buffer.from('first')], 1);
+  link.close(4401);
+  await once(client, 'close');
+  assert.deepEqual(received, []);
 });
