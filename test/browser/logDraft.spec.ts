@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { enter } from '../../server/src/features/chat/test/fixtures';
 import { photo } from '../support/photos';
 import {
   answer,
@@ -15,6 +16,8 @@ import {
   tap,
   test,
 } from './support';
+import { alertsOf, withTray } from './support/alerts';
+import { waitForFrame } from './support/socketFrames';
 import { diskOf, logsOf, openLogs } from './support/unsent';
 
 const SUMMARY = '욕실 타일을 절반 붙였습니다.';
@@ -132,4 +135,31 @@ test('signing out warns of a draft and deletes it', async ({
 
   await expect(button(page, '로그인')).toBeVisible();
   await expectNoDraftOnDisk(page);
+});
+
+test('a draft that is posted from a second form is gone from the first', async ({
+  server,
+  phone,
+}) => {
+  const site = await server.site({ name: '초안 중복 현장' });
+  const customerSocket = await enter(
+    server.url,
+    site.customer,
+    site.project.roomId,
+  );
+  const page = await phone(site.staff, withTray);
+  await waitForFrame(page, { type: 'ready' });
+  await openLogs(page, site);
+  await writeDraft(page);
+
+  // The alert opens the project again, on top of the first form.
+  await customerSocket.say('오늘 일지는요?');
+  await alertsOf(page).click();
+  await tab(page, '일지').click();
+  await tap(page, /^작성 중인 일지/);
+  await tap(page, '일지 올리기');
+  await expect(button(page, '사진 2/2')).toBeVisible();
+  await tap(page, '뒤로');
+
+  await expect(field(page, '작업 내용')).toHaveValue('');
 });

@@ -1,4 +1,5 @@
 import { seoulDay } from '@meokjul/domain/seoul';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
@@ -13,7 +14,7 @@ import { useLogForm } from '../hooks/useLogForm';
 import { useQueuedMessage } from '../hooks/useLogOutbox';
 import { useWeathers } from '../hooks/useWeathers';
 
-export function LogFormScreen({ route }: ScreenProps<'LogForm'>) {
+function LogForm({ route }: ScreenProps<'LogForm'>) {
   const { log } = route.params;
   const { t } = useTranslation();
   const { form, uploads, unsaved, isRestored, deleteDraft } = useLogForm(
@@ -58,4 +59,14 @@ export function LogFormScreen({ route }: ScreenProps<'LogForm'>) {
       <PhotosField label={t('logs.photos')} uploads={uploads} />
     </FormScreen>
   );
+}
+
+/**
+ * A new log's form unmounts while another screen covers it, and reloads the draft on return.
+ * A second form for the same project may have edited or posted that draft in between.
+ */
+export function LogFormScreen(props: ScreenProps<'LogForm'>) {
+  const { log, unsentId } = props.route.params;
+  const isFocused = useIsFocused();
+  return isFocused || log || unsentId ? <LogForm {...props} /> : null;
 }
