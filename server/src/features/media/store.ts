@@ -44,7 +44,8 @@ type RowValues = Pick<
 >;
 
 /** A transaction that waits for a thumbnail holds a pool connection, so few may do so at once. */
-const limitThumbnailTransactions = pLimit(3);
+const MAX_OVERLAPPED_TRANSACTIONS = 3;
+const overlappedTransactions = pLimit(MAX_OVERLAPPED_TRANSACTIONS);
 
 async function writeSizes(
   { files }: Context,
@@ -131,9 +132,15 @@ export async function withNewFile<Result>(
 
   try {
     await writeSizes(context, location, sizes);
-    return await (pendingThumbnail
-      ? limitThumbnailTransactions(runTransaction)
-      : runTransaction());
+    const hasFreeSlot =
+      overlappedTransactions.activeCount + overlappedTransactions.pendingCount <
+      MAX_OVERLAPPED_TRANSACTIONS;
+    if (pendingThumbnail && hasFreeSlot) {
+      return await overlappedTransactions(runTransaction);
+    }
+    // It does not queue for a slot, so that blocked transactions cannot stall every upload.
+    await pendingThumbnail;
+    return await runTransaction();
   } finally {
     await thumbnailWrite;
     if (!mayBeCommitted) {

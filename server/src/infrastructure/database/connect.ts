@@ -16,7 +16,7 @@ export const connectionOptions = (connectionString: string) => ({
 });
 
 // One handle per connection, so that its prepared queries are built once.
-const getDatabase = oncePer((client: pg.Pool | pg.PoolClient): Database =>
+const getDrizzleHandle = oncePer((client: pg.Pool | pg.PoolClient): Database =>
   drizzle(client, { casing: 'snake_case' }),
 );
 
@@ -30,7 +30,7 @@ export async function withConnection<Result>(
 ) {
   const client = await pool.connect();
   try {
-    return await work(getDatabase(client));
+    return await work(getDrizzleHandle(client));
   } finally {
     client.release();
   }
@@ -47,7 +47,7 @@ export function connect(url: string, log: Logger) {
   const onDrop = (err: Error) => log.warn({ err }, 'database connection lost');
   pool.on('error', onDrop);
   pool.on('connect', client => client.on('error', onDrop));
-  const db = getDatabase(pool);
+  const db = getDrizzleHandle(pool);
   // Drizzle never returns a connection on which BEGIN failed, so each outage would shrink the pool.
   db.transaction = (work, config) =>
     withConnection(pool, connection => connection.transaction(work, config));
