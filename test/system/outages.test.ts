@@ -309,9 +309,11 @@ test('after all that and an ID check, the log is JSON with no token, code, passw
     .split('\n')
     .map(line => ({ ...JSON.parse(line), time: 0, pid: 0, hostname: '' }));
   assert(log.some(line => line.route === accountRoutes.signUp.path));
-  assert.deepEqual(
-    secrets.filter(secret => JSON.stringify(log).includes(secret)),
-    [],
-  );
+  // A UUID or the fraction of a retry delay can contain a six-digit code by chance.
+  const randomDigits = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\.\d+ms/g;
+  const linesWithSecrets = log
+    .map(line => JSON.stringify(line).replace(randomDigits, ''))
+    .filter(line => secrets.some(secret => line.includes(secret)));
+  assert.deepEqual(linesWithSecrets, []);
   assert.deepEqual(check.reasons, ['specimen_mark']);
 });
