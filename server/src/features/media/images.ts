@@ -26,7 +26,7 @@ sharp.cache(false);
 /** A path, or encoded bytes. */
 type Source = string | Uint8Array;
 
-type DecodeOptions = Pick<SharpOptions, 'ignoreIcc'>;
+type DecodeOptions = Pick<SharpOptions, 'ignoreIcc' | 'limitInputPixels'>;
 
 /** Decoded RGBA. */
 interface Pixels {

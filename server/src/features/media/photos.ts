@@ -30,8 +30,11 @@ export const photoRule = {
   },
 } satisfies Partial<KindRule>;
 
-/** A JPEG that is already small, upright and sRGB keeps its pixels, and loses all else. */
-async function preparePassthrough({
+/**
+ * The fast path, for an sRGB JPEG that is already small enough. An upright one keeps its pixels
+ * and loses its metadata. Returns undefined for any other file.
+ */
+async function prepareResizedJpeg({
   spool,
   sizeBytes,
   fileName,
@@ -40,6 +43,14 @@ async function preparePassthrough({
   if (!bytes || !hasJpegSignature(bytes)) {
     return undefined;
   }
+  const options = { ignoreIcc: true, limitInputPixels: imageEdge.full ** 2 };
+  // Making the thumbnail decodes the whole picture, and so refuses a damaged one. It takes longest, so it starts first.
+  const pendingThumbnail = toJpeg(bytes, 'thumb', options).then(
+    ({ data }) => data,
+  );
+  // It is never awaited if the checks below fail.
+  pendingThumbnail.catch(() => {});
+
   const {
     width,
     height,
@@ -49,30 +60,24 @@ async function preparePassthrough({
     isProgressive,
   } = await inspectImage(bytes);
   if (
-    isProgressive ||
     Math.max(width, height) > imageEdge.full ||
-    orientation !== 1 ||
     channels !== 3 ||
     (icc && !(await isSrgb(icc)))
   ) {
     return undefined;
   }
-  // Making the thumbnail decodes the whole picture, and so refuses a damaged one. It takes longest, so it starts first.
-  const pendingThumbnail = toJpeg(bytes, 'thumb', { ignoreIcc: true }).then(
-    ({ data }) => data,
-  );
-  const full = stripJpegMetadata(bytes);
-  if (!full) {
-    await pendingThumbnail;
-    return undefined;
-  }
+  const stripped =
+    orientation === 1 && !isProgressive && stripJpegMetadata(bytes);
+  const { data, info } = stripped
+    ? { data: stripped, info: { width, height } }
+    : await toJpeg(bytes, 'full', options);
   return {
     mime: 'image/jpeg',
     fileName: asJpegName(fileName),
-    sizeBytes: full.length,
-    width,
-    height,
-    sizes: { full },
+    sizeBytes: data.length,
+    width: info.width,
+    height: info.height,
+    sizes: { full: data },
     pendingThumbnail,
   };
 }
@@ -80,7 +85,7 @@ async function preparePassthrough({
 const passthroughRule = {
   ...photoRule,
   prepare: async (context, received) =>
-    (await preparePassthrough(received)) ??
+    (await prepareResizedJpeg(received)) ??
     photoRule.prepare(context, received),
 } satisfies Partial<KindRule>;
 
